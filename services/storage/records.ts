@@ -1,0 +1,24 @@
+import { string, type InferType, type Schema } from 'yup';
+
+import type { RecordFamily, StoredRecord } from '@/types/storage';
+import { LOCAL_DATE_PATTERN } from '@/utils/local-date';
+
+export const localDateSchema = string().matches(LOCAL_DATE_PATTERN).required();
+
+/** Defines the single record stored under `name`. `schema` is applied strictly: it neither casts nor fills defaults. */
+export function defineRecord<RecordSchema extends Schema>(
+  name: string,
+  schema: RecordSchema,
+  defaultValue: InferType<RecordSchema>,
+): StoredRecord<InferType<RecordSchema>> {
+  return { name, key: name, schema, defaultValue };
+}
+
+/** Defines the records stored under `name/id`, where `id` is usually a date or a month. */
+export function defineRecordFamily<RecordSchema extends Schema>(
+  name: string,
+  schema: RecordSchema,
+  defaultValue: InferType<RecordSchema>,
+): RecordFamily<InferType<RecordSchema>> {
+  return { name, schema, defaultValue, getRecord: (id) => ({ name, key: `${name}/${id}`, schema, defaultValue }) };
+}

@@ -1,0 +1,123 @@
+import { Mutex } from 'async-mutex';
+import { attempt } from 'es-toolkit';
+
+import type { KeyValueStore, RecordEntries, Repository, RepositoryEvent, StoredRecord } from '@/types/storage';
+import { createEmitter } from '@/utils/emitter';
+
+import { getSchemaVersion, migrateEntries, MIGRATIONS } from './migrations';
+
+const VERSION_KEY = 'schemaVersion';
+const BACKUP_PREFIX = 'backup/';
+/** Marks a key as removed inside a write transaction, because the store cannot write and remove in one. */
+const TOMBSTONE = '';
+
+function isRecordKey(key: string): boolean {
+  return key !== VERSION_KEY && !key.startsWith(BACKUP_PREFIX);
+}
+
+export function createRepository(store: KeyValueStore, migrations = MIGRATIONS): Repository {
+  const mutex = new Mutex();
+  const emitter = createEmitter<RepositoryEvent>();
+  const versionEntry: [string, string] = [VERSION_KEY, String(getSchemaVersion(migrations))];
+  let isMigrated = false;
+
+  async function readTexts(isIncluded: (key: string) => boolean): Promise<[string, string][]> {
+    const keys = (await store.listKeys()).filter(isIncluded).sort();
+    const texts = await store.getValues(keys);
+    return keys.map((key, index): [string, string] => [key, texts[index] ?? TOMBSTONE]).filter(([, text]) => text);
+  }
+
+  async function moveToBackup(key: string, text: string): Promise<void> {
+    const backupCount = (await store.listKeys()).filter((storedKey) => storedKey.startsWith(BACKUP_PREFIX)).length;
+    const backupKey = `${BACKUP_PREFIX}${backupCount + 1}/${key}`;
+    await store.setEntries([
+      [backupKey, text],
+      [key, TOMBSTONE],
+    ]);
+    emitter.emit({ type: 'damaged', key, backupKey });
+  }
+
+  async function readEntries(): Promise<RecordEntries> {
+    const entries: RecordEntries = {};
+    for (const [key, text] of await readTexts(isRecordKey)) {
+      const [parseError, value] = attempt((): unknown => JSON.parse(text));
+      if (parseError) await moveToBackup(key, text);
+      else entries[key] = value;
+    }
+    return entries;
+  }
+
+  async function writeEntries(entries: RecordEntries): Promise<void> {
+    const staleKeys = (await store.listKeys()).filter((key) => isRecordKey(key) && !(key in entries));
+    await store.setEntries([
+      ...Object.entries(entries).map(([key, value]): [string, string] => [key, JSON.stringify(value)]),
+      ...staleKeys.map((key): [string, string] => [key, TOMBSTONE]),
+      versionEntry,
+    ]);
+    await store.removeKeys(staleKeys);
+  }
+
+  async function migrateStore(): Promise<void> {
+    const [storedVersion] = await store.getValues([VERSION_KEY]);
+    if (storedVersion && storedVersion !== versionEntry[1]) {
+      await writeEntries(migrateEntries(await readEntries(), Number(storedVersion), migrations));
+    }
+    if (!storedVersion) await store.setEntries([versionEntry]);
+    isMigrated = true;
+  }
+
+  function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      if (!isMigrated) await migrateStore();
+      return operation();
+    });
+  }
+
+  async function readValue<Value>(record: StoredRecord<Value>): Promise<Value> {
+    const [text] = await store.getValues([record.key]);
+    if (!text) return record.defaultValue;
+    const [error, value] = attempt(() => record.schema.validateSync(JSON.parse(text), { strict: true }));
+    if (!error) return value as Value;
+    await moveToBackup(record.key, text);
+    return record.defaultValue;
+  }
+
+  return {
+    subscribe: emitter.subscribe,
+    read: (record) => runExclusive(() => readValue(record)),
+    update: (record, updateValue) =>
+      runExclusive(async () => {
+        const currentValue = await readValue(record);
+        const newValue = updateValue(currentValue);
+        if (newValue === currentValue) return currentValue;
+        record.schema.validateSync(newValue, { strict: true });
+        await store.setEntries([[record.key, JSON.stringify(newValue)]]);
+        emitter.emit({ type: 'changed', name: record.name, key: record.key });
+        return newValue;
+      }),
+    remove: (record) =>
+      runExclusive(async () => {
+        await store.removeKeys([record.key]);
+        emitter.emit({ type: 'changed', name: record.name, key: record.key });
+      }),
+    listIds: (family) =>
+      runExclusive(async () => {
+        const prefix = `${family.name}/`;
+        const keys = (await store.listKeys()).filter((key) => key.startsWith(prefix));
+        return keys.map((key) => key.slice(prefix.length)).sort();
+      }),
+    readAll: () => runExclusive(readEntries),
+    replaceAll: (entries) =>
+      runExclusive(async () => {
+        await writeEntries(entries);
+        emitter.emit({ type: 'replaced' });
+      }),
+    readBackups: () =>
+      runExclusive(async () => Object.fromEntries(await readTexts((key) => key.startsWith(BACKUP_PREFIX)))),
+    clear: () =>
+      runExclusive(async () => {
+        await store.removeKeys((await store.listKeys()).filter((key) => key !== VERSION_KEY));
+        emitter.emit({ type: 'replaced' });
+      }),
+  };
+}
