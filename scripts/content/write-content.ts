@@ -1,0 +1,10 @@
+import type { Database } from 'better-sqlite3';
+
+import { readSourceVerses } from './quran-sources';
+import { writeQuran } from './write-quran';
+
+/** Runs every build step on the empty `database`. Each step creates its own tables. */
+export function writeContent(database: Database): void {
+  const verses = readSourceVerses();
+  writeQuran(database, verses);
+}
