@@ -1,0 +1,97 @@
+import { parseDate } from '@internationalized/date';
+import { type CalculationParameters, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
+import { clamp } from 'es-toolkit';
+
+import { type PrayerCalculation, type PrayerDay, PRAYERS, type PrayerTime } from '@/types/prayer';
+import {
+  addDays,
+  DAY_MS,
+  getStartOfDayMs,
+  listDates,
+  type LocalDate,
+  MINUTE_MS,
+  toLocalDate,
+} from '@/utils/local-date';
+
+import { createMethodParameters } from './prayer-methods';
+
+const IMSAK_OFFSET_MS = 10 * MINUTE_MS;
+const HIGH_LATITUDE = 48;
+const MOONSIGHTING_HIGH_LATITUDE = 55;
+const POLAR_CIRCLE_LATITUDE = 66.5;
+/** Up to this latitude the sun rises and sets on every day of the year. */
+const MAXIMUM_CALCULATED_LATITUDE = 65;
+
+/**
+ * Returns the solar date whose noon falls on `date` in `timeZone`, as adhan reads it: in the process's own time zone.
+ * It differs from `date` where the date line bends around a country, as in Kiribati and Samoa.
+ */
+function getSolarDate({ longitude, timeZone }: PrayerCalculation, date: LocalDate): Date {
+  const solarMidnightMs = Date.parse(date) - (longitude / 360) * DAY_MS;
+  const dayOffset = Math.round((getStartOfDayMs(date, timeZone) - solarMidnightMs) / DAY_MS);
+  const { year, month, day } = parseDate(date);
+  return new Date(year, month - 1, day + dayOffset, 12);
+}
+
+/** True above 48°, and from the lower latitude at which a steep Fajr angle is not reached in summer. */
+function isHighLatitude(latitude: number, parameters: CalculationParameters): boolean {
+  return Math.abs(latitude) > Math.min(HIGH_LATITUDE, POLAR_CIRCLE_LATITUDE - parameters.fajrAngle);
+}
+
+/** Keeps Fajr and Isha within one seventh of the night. adhan's rule does not cover an Isha at a fixed interval. */
+function applySeventhOfNightRule(times: PrayerTimes): PrayerTimes {
+  const parameters = times.calculationParameters;
+  const nightMs = DAY_MS - (times.sunset.getTime() - times.sunrise.getTime());
+  parameters.highLatitudeRule = HighLatitudeRule.SeventhOfTheNight;
+  parameters.ishaInterval = Math.min(parameters.ishaInterval, Math.round(nightMs / 7 / MINUTE_MS));
+  return new PrayerTimes(times.coordinates, times.date, parameters);
+}
+
+function getLaterTime(time: Date, previousTime: Date): Date {
+  return new Date(Math.max(time.getTime(), previousTime.getTime() + MINUTE_MS));
+}
+
+/** Calculates the times of `date`. They are always valid and strictly increasing, whatever the latitude. */
+export function calculatePrayerDay(calculation: PrayerCalculation, date: LocalDate): PrayerDay {
+  const latitude = clamp(calculation.latitude, -MAXIMUM_CALCULATED_LATITUDE, MAXIMUM_CALCULATED_LATITUDE);
+  // adhan places the noon of -180° on the same date as that of +180°.
+  const longitude = calculation.longitude === -180 ? 180 : calculation.longitude;
+  const parameters = createMethodParameters(calculation.method, calculation, date);
+  parameters.madhab = calculation.asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
+  parameters.adjustments = { ...parameters.adjustments, ...calculation.adjustmentMinutes };
+
+  const solarDate = getSolarDate({ ...calculation, longitude }, date);
+  const angleTimes = new PrayerTimes(new Coordinates(latitude, longitude), solarDate, parameters);
+  const times = isHighLatitude(latitude, parameters) ? applySeventhOfNightRule(angleTimes) : angleTimes;
+  const isEstimated =
+    latitude !== calculation.latitude ||
+    (calculation.method === 'moonsightingCommittee' && latitude >= MOONSIGHTING_HIGH_LATITUDE) ||
+    times.fajr.getTime() !== angleTimes.fajr.getTime() ||
+    times.isha.getTime() !== angleTimes.isha.getTime();
+
+  // On very short days and nights, margins and adjustments could otherwise reorder neighbouring times.
+  const { sunrise, dhuhr } = times;
+  const fajr = new Date(Math.min(times.fajr.getTime(), sunrise.getTime() - MINUTE_MS));
+  const asr = getLaterTime(times.asr, dhuhr);
+  const maghrib = getLaterTime(times.maghrib, asr);
+  const isha = getLaterTime(times.isha, maghrib);
+  const imsak = new Date(fajr.getTime() - IMSAK_OFFSET_MS);
+  return { date, imsak, fajr, sunrise, dhuhr, asr, maghrib, isha, isEstimated };
+}
+
+/** Lists the prayers in the `dayCount` times 24 hours after `startMs`, in order. `startMs` itself is excluded. */
+export function listPrayerTimes(calculation: PrayerCalculation, startMs: number, dayCount: number): PrayerTime[] {
+  const endMs = startMs + dayCount * DAY_MS;
+  // A day's Isha can fall after its midnight and its Fajr before, so one more date is read on each side.
+  const firstDate = addDays(toLocalDate(startMs, calculation.timeZone), -1);
+  return listDates(firstDate, dayCount + 3)
+    .map((date) => calculatePrayerDay(calculation, date))
+    .flatMap((day) => PRAYERS.map((prayer) => ({ prayer, date: day.date, atMs: day[prayer].getTime() })))
+    .filter(({ atMs }) => atMs > startMs && atMs <= endMs);
+}
+
+export function findNextPrayer(calculation: PrayerCalculation, nowMs: number): PrayerTime {
+  const [nextPrayer] = listPrayerTimes(calculation, nowMs, 1);
+  if (!nextPrayer) throw new Error(`No prayer follows nowMs ${nowMs} in time zone ${calculation.timeZone}`);
+  return nextPrayer;
+}
