@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+
+import { listSurahs, searchSurahs } from '@/services/quran/surah-search';
+import { openTestContentDatabase } from '@/test/support/content-database';
+
+let surahs;
+const searchNumbers = (query) => searchSurahs(surahs, query).map((surah) => surah.number);
+
+beforeAll(async () => {
+  surahs = await listSurahs(openTestContentDatabase());
+});
+
+test.each([
+  ['yasin', 36],
+  ['Yaa Siin', 36],
+  ['yaseen', 36],
+  ['al fatihah', 1],
+  ['Fateha', 1],
+  ['kahfi', 18],
+  ['36', 36],
+  ['٣٦', 36],
+  ['1', 1],
+  ['  SURAH   al-baqoroh ', 2],
+  ['annisa', 4],
+  ['an nas', 114],
+  ['ali imron', 3],
+  ['al waqiah', 56],
+  ['Al-Kausar', 108],
+  ['insyirah', 94],
+  ['ar rohman', 55],
+  ['al-Mā’idah', 5],
+  ['bani israil', 17],
+  ['سورة الكهف', 18],
+  ['الإخلاص', 112],
+  ['the cow', 2],
+  ['lebah', 16],
+  ['baq', 2],
+])('"%s" lists surah %d first', (query, number) => {
+  expect(searchNumbers(query)[0]).toBe(number);
+});
+
+test.each(['name_en', 'name_id', 'name_ar'])('every surah is first for its %s', (column) => {
+  expect(surahs.map((surah) => searchNumbers(surah[column])[0])).toEqual(surahs.map((surah) => surah.number));
+});
+
+test('a blank query lists every surah', () => {
+  expect(searchNumbers('  ')).toHaveLength(114);
+});
+
+test.each(['115', '0', 'xylophone', '???'])('"%s" lists no surah', (query) => {
+  expect(searchNumbers(query)).toEqual([]);
+});
+
+test('no query lists a surah twice', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (query) => {
+      const numbers = searchNumbers(query);
+      expect(new Set(numbers).size).toBe(numbers.length);
+    }),
+    { seed: 1 },
+  );
+});
