@@ -17,7 +17,9 @@ export type TransferOutcome = 'complete' | 'httpError' | 'connectionError' | 'di
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  readText: () => Promise<string>;
+  readText(): Promise<string>;
+  /** Copies the file to `path` in the app's private files. */
+  copyTo(path: string): Promise<void>;
 }
 
 /**
@@ -41,8 +43,8 @@ export interface FileStore {
   getFreeBytes(): Promise<number>;
   /** Streams a response to disk, and may leave a partial file. Features call `downloadFile`, which wraps this. */
   transferToFile(request: TransferRequest): Promise<TransferOutcome>;
-  /** Opens the system file picker. Resolves to null when the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /** Opens the system file picker, filtered by `mimeType` ("audio/*"). Resolves to null when the user cancels. */
+  pickFile(mimeType?: string): Promise<PickedFile | null>;
   /** Opens the system share sheet for the file at `path`. */
   shareFile(path: string, options: { mimeType: string; title: string }): Promise<void>;
 }
