@@ -1,0 +1,23 @@
+import type { AyahRow, SurahRow, TranslationLanguage } from '@/types/content';
+
+import { formatVerseReference } from './verse-reference';
+
+type TranslatedVerse = Pick<AyahRow, 'surah' | 'ayah' | 'text_ar' | 'trans_en' | 'trans_id'>;
+
+export function getSurahName(surah: SurahRow, language: TranslationLanguage): string {
+  return surah[`name_${language}`];
+}
+
+export function getSurahMeaning(surah: SurahRow, language: TranslationLanguage): string {
+  return surah[`meaning_${language}`];
+}
+
+export function getTranslation(verse: TranslatedVerse, language: TranslationLanguage): string {
+  return verse[`trans_${language}`];
+}
+
+/** Returns the text that is copied or shared: the Arabic, the translation and the citation. */
+export function formatSharedVerse(verse: TranslatedVerse, surah: SurahRow, language: TranslationLanguage): string {
+  const citation = `(${language === 'id' ? 'QS.' : 'Qur’an,'} ${getSurahName(surah, language)} ${formatVerseReference(verse)})`;
+  return [verse.text_ar, getTranslation(verse, language), citation].join('\n\n');
+}
