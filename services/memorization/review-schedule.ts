@@ -1,0 +1,56 @@
+import { type Card, createEmptyCard, fsrs, type Grade, Rating, State } from 'ts-fsrs';
+
+import type { MemorizeAttempt, Review, VerseRange } from '@/types/memorization';
+
+/** From this score on, a range counts as remembered. */
+export const REMEMBERED_SCORE = 90;
+export const PARTLY_REMEMBERED_SCORE = 70;
+
+// Reviews are whole days apart, and a range is revisited at least twice a year.
+const scheduler = fsrs({ enable_short_term: false, maximum_interval: 180 });
+
+function getGrade({ score, textMode }: MemorizeAttempt): Grade {
+  if (textMode === 'shown' || score < PARTLY_REMEMBERED_SCORE) return Rating.Again;
+  return score >= REMEMBERED_SCORE && textMode === 'hidden' ? Rating.Good : Rating.Hard;
+}
+
+function toCard(review: Review): Card {
+  const { stability, difficulty } = review;
+  return {
+    ...createEmptyCard(review.dueAtMs),
+    stability,
+    difficulty,
+    state: State.Review,
+    last_review: new Date(review.reviewedAtMs),
+  };
+}
+
+function containsRange(outer: VerseRange, inner: VerseRange): boolean {
+  return outer.fromAyah <= inner.fromAyah && inner.toAyah <= outer.toAyah;
+}
+
+export function isSameRange(first: VerseRange, second: VerseRange): boolean {
+  return first.surah === second.surah && first.fromAyah === second.fromAyah && first.toAyah === second.toAyah;
+}
+
+/**
+ * Returns one surah's `reviews` after `attempt`. Reading from the text starts a schedule but never changes one, and a
+ * remembered range replaces the shorter ranges inside it.
+ */
+export function scheduleReview(reviews: Review[], attempt: MemorizeAttempt): Review[] {
+  const review = reviews.find((candidate) => isSameRange(candidate, attempt));
+  if (review && attempt.textMode === 'shown') return reviews;
+
+  // The scheduler rejects an instant before the last review, which a changed phone clock would produce.
+  const reviewedAtMs = Math.max(attempt.atMs, review?.reviewedAtMs ?? 0);
+  const grade = getGrade(attempt);
+  const { card } = scheduler.next(review ? toCard(review) : createEmptyCard(reviewedAtMs), reviewedAtMs, grade);
+  const intervalMs = card.due.getTime() - reviewedAtMs;
+  const { surah, fromAyah, toAyah, atMs } = attempt;
+  const { stability, difficulty } = card;
+
+  return [
+    ...reviews.filter((other) => other !== review && !(grade === Rating.Good && containsRange(attempt, other))),
+    { surah, fromAyah, toAyah, stability, difficulty, reviewedAtMs: atMs, dueAtMs: atMs + intervalMs },
+  ];
+}

@@ -1,0 +1,59 @@
+export type WordStatus = 'correct' | 'missed' | 'wrong';
+
+export interface RecitationResult {
+  /** The percentage of correct words, from 0 to 100. */
+  score: number;
+  wordResults: { status: WordStatus }[];
+}
+
+export interface RecitationProgress {
+  /** One entry per word of the range; null until the word is reached. */
+  statuses: (WordStatus | null)[];
+  /** The index of the word that the reciter should say next. It equals the word count at the end of the range. */
+  nextWordIndex: number;
+}
+
+/** Consecutive verses of one surah, both ends included. */
+export interface VerseRange {
+  surah: number;
+  fromAyah: number;
+  toAyah: number;
+}
+
+export type TextMode = 'shown' | 'firstWords' | 'hidden';
+
+export interface ScoredRange extends VerseRange {
+  score: number;
+  atMs: number;
+}
+
+export interface MemorizeAttempt extends ScoredRange {
+  id: string;
+  textMode: TextMode;
+  /** The status of each word of the range, in reading order. */
+  wordResults: WordStatus[];
+}
+
+/** The spaced-repetition state of one range. `stability` and `difficulty` are the FSRS memory parameters. */
+export interface Review extends VerseRange {
+  stability: number;
+  difficulty: number;
+  reviewedAtMs: number;
+  dueAtMs: number;
+}
+
+export interface WordMistake {
+  ayah: number;
+  /** 1-based, within the verse. */
+  wordIndex: number;
+  /** The number of attempts in which the word was missed or wrong. */
+  mistakeCount: number;
+}
+
+export interface SurahProgress {
+  best: ScoredRange;
+  latest: ScoredRange;
+  /** Most often missed first. */
+  mistakes: WordMistake[];
+  reviews: Review[];
+}
