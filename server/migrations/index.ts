@@ -1,0 +1,8 @@
+import type { Migration } from 'kysely';
+
+import * as createTables from './0001-create-tables.js';
+
+/** Applied in the alphabetical order of the keys. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-create-tables': createTables,
+};

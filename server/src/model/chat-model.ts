@@ -1,0 +1,71 @@
+import OpenAI from 'openai';
+import { Type } from 'typebox';
+import { Compile } from 'typebox/compile';
+
+import type { ModelConfig } from '../config.js';
+import { ApiError } from '../http/api-error.js';
+
+/** Below the app's timeout of 20 s. */
+const MODEL_TIMEOUT_MS = 18_000;
+
+export interface Prompt {
+  /** The system message. It never contains text from the request. */
+  instructions: string;
+  /** Sent as JSON in the user message. */
+  data: object;
+}
+
+export interface ChatModel {
+  /** Resolves to the non-empty text of the completion, or rejects with an `ApiError` whose code starts with `model_`. */
+  completePrompt(prompt: Prompt, signal: AbortSignal): Promise<string>;
+}
+
+const OptionalTextSchema = Type.Optional(Type.Union([Type.String(), Type.Null()]));
+
+// The SDK types the response body but does not validate it.
+const completionValidator = Compile(
+  Type.Object({
+    choices: Type.Array(
+      Type.Object({
+        finish_reason: OptionalTextSchema,
+        message: Type.Object({ content: OptionalTextSchema, refusal: OptionalTextSchema }),
+      }),
+    ),
+  }),
+);
+
+function extractText(completion: unknown): string {
+  const choice = completionValidator.Check(completion) ? completion.choices[0] : undefined;
+  if (choice?.message.refusal || choice?.finish_reason === 'content_filter') throw new ApiError('model_refused');
+  // Some endpoints prepend the model's reasoning to the content.
+  const text = choice?.message.content?.replace(/^\s*<think>.*?<\/think>/s, '').trim();
+  if (!text || choice?.finish_reason === 'length') throw new ApiError('model_output_invalid');
+  return text;
+}
+
+/** Creates a client of a Chat Completions endpoint. It sends only `model` and `messages`, which all of them accept. */
+export function createChatCompletionsModel(config: ModelConfig, timeoutMs = MODEL_TIMEOUT_MS): ChatModel {
+  // logLevel overrides OPENAI_LOG, whose debug level prints request bodies.
+  const client = new OpenAI({
+    baseURL: config.MODEL_BASE_URL,
+    apiKey: config.MODEL_API_KEY,
+    maxRetries: 0,
+    logLevel: 'off',
+  });
+  return {
+    async completePrompt({ instructions, data }, signal) {
+      // The SDK's timeout option stops at the response headers; this signal also covers the body.
+      const timeoutSignal = AbortSignal.timeout(timeoutMs);
+      const messages: OpenAI.ChatCompletionMessageParam[] = [
+        { role: 'system', content: instructions },
+        { role: 'user', content: JSON.stringify(data) },
+      ];
+      const completion = await client.chat.completions
+        .create({ model: config.MODEL_NAME, messages }, { signal: AbortSignal.any([signal, timeoutSignal]) })
+        .catch((cause: unknown) => {
+          throw new ApiError(timeoutSignal.aborted ? 'model_timeout' : 'model_failed', { cause });
+        });
+      return extractText(completion);
+    },
+  };
+}

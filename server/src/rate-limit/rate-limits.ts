@@ -1,0 +1,34 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations.js';
+
+interface RateLimitWindow {
+  maxRequestCount: number;
+  durationMs: number;
+}
+
+export type RateLimitName =
+  'codePerEmail' | 'codePerAddress' | 'verificationPerAddress' | 'modelPerAccount' | 'modelPerAddress' | 'modelTotal';
+
+/** The windows of each limit, shortest first. */
+export type RateLimits = Record<RateLimitName, RateLimitWindow[]>;
+
+/** The limits per address are high because a mobile carrier puts many phones behind one IPv4 address. */
+export function createRateLimits(modelDailyCallLimit: number): RateLimits {
+  return {
+    codePerEmail: [
+      { maxRequestCount: 5, durationMs: 15 * MINUTE_MS },
+      { maxRequestCount: 20, durationMs: DAY_MS },
+    ],
+    codePerAddress: [{ maxRequestCount: 300, durationMs: HOUR_MS }],
+    verificationPerAddress: [{ maxRequestCount: 1500, durationMs: HOUR_MS }],
+    modelPerAccount: [
+      { maxRequestCount: 10, durationMs: MINUTE_MS },
+      { maxRequestCount: 100, durationMs: DAY_MS },
+    ],
+    modelPerAddress: [
+      { maxRequestCount: 60, durationMs: MINUTE_MS },
+      // One address cannot exhaust the total.
+      { maxRequestCount: Math.ceil(modelDailyCallLimit / 5), durationMs: DAY_MS },
+    ],
+    modelTotal: [{ maxRequestCount: modelDailyCallLimit, durationMs: DAY_MS }],
+  };
+}
