@@ -1,0 +1,72 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { startMailbox } from '../dev/mailbox.js';
+import { startTcpProxy } from './support/tcp-proxy.js';
+import { countStatusCodes, databaseUrl, EMAIL, startServer } from './support/test-server.js';
+
+describe('PostgreSQL outage', () => {
+  async function startBehindProxy() {
+    const proxy = await startTcpProxy(databaseUrl, 5432);
+    const server = await startServer({ environment: { DATABASE_URL: proxy.url } });
+    return { proxy, server, code: await server.requestCode() };
+  }
+
+  test('a refused connection gives 503', async () => {
+    const { proxy, server, code } = await startBehindProxy();
+    proxy.stopListening();
+    const response = await server.post('/auth/verify', { email: EMAIL, code });
+    expect([response.statusCode, response.json().code]).toEqual([503, 'database_unavailable']);
+  });
+
+  test('the health route fails and recovers without a restart', async () => {
+    const { proxy, server } = await startBehindProxy();
+    proxy.stopListening();
+    const duringOutage = await server.app.inject('/health');
+    await proxy.resumeListening();
+    const afterOutage = await server.app.inject('/health');
+    expect([duringOutage.statusCode, afterOutage.statusCode]).toEqual([503, 200]);
+  });
+
+  test('a connection that stops responding gives 503 and is not reused', async () => {
+    const { proxy, server, code } = await startBehindProxy();
+    proxy.setForwarding(false);
+    const duringOutage = await server.post('/auth/verify', { email: EMAIL, code });
+    proxy.setForwarding(true);
+    const afterOutage = await server.post('/auth/verify', { email: EMAIL, code });
+    expect([duringOutage.statusCode, afterOutage.statusCode]).toEqual([503, 200]);
+  });
+});
+
+describe('SMTP outage', () => {
+  async function startBehindProxy() {
+    const mailbox = await startMailbox();
+    onTestFinished(mailbox.close);
+    const proxy = await startTcpProxy(mailbox.smtpUrl);
+    return { proxy, mailbox, server: await startServer({ environment: { SMTP_URL: proxy.url } }) };
+  }
+
+  test.each(['refused', 'unresponsive'])('a connection that is %s gives 503', async (failure) => {
+    const { proxy, server } = await startBehindProxy();
+    if (failure === 'refused') proxy.stopListening();
+    else proxy.setForwarding(false);
+    const response = await server.post('/auth/code', { email: EMAIL });
+    expect([response.statusCode, response.json().code]).toEqual([503, 'mail_unavailable']);
+  });
+
+  test('mail resumes without a restart, and failed requests have not used up the limit', async () => {
+    const { proxy, server } = await startBehindProxy();
+    proxy.stopListening();
+    await countStatusCodes(5, () => server.post('/auth/code', { email: EMAIL }));
+    await proxy.resumeListening();
+    expect((await server.post('/auth/code', { email: EMAIL })).statusCode).toBe(204);
+  });
+
+  test('a failed resend keeps the previous code valid', async () => {
+    const { proxy, mailbox, server } = await startBehindProxy();
+    await server.post('/auth/code', { email: EMAIL });
+    proxy.stopListening();
+    await server.post('/auth/code', { email: EMAIL });
+    const response = await server.post('/auth/verify', { email: EMAIL, code: mailbox.messages[0]?.code });
+    expect(response.statusCode).toBe(200);
+  });
+});
