@@ -46,7 +46,9 @@ function getPausalForm(phonemes: string): string {
   return phonemes
     .replace(/T([aiu]N?)?$/, 'h')
     .replace(/aN$/, 'ā')
-    .replace(/[aiu]N?$/, '');
+    .replace(/[aiu]N?$/, '')
+    .replace(/uw$/, 'ū')
+    .replace(/iy$/, 'ī');
 }
 
 /** Before a hamzat al-wasl a long vowel is shortened, and a consonant takes a helping vowel. */

@@ -16,7 +16,7 @@ const LETTER_NAMES: Record<string, string> = {
 };
 
 /** The particles that can be written before a hamzat al-wasl: any of them before the article, fewer before a verb. */
-const PARTICLES_BEFORE_ARTICLE = /^(’a(?!$))?(wa|fa)?(la)?(bi|ka|ta|li)?$/;
+const PARTICLES_BEFORE_ARTICLE = /^(’a(?!$))?(wa|fa)?(la)?(bi|ka|ta|li|wa)?$/;
 const PARTICLES_BEFORE_VERB = /^(’a(?=wa|fa))?(wa|fa)?(la)?$/;
 
 /** Words whose hamzat al-wasl takes "i" although the next vowel is "u". */
@@ -32,7 +32,8 @@ const IRREGULAR_SPELLINGS: [pattern: RegExp, replacement: string][] = [
   [/^(wa)?lakin/, '$1lākin'],
   [/^((?:wa|fa)?(?:bi|li)?)’ūl(?:[aā]’ik)/, '$1’ulā’ik'],
   [/^((?:wa|fa)?(?:bi|li)?)’ūl(?=ū$|ī$|āt|ā’)/, '$1’ul'],
-  [/(‘amr[iu]N)w$/, '$1'],
+  [/(‘amr[aiu]N?)w$/, '$1'],
+  [/^(wa)?‘amrū$/, '$1‘amru'],
   [/^majrāhā$/, 'majrēhā'],
 ];
 
@@ -71,7 +72,7 @@ function startsWithArticle([first, second]: Letter[]): boolean {
 function pronounceDefiniteNoun(letters: Letter[]): string {
   const [lam, ...noun] = letters;
   if (lam?.hasShadda) return `l${pronounceLetters(letters)}`;
-  if (lam?.vowel === 'i') return pronounceLetters(letters);
+  if (lam?.vowel === 'i') return pronounceLetters(letters).replace('l', 'l-');
   const phonemes = pronounceLetters(noun);
   return `${noun[0]?.hasShadda ? phonemes[0] : 'l'}-${phonemes}`;
 }
