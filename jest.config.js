@@ -19,9 +19,17 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  // With an empty cache, the first test of a file also compiles the React Native modules that it loads.
+  testTimeout: 120_000,
   projects: [
     { ...sharedOptions, displayName: 'logic', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
-    { ...sharedOptions, displayName: 'screens', preset: 'jest-expo/android', testMatch: ['**/*.test.tsx'] },
+    {
+      ...sharedOptions,
+      displayName: 'screens',
+      preset: 'jest-expo/android',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['<rootDir>/test/support/setup-screens.ts'],
+      testMatch: ['**/*.test.tsx'],
+    },
   ],
 };

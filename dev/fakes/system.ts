@@ -76,10 +76,7 @@ export function createFakeSystem(locale: string): FakeSystem {
     copyText: async (text) => void system.copiedTexts.push(text),
     shareText: async (text) => void system.sharedTexts.push(text),
     openUrl: async (url) => void system.openedUrls.push(url),
-    logError: (error) => {
-      system.loggedErrors.push(error);
-      console.warn(error);
-    },
+    logError: (error) => void system.loggedErrors.push(error),
   };
   return system;
 }

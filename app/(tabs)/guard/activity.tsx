@@ -1,0 +1,3 @@
+export default function ActivityRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function LimitsRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ProtectionRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TimesRoute(): null {
+  return null;
+}

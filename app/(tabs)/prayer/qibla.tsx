@@ -1,0 +1,3 @@
+export default function QiblaRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function SurahsRoute(): null {
+  return null;
+}

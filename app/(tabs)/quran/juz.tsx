@@ -1,0 +1,3 @@
+export default function JuzRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function MemorizeRoute(): null {
+  return null;
+}

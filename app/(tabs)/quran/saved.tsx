@@ -1,0 +1,3 @@
+export default function SavedRoute(): null {
+  return null;
+}

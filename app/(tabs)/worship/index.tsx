@@ -1,0 +1,3 @@
+export default function TodayRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TasbihRoute(): null {
+  return null;
+}

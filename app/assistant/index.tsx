@@ -1,0 +1,3 @@
+export default function AskRoute(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function SearchRoute(): null {
+  return null;
+}

@@ -1,0 +1,66 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { MINIMUM_TARGET_SIZE, SPACING } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/theme-provider';
+
+function TopTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+        {state.routes.map((route, routeIndex) => {
+          const isSelected = routeIndex === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name)}
+              style={styles.tab}
+            >
+              <Text variant="sectionLabel" color={isSelected ? 'primary' : 'onSurfaceVariant'}>
+                {descriptors[route.key]?.options.title}
+              </Text>
+              {isSelected && <View style={styles.underline} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+/** The sibling routes of a layout as tabs. `titles` maps each route's name to its title, in order. */
+export function TopTabs({ titles }: { titles: Record<string, string> }): ReactElement {
+  return (
+    <Tabs
+      backBehavior="none"
+      screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+      tabBar={(props) => <TopTabBar {...props} />}
+    >
+      {Object.entries(titles).map(([name, title]) => (
+        <Tabs.Screen key={name} name={name} options={{ title }} />
+      ))}
+    </Tabs>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  tabs: { paddingHorizontal: SPACING.md },
+  tab: { minHeight: MINIMUM_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
+  underline: {
+    position: 'absolute',
+    start: SPACING.md,
+    end: SPACING.md,
+    bottom: 0,
+    height: 3,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+    backgroundColor: colors.primary,
+  },
+}));

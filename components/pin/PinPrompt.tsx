@@ -1,0 +1,3 @@
+export function PinPrompt(): null {
+  return null;
+}

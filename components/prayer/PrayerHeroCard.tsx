@@ -1,0 +1,3 @@
+export function PrayerHeroCard(): null {
+  return null;
+}

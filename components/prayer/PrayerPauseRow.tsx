@@ -1,0 +1,3 @@
+export function PrayerPauseRow(): null {
+  return null;
+}

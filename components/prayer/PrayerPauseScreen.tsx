@@ -1,0 +1,5 @@
+import type { GuardRequest } from '@/types/guard';
+
+export function PrayerPauseScreen(_props: { request: Extract<GuardRequest, { type: 'prayerPause' }> }): null {
+  return null;
+}

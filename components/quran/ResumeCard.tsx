@@ -1,0 +1,3 @@
+export function ResumeCard(): null {
+  return null;
+}

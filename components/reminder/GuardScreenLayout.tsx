@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+
+interface GuardScreenLayoutProps {
+  /** The small uppercase line above the title. */
+  label: string;
+  title: string;
+  /** The buttons or hint at the bottom. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of the reminder, prayer pause and block screens. */
+export function GuardScreenLayout({ label, title, footer, children }: GuardScreenLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View style={styles.header}>
+        <Text variant="sectionLabel" align="center">
+          {label}
+        </Text>
+        <Text variant="pageTitle" role="heading" align="center">
+          {title}
+        </Text>
+      </View>
+      <View style={styles.body}>{children}</View>
+      <View style={styles.footer}>{footer}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.headerGutter },
+  header: { gap: SPACING.sm, marginTop: 36 },
+  body: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: SPACING.sm },
+  footer: { gap: SPACING.sm, marginTop: SPACING.md, marginBottom: SPACING.cardGutter },
+});

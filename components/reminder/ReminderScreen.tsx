@@ -1,0 +1,5 @@
+import type { GuardRequest } from '@/types/guard';
+
+export function ReminderScreen(_props: { request: Extract<GuardRequest, { type: 'reminder' }> }): null {
+  return null;
+}

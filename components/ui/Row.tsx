@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  /** Drawn in place of `icon`. */
+  leading?: ReactNode;
+  /** The current choice, shown at the end. */
+  value?: string;
+  /** Drawn at the end. A pressable row has a chevron unless this is given; null draws nothing. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function Row({
+  title,
+  description,
+  icon,
+  leading,
+  value,
+  trailing,
+  isDestructive,
+  style,
+  ...props
+}: RowProps): ReactElement {
+  const Container = props.onPress ? Touchable : View;
+  return (
+    <Container style={[styles.row, style]} {...props}>
+      {leading ?? (icon && <Icon name={icon} size={20} color={isDestructive ? 'error' : 'primary'} />)}
+      <View style={styles.texts}>
+        <Text variant="row" color={isDestructive ? 'error' : 'onSurface'}>
+          {title}
+        </Text>
+        {description ? <Text variant="secondary">{description}</Text> : null}
+      </View>
+      {value ? (
+        <Text variant="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing === undefined && props.onPress ? <Icon name="chevron-right" size={20} /> : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '48%', fontSize: 14 },
+});

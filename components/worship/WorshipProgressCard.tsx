@@ -1,0 +1,3 @@
+export function WorshipProgressCard(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ContentDatabase } from '@/types/content';
+
+export function createPreviewContentDatabase(): ContentDatabase {
+  return {} as ContentDatabase;
+}

@@ -1,0 +1,34 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { createPreviewApi } from './fakes/api';
+import { createPreviewContentDatabase } from './fakes/content-database';
+import { createFakePhone, type FakePhone } from './fakes/fake-phone';
+import { browserStorage } from './preview/browser-storage';
+import { PreviewRoot } from './preview/PreviewRoot';
+
+declare global {
+  interface Window {
+    /** For Playwright and the browser console. */
+    phone: FakePhone;
+  }
+}
+
+const phone = createFakePhone({
+  storage: browserStorage,
+  startMs: Date.now(),
+  readSourceMs: () => Date.now(),
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  locale: navigator.language,
+  grantedPermissions: [],
+  contentDatabase: createPreviewContentDatabase(),
+  createApi: createPreviewApi,
+});
+const routes = require.context('../app');
+
+window.phone = phone;
+phone.system.logError = console.warn;
+phone.screenGuard.openJeda();
+setInterval(phone.screenGuard.poll, 1000);
+registerRootComponent(() => <PreviewRoot phone={phone} routes={routes} />);

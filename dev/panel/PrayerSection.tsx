@@ -1,0 +1,5 @@
+import type { PanelProps } from './controls';
+
+export function PrayerSection(_props: PanelProps): null {
+  return null;
+}

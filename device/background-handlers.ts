@@ -1,0 +1,3 @@
+import type { AppServices } from '@/types/app-services';
+
+export function registerBackgroundHandlers(_services: AppServices): void {}

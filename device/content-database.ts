@@ -1,0 +1,5 @@
+import type { ContentDatabase } from '@/types/content';
+
+export function createContentDatabase(): ContentDatabase {
+  throw new Error('createContentDatabase is not implemented');
+}

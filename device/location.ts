@@ -1,0 +1,5 @@
+import type { LocationProvider } from '@/types/location';
+
+export function createLocationProvider(): LocationProvider {
+  throw new Error('createLocationProvider is not implemented');
+}

@@ -1,0 +1,5 @@
+import type { Permissions } from '@/types/permissions';
+
+export function createPermissions(): Permissions {
+  throw new Error('createPermissions is not implemented');
+}

@@ -1,0 +1,5 @@
+import type { MotionSensors } from '@/types/sensors';
+
+export function createMotionSensors(): MotionSensors {
+  throw new Error('createMotionSensors is not implemented');
+}

@@ -1,0 +1,49 @@
+import { expect, test, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { getTranslator, type Translator } from '@/services/localization/translator';
+
+const VARIANTS = [
+  { name: 'en', language: 'en', viewport: { width: 390, height: 844 } },
+  { name: 'id-small', language: 'id', viewport: { width: 360, height: 640 } },
+] as const;
+
+/** Rules about web documents and keyboards, which have no counterpart on the phone. */
+const WEB_ONLY_RULES = ['scrollable-region-focusable', 'document-title', 'html-has-lang', 'aria-hidden-focus'];
+
+interface ScreenshotFixtures {
+  page: Page;
+  t: Translator;
+  /** Writes screenshots/<variant>/<name>-light.png and -dark.png, and fails on a WCAG A or AA violation. */
+  capture(name: string): Promise<void>;
+}
+
+async function listViolations(page: Page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((options) => window.axe.run(options), {
+    runOnly: ['wcag2a', 'wcag2aa'],
+    rules: Object.fromEntries(WEB_ONLY_RULES.map((rule) => [rule, { enabled: false }])),
+  });
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+/** Declares a test that runs in English at 390×844 and in Indonesian at 360×640. */
+export function defineScreenshots(title: string, runSteps: (fixtures: ScreenshotFixtures) => Promise<void>) {
+  for (const variant of VARIANTS) {
+    test.describe(variant.name, () => {
+      test.use({ viewport: variant.viewport, locale: `${variant.language}-ID` });
+      test(title, async ({ page }) => {
+        test.slow();
+        const capture = async (name: string) => {
+          for (const colorScheme of ['dark', 'light'] as const) {
+            await page.emulateMedia({ colorScheme });
+            await page.waitForTimeout(400);
+            await page.screenshot({ path: `screenshots/${variant.name}/${name}-${colorScheme}.png` });
+            if (variant.name === 'en') expect.soft(await listViolations(page), `${name}-${colorScheme}`).toEqual([]);
+          }
+        };
+        await runSteps({ page, t: getTranslator(variant.language), capture });
+      });
+    });
+  }
+}

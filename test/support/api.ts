@@ -1,0 +1,3 @@
+export function createTestApi(_state) {
+  return {};
+}

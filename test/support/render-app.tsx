@@ -1,0 +1,28 @@
+import { act, render } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/components/app/AppProviders';
+import { GuardRoot } from '@/components/app/GuardRoot';
+
+import { createTestPhone } from './test-phone';
+
+/** Runs the timers of the next `durationMs`, and the promises and renders that follow from them. */
+export async function flushUpdates(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+/** Renders the real routes at `initialUrl`, under fake timers, and returns `phone`. */
+export async function renderApp(initialUrl = '/', phone = createTestPhone()) {
+  const wrapper = ({ children }) => <AppProviders services={phone}>{children}</AppProviders>;
+  renderRouter('app', { initialUrl, wrapper });
+  await flushUpdates();
+  return phone;
+}
+
+/** Renders GuardRoot, which shows the current request of `phone.screenGuard`. */
+export async function renderGuard(phone) {
+  jest.useFakeTimers();
+  render(<GuardRoot services={phone} />);
+  await flushUpdates();
+}
