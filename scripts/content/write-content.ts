@@ -1,6 +1,7 @@
 import type { Database } from 'better-sqlite3';
 
 import { readSourceVerses } from './quran-sources';
+import { writeSearchIndex } from './search/write-search-index';
 import { writeCities } from './write-cities';
 import { writeHadith } from './write-hadith';
 import { writeMatsurat } from './write-matsurat';
@@ -13,4 +14,5 @@ export function writeContent(database: Database): void {
   writeCities(database);
   writeHadith(database);
   writeMatsurat(database);
+  writeSearchIndex(database, verses);
 }

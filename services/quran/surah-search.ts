@@ -3,6 +3,7 @@ import { memoize, sortBy } from 'es-toolkit';
 import type { ContentDatabase, SurahRow } from '@/types/content';
 import { hasArabicLetter, normalizeDigits, splitArabicWords } from '@/utils/arabic';
 import { isWithinOneEdit } from '@/utils/edit-distance';
+import { toRomanizationKey } from '@/utils/romanization';
 
 /** Other names in common use, and Kemenag spellings that differ by more than their digraphs. */
 const ALIASES_BY_SURAH: Record<number, string[]> = {
@@ -13,7 +14,6 @@ const ALIASES_BY_SURAH: Record<number, string[]> = {
   40: ["Al-Mu'min"],
   41: ['Ha Mim Sajdah'],
   45: ['Al-Jasiyah'],
-  51: ['Az-Zariyat'],
   58: ['Al-Mujadalah'],
   67: ['Tabarak'],
   74: ['Al-Muddassir', 'Al-Muddatsir'],
@@ -30,22 +30,6 @@ const ALIASES_BY_SURAH: Record<number, string[]> = {
 const SURAH_WORD = /^(?:q\.?s\.?|s[ou]+ra[ht]?|surat?ul|chapter|سور[هة])(?:\s+|(?=\d))/;
 const LATIN_ARTICLE = /^a(?:l|n|r|s[hy]?|t[hs]?|d[hz]?|z)[\s-]+(?=\S)/;
 const MEANING_ARTICLE = /^(?:the|para|nabi)\s+/;
-/** Maps the English, Indonesian and South Asian romanizations of a sound to one spelling. */
-const SOUND_REPLACEMENTS: [RegExp, string][] = [
-  [/[^a-z]/g, ''],
-  [/ee/g, 'i'],
-  [/oo|ou/g, 'u'],
-  [/o/g, 'a'],
-  [/s[hy]/g, 's'],
-  [/t[hs]/g, 't'],
-  [/d[hz]/g, 'd'],
-  [/gh/g, 'g'],
-  [/q|kh/g, 'k'],
-  [/w/g, 'u'],
-  [/y/g, 'i'],
-  [/(.)\1+/g, '$1'],
-  [/ah$/, 'a'],
-];
 
 /** How well a surah matches; lower is better. */
 const MatchRank = { name: 0, meaning: 1, namePrefix: 2, meaningWord: 3, misspelledName: 4, namePart: 5 } as const;
@@ -66,7 +50,7 @@ function listNameKeys(name: string): string[] {
   }
   const text = normalizeText(name);
   return [text, text.replace(LATIN_ARTICLE, ''), text.replace(LATIN_ARTICLE, 'al')]
-    .map((form) => SOUND_REPLACEMENTS.reduce((key, [pattern, letters]) => key.replace(pattern, letters), form))
+    .map(toRomanizationKey)
     .filter((key) => key !== '');
 }
 

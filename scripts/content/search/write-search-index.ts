@@ -1,0 +1,198 @@
+import type { Database } from 'better-sqlite3';
+import { countBy, groupBy, mapValues, round, uniq } from 'es-toolkit';
+
+import { formatVerseReference } from '@/services/quran/verse-reference';
+import { HADITH_ID_OFFSET, type StoredExpansion } from '@/services/search/search-index';
+import { isStopWord } from '@/services/search/stop-words';
+import {
+  formatNearExpression,
+  getTopicTerm,
+  type SearchLanguage,
+  splitWords,
+  type WordTerms,
+} from '@/services/search/text-analysis';
+import { toRomanizationKey } from '@/utils/romanization';
+
+import type { SourceVerse } from '../quran-sources';
+import { readTopics, SEARCH_LANGUAGES, type Topic, type TopicName } from './lexicon';
+import { learnTermTranslations } from './term-translations';
+import { buildVocabulary, type Vocabulary } from './vocabulary';
+
+const SCHEMA = `
+  CREATE VIRTUAL TABLE search_index USING fts5(terms, content = '', tokenize = "ascii tokenchars ':_'");
+  CREATE TABLE search_document (id INTEGER PRIMARY KEY, prior REAL NOT NULL);
+  CREATE TABLE search_romanization (id INTEGER PRIMARY KEY, romanization_key TEXT NOT NULL);
+  CREATE TABLE search_word (
+    language TEXT NOT NULL, word TEXT NOT NULL, stem TEXT NOT NULL, root TEXT NOT NULL, frequency INTEGER NOT NULL,
+    PRIMARY KEY (language, word)
+  ) WITHOUT ROWID;
+  CREATE TABLE search_term (
+    term TEXT PRIMARY KEY, root TEXT NOT NULL, document_count INTEGER NOT NULL, words TEXT NOT NULL, translations TEXT NOT NULL
+  ) WITHOUT ROWID;
+  CREATE TABLE search_topic (id INTEGER PRIMARY KEY, verse_ids TEXT NOT NULL, expansions TEXT NOT NULL);
+  CREATE TABLE search_topic_name (
+    first_term TEXT NOT NULL, terms TEXT NOT NULL, topic_id INTEGER NOT NULL, PRIMARY KEY (first_term, terms, topic_id)
+  ) WITHOUT ROWID;
+`;
+
+/** BM25 favours short documents more than suits verses, of which the shortest are fragments of a sentence. */
+const LENGTH_PRIOR_EXPONENT = 0.2;
+const TYPICAL_ENGLISH_WORD_COUNT = 25;
+/** A verse that many topics list is a well-known one. */
+const TOPIC_COUNT_PRIOR_WEIGHT = 0.15;
+/** A topic name that more documents contain is too general to stand in for the topic's other names. */
+const MAXIMUM_EXPANSION_DOCUMENT_COUNT = 400;
+
+interface SearchDocument {
+  id: number;
+  words: Record<SearchLanguage, string[]>;
+}
+
+type Vocabularies = Record<SearchLanguage, Vocabulary>;
+
+function readDocuments(database: Database, verses: SourceVerse[]): SearchDocument[] {
+  const hadiths = database
+    .prepare<[], Record<SearchLanguage, string> & { documentId: number }>(
+      `SELECT id + ${HADITH_ID_OFFSET} AS documentId, text_ar AS ar,
+         concat_ws(' ', title_en, title_en, narrator_en, trans_en) AS en,
+         concat_ws(' ', title_id, title_id, narrator_id, trans_id) AS id
+       FROM hadith ORDER BY hadith.id`,
+    )
+    .all();
+  const verseTexts = verses.map((verse, index) => ({
+    documentId: index + 1,
+    en: verse.english,
+    id: `${verse.indonesian} ${verse.revisedIndonesian}`,
+    ar: verse.imlai,
+  }));
+  return [...verseTexts, ...hadiths].map(({ documentId, ...texts }) => ({
+    id: documentId,
+    words: mapValues(texts, splitWords),
+  }));
+}
+
+function lookUpTerms(words: string[], vocabulary: Vocabulary): WordTerms[] {
+  return words.flatMap((word) => vocabulary.get(word) ?? []);
+}
+
+function listTopicTerms({ words, language }: TopicName, vocabularies: Vocabularies): string[] {
+  return lookUpTerms(
+    words.filter((word) => !isStopWord(word, language)),
+    vocabularies[language],
+  ).map(getTopicTerm);
+}
+
+/** Indexes each language's stems and then its roots, both in the order of the text, so that phrases match in either. */
+function writeDocuments(
+  database: Database,
+  documents: SearchDocument[],
+  vocabularies: Vocabularies,
+  topicVerseIds: number[],
+): void {
+  const insertTerms = database.prepare('INSERT INTO search_index (rowid, terms) VALUES (?, ?)');
+  const insertDocument = database.prepare('INSERT INTO search_document VALUES (?, ?)');
+  const topicCounts = countBy(topicVerseIds, (id) => id);
+  for (const { id, words } of documents) {
+    const terms = SEARCH_LANGUAGES.flatMap((language) => {
+      const wordTerms = lookUpTerms(words[language], vocabularies[language]);
+      return [
+        ...wordTerms.map(({ stem }) => stem),
+        ...wordTerms.filter(({ stem, root }) => root !== stem).map(({ root }) => root),
+      ];
+    });
+    insertTerms.run(id, terms.join(' '));
+    const lengthPrior = (words.en.length / TYPICAL_ENGLISH_WORD_COUNT) ** LENGTH_PRIOR_EXPONENT;
+    insertDocument.run(
+      id,
+      round(lengthPrior * (1 + TOPIC_COUNT_PRIOR_WEIGHT * Math.log2(1 + (topicCounts[id] ?? 0))), 3),
+    );
+  }
+  database.exec(`INSERT INTO search_index (search_index) VALUES ('optimize')`);
+}
+
+function createDocumentCounter(database: Database): (expression: string) => number {
+  const statement = database.prepare<[string], number>('SELECT count(*) FROM search_index(?)').pluck();
+  return (expression) => statement.get(expression) ?? 0;
+}
+
+function writeVocabularies(database: Database, documents: SearchDocument[], vocabularies: Vocabularies): void {
+  const insertWord = database.prepare('INSERT INTO search_word VALUES (@language, @word, @stem, @root, @frequency)');
+  const insertTerm = database.prepare('INSERT INTO search_term VALUES (?, ?, ?, ?, ?)');
+  const countDocuments = createDocumentCounter(database);
+  const translationsByTerm = learnTermTranslations(
+    documents.map(({ words }) =>
+      SEARCH_LANGUAGES.flatMap((language) => listTopicTerms({ language, words: words[language] }, vocabularies)),
+    ),
+  );
+
+  const entries = SEARCH_LANGUAGES.flatMap((language) =>
+    [...vocabularies[language]].map(([word, entry]) => ({ language, word, ...entry })),
+  );
+  entries.forEach((entry) => insertWord.run(entry));
+
+  const termEntries = entries.flatMap((entry) => uniq([entry.stem, entry.root]).map((term) => ({ term, ...entry })));
+  for (const [term, group] of Object.entries(groupBy(termEntries, (entry) => entry.term))) {
+    const translations = (translationsByTerm.get(term) ?? []).map(
+      ({ term: translation, similarity }): StoredExpansion => [
+        `"${translation}"`,
+        countDocuments(`"${translation}"`),
+        similarity,
+      ],
+    );
+    const words = group.filter(({ word, language }) => !isStopWord(word, language)).map(({ word }) => word);
+    insertTerm.run(term, group[0]?.root, countDocuments(`"${term}"`), words.join(' '), JSON.stringify(translations));
+  }
+}
+
+function writeTopics(database: Database, topics: (Topic & { verseIds: number[] })[], vocabularies: Vocabularies): void {
+  const insertTopic = database.prepare('INSERT INTO search_topic VALUES (?, ?, ?)');
+  const insertName = database.prepare('INSERT OR IGNORE INTO search_topic_name VALUES (?, ?, ?)');
+  const countDocuments = createDocumentCounter(database);
+
+  topics.forEach(({ names, verseIds }, topicId) => {
+    const termLists = names.map((name) => uniq(listTopicTerms(name, vocabularies))).filter((terms) => terms.length > 0);
+    for (const terms of termLists) insertName.run(terms.toSorted()[0], JSON.stringify(terms.toSorted()), topicId);
+    const expansions = uniq(termLists.map((terms) => formatNearExpression(terms, terms.length + 1)))
+      .map((expression): StoredExpansion => [expression, countDocuments(expression), 1])
+      .filter(([, documentCount]) => documentCount > 0 && documentCount <= MAXIMUM_EXPANSION_DOCUMENT_COUNT);
+    insertTopic.run(topicId, JSON.stringify(verseIds), JSON.stringify(expansions));
+  });
+}
+
+function writeRomanizations(database: Database): void {
+  database.function('to_romanization_key', toRomanizationKey);
+  database.exec('INSERT INTO search_romanization SELECT id, to_romanization_key(translit) FROM ayah');
+}
+
+/** Creates the search tables. The ayah and hadith tables must be filled first. */
+export function writeSearchIndex(database: Database, verses: SourceVerse[]): void {
+  const verseIdsByKey = new Map(verses.map((verse, index) => [formatVerseReference(verse), index + 1]));
+  const topics = readTopics().map((topic) => ({
+    ...topic,
+    verseIds: uniq(topic.verseKeys).flatMap((key) => verseIdsByKey.get(key) ?? []),
+  }));
+  const documents = readDocuments(database, verses);
+  const buildLanguageVocabulary = (language: SearchLanguage): Vocabulary => {
+    const names = topics.flatMap((topic) => topic.names).filter((name) => name.language === language);
+    return buildVocabulary(
+      [...documents.flatMap(({ words }) => words[language]), ...names.flatMap(({ words }) => words)],
+      language,
+    );
+  };
+  const vocabularies = {
+    en: buildLanguageVocabulary('en'),
+    id: buildLanguageVocabulary('id'),
+    ar: buildLanguageVocabulary('ar'),
+  };
+
+  database.exec(SCHEMA);
+  writeDocuments(
+    database,
+    documents,
+    vocabularies,
+    topics.flatMap(({ verseIds }) => verseIds),
+  );
+  writeVocabularies(database, documents, vocabularies);
+  writeTopics(database, topics, vocabularies);
+  writeRomanizations(database);
+}

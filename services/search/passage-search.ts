@@ -1,0 +1,38 @@
+import type { ContentDatabase } from '@/types/content';
+
+import { findHadith, type HadithResult } from './hadith-search';
+import { runVerseSearch, type SearchOptions, type VerseResult } from './verse-search';
+
+/** A passage is a real match when it covers this share of the question by its text, or by a topic that lists it. */
+const MINIMUM_TEXT_COVERAGE = 0.55;
+const MINIMUM_TOPIC_COVERAGE = 0.25;
+/** Verses keep the larger share of the places, unless the question asks for hadith. */
+const HADITH_SHARE = 0.4;
+const REQUESTED_HADITH_SHARE = 0.6;
+const HADITH_REQUEST = /\b(?:hadi[st]|sunn?ah)|حديث/i;
+
+export type Passage = ({ kind: 'verse' } & VerseResult) | ({ kind: 'hadith' } & HadithResult);
+
+/** Returns the verses and then the hadith that best answer `question`; none when nothing really matches it. */
+export async function searchPassages(
+  database: ContentDatabase,
+  question: string,
+  options: SearchOptions,
+): Promise<Passage[]> {
+  const search = await runVerseSearch(database, question, options);
+  const verses = search.verses.filter(
+    ({ textCoverage, topicCoverage }) =>
+      textCoverage >= MINIMUM_TEXT_COVERAGE || topicCoverage >= MINIMUM_TOPIC_COVERAGE,
+  );
+  const hadithMatches = search.plan ? await findHadith(database, search.plan, options) : [];
+
+  const hadithShare = HADITH_REQUEST.test(question) ? REQUESTED_HADITH_SHARE : HADITH_SHARE;
+  const hadithLimit = Math.max(Math.floor(options.limit * hadithShare), options.limit - verses.length);
+  const hadiths = hadithMatches
+    .filter(({ textCoverage }) => textCoverage >= MINIMUM_TEXT_COVERAGE)
+    .slice(0, hadithLimit);
+  return [
+    ...verses.slice(0, options.limit - hadiths.length).map((verse) => ({ kind: 'verse' as const, ...verse })),
+    ...hadiths.map((hadith) => ({ kind: 'hadith' as const, ...hadith })),
+  ];
+}
