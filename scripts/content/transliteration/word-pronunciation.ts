@@ -24,7 +24,7 @@ const WASL_WITH_KASRA = /^(bn|sm|mru|θn|mšū|qḍū|mḍū|’tū|rmū|hdū)/;
 
 /** Words that are not pronounced as they are spelled. Each pattern applies to the phonemes, without the wasl vowel. */
 const IRREGULAR_SPELLINGS: [pattern: RegExp, replacement: string][] = [
-  [/^((?:’a)?(?:wa|fa)?(?:bi|ta|li|’ā)?)l-?lah(?=[aiu]?$|umma$)/, '$1llāh'],
+  [/^((?:’a)?(?:wa|fa)?(?:bi|ta|li|wa|’ā)?)l-?lah(?=[aiu]?$|umma$)/, '$1llāh'],
   [/r-raḥman/, 'r-raḥmān'],
   [/^((?:wa|fa|bi|li|’a)*(?:l-)?)’ilah/, '$1’ilāh'],
   [/^((?:’a)?(?:wa|fa)?(?:bi|li|la|ka)?)ha(?=ð(?:ā|ihi|āni|ayni)$|kaðā$|’ulā’i$)/, '$1hā'],
