@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { createPreviewApi } from './fakes/api';
 import { createPreviewContentDatabase } from './fakes/content-database';
 import { createFakePhone, type FakePhone } from './fakes/fake-phone';
+import { connectBrowserMedia } from './preview/browser-media';
 import { browserStorage } from './preview/browser-storage';
 import { PreviewRoot } from './preview/PreviewRoot';
 
@@ -28,6 +29,7 @@ const phone = createFakePhone({
 const routes = require.context('../app');
 
 window.phone = phone;
+connectBrowserMedia(phone);
 phone.system.logError = console.warn;
 phone.screenGuard.openJeda();
 setInterval(phone.screenGuard.poll, 1000);

@@ -1,4 +1,4 @@
-import type { AyahRow, ContentDatabase, JuzRow, SurahRow } from '@/types/content';
+import type { AyahRow, ContentDatabase, SurahRow } from '@/types/content';
 
 import { getAyahCount, type VerseReference } from './verse-reference';
 
@@ -31,10 +31,6 @@ export async function getSurah(database: ContentDatabase, surah: number): Promis
   const [row] = await database.queryRows<SurahRow>('SELECT * FROM surah WHERE number = ?', [surah]);
   if (!row) throw new Error(`surah ${surah} is not in the content database`);
   return row;
-}
-
-export function listJuz(database: ContentDatabase): Promise<JuzRow[]> {
-  return database.queryRows('SELECT * FROM juz ORDER BY number');
 }
 
 export function listVerses(database: ContentDatabase, { surah, fromAyah, toAyah }: VerseRange): Promise<AyahRow[]> {

@@ -4,6 +4,8 @@ import { defineRecord } from '@/services/storage/records';
 
 import { isSameVerse, isValidVerse, type VerseReference } from './verse-reference';
 
+const VERSE_COUNT = 6236;
+
 const verseSchema = object({ surah: number().required(), ayah: number().required() }).test(
   'verse',
   '${path} is not a verse of the Qur’an',
@@ -13,12 +15,17 @@ const verseSchema = object({ surah: number().required(), ayah: number().required
 const lastReadSchema = verseSchema.shape({ updatedAt: number().required() }).nullable().defined();
 const bookmarkSchema = verseSchema.shape({ createdAt: number().required() });
 
+export type LastRead = NonNullable<InferType<typeof lastReadSchema>>;
 export type Bookmark = InferType<typeof bookmarkSchema>;
 
 export const lastReadRecord = defineRecord('lastRead', lastReadSchema, null);
 
 /** Newest first. A verse appears at most once. */
-export const bookmarksRecord = defineRecord('bookmarks', array(bookmarkSchema.required()).required(), []);
+export const bookmarksRecord = defineRecord(
+  'bookmarks',
+  array(bookmarkSchema.required()).max(VERSE_COUNT).required(),
+  [],
+);
 
 export function removeBookmark(bookmarks: Bookmark[], verse: VerseReference): Bookmark[] {
   return bookmarks.filter((bookmark) => !isSameVerse(bookmark, verse));

@@ -1,0 +1,30 @@
+import type { ContentDatabase, JuzRow } from '@/types/content';
+
+import { getAyahCount, getPreviousVerse, SURAH_COUNT, type VerseReference } from './verse-reference';
+
+const LAST_VERSE = { surah: SURAH_COUNT, ayah: getAyahCount(SURAH_COUNT) };
+
+export interface JuzSummary {
+  number: number;
+  firstVerse: VerseReference;
+  lastVerse: VerseReference;
+  /** The first two words, by which a juz is traditionally named. */
+  openingWords: string;
+}
+
+export async function listJuzSummaries(database: ContentDatabase): Promise<JuzSummary[]> {
+  const rows = await database.queryRows<JuzRow & { opening_words: string }>(
+    `SELECT number, surah, ayah, group_concat(text_ar, ' ' ORDER BY word_index) AS opening_words
+     FROM juz JOIN word USING (surah, ayah) WHERE word_index <= 2 GROUP BY number ORDER BY number`,
+  );
+  return rows.map(({ number, surah, ayah, opening_words }, index) => {
+    const nextJuz = rows[index + 1];
+    return {
+      number,
+      firstVerse: { surah, ayah },
+      lastVerse: (nextJuz && getPreviousVerse(nextJuz)) ?? LAST_VERSE,
+      // The hizb and pause marks are not part of the name.
+      openingWords: opening_words.replace(/ ?[\u06d6-\u06db\u06de]/g, '').trim(),
+    };
+  });
+}
