@@ -1,4 +1,68 @@
 import type { quran as source } from '@/locales/en/quran';
 import type { Translation } from '@/locales/translation';
 
-export const quran: Translation<typeof source> = {};
+export const quran: Translation<typeof source> = {
+  verseCount_other: '{{count}} ayat',
+  revelation: { meccan: 'Makkiyah', medinan: 'Madaniyah' },
+  startReading: 'Mulai membaca',
+  openReader: 'Baca Al-Qur’an',
+  browseSurahs: 'Lihat semua surah',
+  surahs: {
+    search: 'Nama, nomor, atau arti surah',
+    searchVerses: 'Cari di dalam ayat',
+    searchVersesFor: 'Cari “{{query}}” di dalam ayat',
+    noMatchTitle: 'Surah tidak ditemukan',
+    noMatchBody: 'Coba nama seperti Yasin atau nomor 1 sampai 114, atau cari di dalam ayat.',
+  },
+  juz: { title: 'Juz {{number}}', range: '{{first}}\ns.d. {{last}}' },
+  lastRead: {
+    title: 'Terakhir dibaca',
+    mark: 'Tandai terakhir dibaca',
+    marked: '{{verse}} ditandai terakhir dibaca',
+    hint: 'Tekan lama sebuah ayat untuk menandai bacaan terakhir.',
+    position: 'Ayat {{ayah}} dari {{ayahCount}}',
+    resume: 'Lanjutkan {{verse}}',
+  },
+  bookmarks: {
+    title: 'Ayat tersimpan',
+    add: 'Simpan ayat {{verse}}',
+    remove: 'Hapus {{verse}} dari simpanan',
+    removed: '{{verse}} dihapus dari simpanan',
+    emptyTitle: 'Belum ada ayat tersimpan',
+    emptyBody: 'Ketuk ikon penanda di samping ayat untuk menyimpannya di sini.',
+  },
+  reader: {
+    position: 'Juz {{juz}} · Hal. {{page}}',
+    sajda: 'Ayat sajdah',
+    previous: 'Sebelumnya',
+    next: 'Berikutnya',
+    notFound: 'Tidak ada ayat dengan nomor itu',
+  },
+  menu: {
+    open: 'Pilihan lain untuk {{verse}}',
+    memorize: 'Hafalkan',
+    copy: 'Salin',
+    copied: 'Ayat disalin',
+    shareFailed: 'Belum berhasil. Silakan coba lagi.',
+  },
+  goTo: {
+    title: 'Lompat ke ayat',
+    label: 'Nomor ayat',
+    hint: '{{minimum}} sampai {{maximum}}',
+    invalid: 'Masukkan angka {{minimum}} sampai {{maximum}}',
+    action: 'Buka',
+  },
+  options: {
+    title: 'Pengaturan baca',
+    textSection: 'Teks',
+    audioSection: 'Audio',
+    arabicSize: 'Ukuran teks',
+    isWordByWord: 'Per kata',
+    showsTransliteration: 'Teks Latin',
+    showsTranslation: 'Terjemahan',
+    translationLanguage: 'Bahasa terjemahan',
+    translators: { en: 'Saheeh International', id: 'Kementerian Agama RI' },
+    continuesToNextSurah: 'Lanjut ke surah berikutnya',
+    more: 'Pengaturan lainnya',
+  },
+};

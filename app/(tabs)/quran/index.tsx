@@ -1,3 +1,7 @@
-export default function SurahsRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { SurahsTab } from '@/components/quran/SurahsTab';
+
+export default function SurahsRoute(): ReactElement {
+  return <SurahsTab />;
 }

@@ -1,3 +1,7 @@
-export default function JuzRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { JuzTab } from '@/components/quran/JuzTab';
+
+export default function JuzRoute(): ReactElement {
+  return <JuzTab />;
 }

@@ -1,3 +1,7 @@
-export default function SavedRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { SavedTab } from '@/components/quran/SavedTab';
+
+export default function SavedRoute(): ReactElement {
+  return <SavedTab />;
 }

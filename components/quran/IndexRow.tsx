@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ArabicText } from '@/components/ui/ArabicText';
+import { Row } from '@/components/ui/Row';
+import { StarBadge } from '@/components/ui/StarBadge';
+import { SPACING } from '@/constants/layout';
+import type { VerseReference } from '@/services/quran/verse-reference';
+
+import { openReader } from './reader-route';
+
+interface IndexRowProps {
+  number: number;
+  title: string;
+  description: string;
+  arabicTitle: string;
+  verse: VerseReference;
+}
+
+/** A surah or a juz in its list. It opens the reader at `verse`. */
+export function IndexRow({ number, title, description, arabicTitle, verse }: IndexRowProps): ReactElement {
+  return (
+    <Row
+      aria-label={`${number}. ${title}, ${description}`}
+      leading={<StarBadge number={number} />}
+      title={title}
+      description={description}
+      trailing={
+        <ArabicText size={23} color="primary" style={styles.arabicTitle}>
+          {arabicTitle}
+        </ArabicText>
+      }
+      onPress={() => openReader(verse)}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.cardGutter, paddingVertical: SPACING.sm },
+  arabicTitle: { maxWidth: '45%', paddingHorizontal: SPACING.xs },
+});

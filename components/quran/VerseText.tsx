@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import { usePlayingWord, usePlayWord } from '@/hooks/audio-store';
+import { usePreferences } from '@/hooks/preferences-provider';
+import type { ReaderVerse } from '@/services/quran/quran-content';
+import type { ReaderSettings } from '@/services/quran/reader-settings';
+import { isSameVerse } from '@/services/quran/verse-reference';
+import { getTranslation } from '@/services/quran/verse-text';
+
+import { VerseWords } from './VerseWords';
+
+interface VerseTextProps {
+  verse: ReaderVerse;
+  settings: ReaderSettings;
+  onLongPress?: () => void;
+}
+
+/** The Arabic, the transliteration and the translation of a verse, as `settings` arrange them. */
+export function VerseText({ verse, settings, onLongPress }: VerseTextProps): ReactElement {
+  const { translationLanguage } = usePreferences();
+  const playingWord = usePlayingWord();
+  const playWord = usePlayWord();
+  // The Latin text follows the Arabic size at a third of its rate: 15 at the default, 20 at the largest.
+  const fontSize = Math.round(5 + settings.arabicSize / 3);
+  const latinStyle = { fontSize, lineHeight: Math.round(fontSize * 1.5) };
+
+  return (
+    <View style={styles.texts}>
+      <VerseWords
+        verse={verse}
+        arabicSize={settings.arabicSize}
+        isWordByWord={settings.isWordByWord}
+        playingWordIndex={playingWord && isSameVerse(playingWord, verse) ? playingWord.wordIndex : null}
+        onPressWord={(wordIndex) => playWord({ surah: verse.surah, ayah: verse.ayah, wordIndex })}
+        onLongPress={onLongPress}
+      />
+      {settings.showsTransliteration && !settings.isWordByWord && (
+        <Text color="primary" style={latinStyle}>
+          {verse.translit}
+        </Text>
+      )}
+      {settings.showsTranslation && <Text style={latinStyle}>{getTranslation(verse, translationLanguage)}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { gap: SPACING.sm } });
