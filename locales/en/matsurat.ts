@@ -1,1 +1,20 @@
-export const matsurat = {};
+export const matsurat = {
+  title: 'Al-Ma’tsurat',
+  periods: {
+    morning: { name: 'Morning', time: 'After Fajr', title: 'Morning Al-Ma’tsurat' },
+    evening: { name: 'Evening', time: 'After Asr', title: 'Evening Al-Ma’tsurat' },
+  },
+  editions: { sughra: 'Sughra', kubra: 'Kubra' },
+  resume: 'Continue reading',
+  markDone: 'Tap to mark done',
+  contents: 'Contents',
+  position: '{{index}} of {{total}}',
+  verseReference: 'Qur’an {{reference}}',
+  repeat_one: 'Read once',
+  repeat_other: 'Read {{count}} times',
+  counter: 'Count a reading: {{tapCount}} of {{repeatCount}}',
+  tapHint: 'Tap after each reading',
+  previous: 'Previous',
+  next: 'Next',
+  finished: { title: 'Alhamdulillah', body: '{{title}} is done. May Allah accept it.', readAgain: 'Read again' },
+};

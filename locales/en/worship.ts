@@ -1,1 +1,31 @@
-export const worship = {};
+export const worship = {
+  progress: '{{doneCount}} of {{totalCount}}',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  backToToday: 'Back to today',
+  prayers: 'Prayers',
+  excused: {
+    label: 'Excused',
+    hint: 'For menstruation, childbirth or another excuse',
+    note: 'This day is excused, so nothing counts as missed. You can still tick what you do.',
+  },
+  practices: {
+    title: 'My practices',
+    empty: 'Add your first practice',
+    emptyBody: 'A small deed, kept up every day.',
+    noneOnDate: 'Your practices began after this day.',
+    add: 'Add a practice',
+    edit: 'Edit practice',
+    options: 'Options for {{title}}',
+    deleted: '“{{title}}” deleted',
+    limitReached: 'The list holds up to {{maximum}} practices. Delete one to make room.',
+    field: 'Name',
+    hint: 'Up to {{maximum}} characters',
+    errors: {
+      required: 'Give the practice a name.',
+      max: 'Use {{maximum}} characters or fewer.',
+      duplicate: 'This practice is already on your list.',
+    },
+    suggestions: { dhuha: 'Dhuha prayer', quran: 'Read one page', charity: 'Give charity', witr: 'Witr prayer' },
+  },
+};

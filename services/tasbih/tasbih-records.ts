@@ -1,0 +1,37 @@
+import { number, object, string, type InferType } from 'yup';
+
+import { defineRecord, localDateSchema } from '@/services/storage/records';
+
+export const TASBIH_PHRASE_IDS = ['tasbih', 'tahmid', 'takbir', 'tahlil', 'istighfar', 'salawat'] as const;
+export type TasbihPhraseId = (typeof TASBIH_PHRASE_IDS)[number];
+
+export const MAXIMUM_TARGET = 9999;
+
+export const targetSchema = number().integer().min(1).max(MAXIMUM_TARGET).required();
+
+const countSchema = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).required();
+
+const tasbihSchema = object({
+  phraseId: string().oneOf(TASBIH_PHRASE_IDS).required(),
+  target: targetSchema,
+  counts: object({
+    tasbih: countSchema,
+    tahmid: countSchema,
+    takbir: countSchema,
+    tahlil: countSchema,
+    istighfar: countSchema,
+    salawat: countSchema,
+  }).required(),
+  /** The taps of all phrases on the latest date that had any. */
+  dayTotal: object({ date: localDateSchema, count: countSchema }).nullable().defined(),
+}).required();
+
+export type Tasbih = InferType<typeof tasbihSchema>;
+
+/** The counts and the day's total share a record, so that a tap changes both in one write. */
+export const tasbihRecord = defineRecord('tasbih', tasbihSchema, {
+  phraseId: 'tasbih',
+  target: 33,
+  counts: { tasbih: 0, tahmid: 0, takbir: 0, tahlil: 0, istighfar: 0, salawat: 0 },
+  dayTotal: null,
+});
