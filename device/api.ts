@@ -1,5 +1,6 @@
+import { createApiClient } from '@/services/api/api-client';
 import type { ApiClient } from '@/types/api';
 
 export function createApi(): ApiClient {
-  throw new Error('createApi is not implemented');
+  return createApiClient(process.env.EXPO_PUBLIC_API_URL);
 }
