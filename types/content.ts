@@ -10,6 +10,7 @@ export type TranslationLanguage = 'en' | 'id';
 
 /** The contents of assets/generated/content-manifest.json, which identifies one build of content.db. */
 export interface ContentManifest {
+  /** The file's MD5, in hexadecimal. */
   contentHash: string;
   byteCount: number;
 }

@@ -6,8 +6,6 @@ import Database from 'better-sqlite3';
 
 import type { ContentManifest } from '@/types/content';
 
-const HASH_LENGTH = 16;
-
 interface BuildOptions {
   outputDirectory: string;
   /** Every file that the output depends on. */
@@ -19,10 +17,11 @@ interface BuildManifest extends ContentManifest {
   inputHash: string;
 }
 
+/** MD5, because expo-file-system can calculate it on the phone to verify the installed copy. */
 function hashFiles(filePaths: string[]): string {
-  const hash = createHash('sha256');
+  const hash = createHash('md5');
   for (const filePath of [...filePaths].sort()) hash.update(readFileSync(filePath));
-  return hash.digest('hex').slice(0, HASH_LENGTH);
+  return hash.digest('hex');
 }
 
 function formatManifest(databasePath: string, inputHash: string): string {
