@@ -1,3 +1,40 @@
-export function PinPrompt(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { Modal } from 'react-native';
+
+import { Page } from '@/components/ui/Page';
+import { useObservableValue } from '@/hooks/observable-value';
+import { usePinPrompt } from '@/hooks/pin-prompt-provider';
+import { useTranslation } from '@/hooks/preferences-provider';
+
+import { ForgotPin } from './ForgotPin';
+import { PinEntryForm } from './PinEntryForm';
+
+function OpenPinPrompt(): ReactElement {
+  const { closePrompt } = usePinPrompt();
+  const { t } = useTranslation();
+  const [isRecovering, setIsRecovering] = useState(false);
+  const title = isRecovering ? t('pin.forgot.action') : t('pin.title');
+  const goBack = (): void => (isRecovering ? setIsRecovering(false) : closePrompt(false));
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={goBack}
+    >
+      <Page title={title} onBack={goBack}>
+        {isRecovering ? (
+          <ForgotPin onReset={() => closePrompt(true)} />
+        ) : (
+          <PinEntryForm onAccepted={() => closePrompt(true)} onForgotPin={() => setIsRecovering(true)} />
+        )}
+      </Page>
+    </Modal>
+  );
+}
+
+/** Shows the keypad for `requestPinEntry`. It is a modal and not a route, so that it covers an open dialog. */
+export function PinPrompt(): ReactElement | null {
+  return useObservableValue(usePinPrompt().isOpen) ? <OpenPinPrompt /> : null;
 }

@@ -1,1 +1,72 @@
-export const pin = {};
+export const pin = {
+  title: 'PIN',
+  deleteDigit: 'Delete the last digit',
+  digitsEntered: '{{digitCount}} of {{length}} digits entered',
+  startOver: 'Start over',
+  enter: { title: 'Enter your PIN', description: 'This change is locked with the PIN.' },
+  lockout: { title: 'Too many wrong tries', description: 'You can try again in' },
+  choose: { title: 'Choose a new PIN', description: 'Six digits that your family will not guess. Avoid birthdays.' },
+  confirm: { title: 'Enter it once more', description: 'Type the same six digits, so that we know they are right.' },
+  errors: {
+    format: 'A PIN has exactly 6 digits.',
+    repeated: 'The same digit six times is too easy to guess.',
+    ascending: 'Digits in a row are too easy to guess.',
+    mismatch: 'That is not the same PIN. Try again, or start over.',
+    wrong_one: 'Wrong PIN. One more try before a 5-minute wait.',
+    wrong_other: 'Wrong PIN. {{count}} tries left.',
+  },
+  set: { title: 'Set a PIN', description: 'Locks protection, limits and your account' },
+  change: 'Change PIN',
+  saved: 'The new PIN is saved.',
+  lockNow: { title: 'Lock now', description: 'The PIN was just entered, so changes are open for a moment' },
+  remove: {
+    title: 'Remove PIN',
+    question: 'Remove the PIN?',
+    description: 'Anyone who holds this phone will be able to turn off protection and change the limits.',
+    action: 'Remove',
+    done: 'The PIN is removed.',
+  },
+  recovery: {
+    title: 'Recovery email',
+    notLinked: 'Not linked, so a forgotten PIN cannot be reset',
+    offerTitle: 'Your PIN is set. What if you forget it?',
+    offerDescription:
+      'Link your email, and Jeda can send you a code to reset the PIN. Without it, the only way out is to clear Jeda’s data.',
+    linkedTitle: 'Your email is linked',
+    linkedDescription: 'If you forget the PIN, the code to reset it goes to {{email}}.',
+    warning: 'Choose an inbox that cannot be opened on this phone',
+    warningDetail: 'Whoever can read the code can reset the PIN.',
+    link: 'Link {{email}}',
+    signIn: 'Sign in and link',
+    otherEmail: 'Use another email',
+    unlink: 'Unlink',
+    skip: 'Not now',
+  },
+  forgot: {
+    action: 'Forgot PIN',
+    sendCode: 'Send the code',
+    signIn: 'Sign in',
+    available: {
+      title: 'Reset by email',
+      description: 'We will send a new code to {{email}}. Choose a new PIN, then enter that code.',
+    },
+    signedOut: {
+      title: 'Sign in first',
+      description: 'This PIN can be reset only by {{email}}. Sign in with that email to continue.',
+    },
+    otherAccount: {
+      title: 'This account cannot reset the PIN',
+      description: 'Only {{email}}, which was linked while the PIN was known, can reset it.',
+    },
+    unlinked: {
+      title: 'No email is linked',
+      description: 'No account was linked while the PIN was known, so it cannot be reset.',
+    },
+    clearData: {
+      title: 'The only way out is to clear Jeda’s data',
+      withoutAccess: 'Without that email, the only way out is to clear Jeda’s data',
+      description:
+        'This erases the PIN together with every limit, bookmark and record. You can do it on Jeda’s page in the phone’s Settings.',
+    },
+  },
+};

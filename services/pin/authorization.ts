@@ -1,4 +1,10 @@
 import type { AppServices } from '@/types/app-services';
+import { MINUTE_MS } from '@/utils/local-date';
+import { defineSingleton } from '@/utils/singleton';
+
+import { getPinChanges, readStoredPin } from './pin-storage';
+
+export const AUTHORIZATION_DURATION_MS = 2 * MINUTE_MS;
 
 export class AuthorizationRequiredError extends Error {
   constructor() {
@@ -6,5 +12,34 @@ export class AuthorizationRequiredError extends Error {
   }
 }
 
+/** The deadline is on the monotonic clock and only in memory, so a clock change cannot extend it and a restart ends it. */
+const getAuthorization = defineSingleton((services: AppServices) => {
+  services.lifecycle.subscribe((isForeground) => {
+    if (!isForeground) endAuthorization(services);
+  });
+  return { untilElapsedMs: 0 };
+});
+
+function setDeadline(services: AppServices, untilElapsedMs: number): void {
+  getAuthorization(services).untilElapsedMs = untilElapsedMs;
+  getPinChanges(services).emit();
+}
+
+/** Only for the PIN services, once the user has proved that they know the PIN. It has no effect in the background. */
+export function beginAuthorization(services: AppServices): void {
+  if (!services.lifecycle.isForeground()) return;
+  setDeadline(services, services.clock.getElapsedRealtimeMs() + AUTHORIZATION_DURATION_MS);
+}
+
+export function endAuthorization(services: AppServices): void {
+  setDeadline(services, 0);
+}
+
+export function hasCurrentEntry(services: AppServices): boolean {
+  return services.clock.getElapsedRealtimeMs() < getAuthorization(services).untilElapsedMs;
+}
+
 /** Throws `AuthorizationRequiredError` when a PIN is set and was not entered recently. */
-export async function requireAuthorization(_services: AppServices): Promise<void> {}
+export async function requireAuthorization(services: AppServices): Promise<void> {
+  if ((await readStoredPin(services)) && !hasCurrentEntry(services)) throw new AuthorizationRequiredError();
+}

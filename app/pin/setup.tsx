@@ -1,0 +1,1 @@
+export { PinSetupScreen as default } from '@/components/pin/PinSetupScreen';

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+
+import { StarEmblem } from './StarEmblem';
+
+export interface StepHeadingProps {
+  icon: IconName;
+  title: string;
+  description: string;
+}
+
+/** The centred heading of one step in a PIN or protection flow. */
+export function StepHeading({ icon, title, description }: StepHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <StarEmblem icon={icon} size={64} />
+      <Text variant="pageTitle" role="heading" align="center">
+        {title}
+      </Text>
+      <Text color="onSurfaceVariant" align="center">
+        {description}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: SPACING.sm } });

@@ -1,0 +1,65 @@
+import { array, boolean, number, object, string, type InferType } from 'yup';
+
+import { defineRecord, defineRecordFamily } from '@/services/storage/records';
+import type { GuardPermission } from '@/types/guard';
+
+/** From the weakest to the strongest. */
+export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
+export type Sensitivity = (typeof SENSITIVITIES)[number];
+
+export const PROTECTION_PERMISSIONS: GuardPermission[] = ['usageAccess', 'overlay', 'accessibility'];
+
+export const MAXIMUM_BLOCK_EVENTS_PER_DAY = 2000;
+export const MAXIMUM_LOG_ENTRY_COUNT = 500;
+
+const idSchema = string().max(100).required();
+/** At most the largest value that `Date` accepts. */
+const instantSchema = number().min(0).max(8.64e15);
+
+export const protectionSettingsRecord = defineRecord(
+  'protectionSettings',
+  object({ isEnabled: boolean().required(), sensitivity: string().oneOf(SENSITIVITIES).required() }),
+  { isEnabled: false, sensitivity: 'medium' },
+);
+
+const blockEventSchema = object({
+  id: idSchema,
+  at: instantSchema.required(),
+  packageName: string().max(255).defined(),
+});
+
+/** One record per local date. */
+export const blockEventsFamily = defineRecordFamily(
+  'blockEvents',
+  array(blockEventSchema.required()).max(MAXIMUM_BLOCK_EVENTS_PER_DAY).required(),
+  [],
+);
+
+const guardLogEntrySchema = object({
+  id: idSchema,
+  at: instantSchema.required(),
+  type: string()
+    .oneOf([
+      'notRunning',
+      'permissionRevoked',
+      'clockChanged',
+      'uninstallGuardDisabled',
+      'pinLockout',
+      'pinReset',
+    ] as const)
+    .required(),
+  // Each of these is present when the `GuardEvent` of the same `type` has it.
+  feature: string().oneOf(['limits', 'protection'] as const),
+  startedAt: instantSchema,
+  permission: string().oneOf(PROTECTION_PERMISSIONS),
+  shiftMs: number(),
+});
+
+export type GuardLogEntry = InferType<typeof guardLogEntrySchema>;
+
+/** Oldest first, in order of arrival and not of `at`, so that setting the clock back cannot bury an entry. */
+export const guardLogRecord = defineRecord(
+  'guardLog',
+  array(guardLogEntrySchema.required()).max(MAXIMUM_LOG_ENTRY_COUNT).required(),
+  [],
+);
