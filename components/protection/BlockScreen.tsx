@@ -1,5 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { StarEmblem } from '@/components/pin/StarEmblem';
+import { GuardScreenLayout } from '@/components/reminder/GuardScreenLayout';
+import { ArabicText } from '@/components/ui/ArabicText';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/layout';
+import { useTranslation } from '@/hooks/preferences-provider';
+import { useServiceMutation } from '@/hooks/service-mutation';
 import type { GuardRequest } from '@/types/guard';
 
-export function BlockScreen(_props: { request: Extract<GuardRequest, { type: 'block' }> }): null {
-  return null;
+const TAAWWUDH = 'أَعُوذُ بِاللَّهِ مِنَ الشَّيْطَانِ الرَّجِيمِ';
+
+export function BlockScreen({ request }: { request: Extract<GuardRequest, { type: 'block' }> }): ReactElement {
+  const { t } = useTranslation();
+  const exit = useServiceMutation(({ screenGuard }) => screenGuard.finishRequest(request.id, 'leaveContent'), {
+    getErrorMessage: () => t('protection.block.failed'),
+  });
+  return (
+    <GuardScreenLayout
+      label={t('protection.block.label')}
+      title={t('protection.block.title')}
+      footer={
+        <>
+          <Text variant="secondary" align="center" style={styles.note}>
+            {t('protection.block.note')}
+          </Text>
+          <Button icon="arrow-left" label={t('common.back')} onPress={() => exit.mutate()} />
+        </>
+      }
+    >
+      <StarEmblem icon="eye-off" size={148} />
+      <View style={styles.phrase}>
+        <ArabicText size={32} align="center">
+          {TAAWWUDH}
+        </ArabicText>
+        <Text variant="row" color="primary" align="center">
+          {t('protection.block.transliteration')}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {t('protection.block.meaning')}
+        </Text>
+      </View>
+    </GuardScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({ phrase: { gap: SPACING.xs }, note: { marginBottom: SPACING.sm } });

@@ -1,3 +1,1 @@
-export default function ProtectionRoute(): null {
-  return null;
-}
+export { ProtectionScreen as default } from '@/components/protection/ProtectionScreen';

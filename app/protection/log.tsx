@@ -1,0 +1,1 @@
+export { GuardLogScreen as default } from '@/components/protection/GuardLogScreen';
