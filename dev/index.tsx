@@ -8,11 +8,13 @@ import { createFakePhone, type FakePhone } from './fakes/fake-phone';
 import { connectBrowserMedia } from './preview/browser-media';
 import { browserStorage } from './preview/browser-storage';
 import { PreviewRoot } from './preview/PreviewRoot';
+import { loadSampleWeek } from './sample-week';
 
 declare global {
   interface Window {
     /** For Playwright and the browser console. */
     phone: FakePhone;
+    loadSampleWeek(): Promise<void>;
   }
 }
 
@@ -29,6 +31,7 @@ const phone = createFakePhone({
 const routes = require.context('../app');
 
 window.phone = phone;
+window.loadSampleWeek = () => loadSampleWeek(phone);
 connectBrowserMedia(phone);
 phone.system.logError = console.warn;
 phone.screenGuard.openJeda();

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { Clock } from '@/types/clock';
-import { MINUTE_MS, toLocalDate, type LocalDate } from '@/utils/local-date';
+import { getToday, MINUTE_MS, type LocalDate } from '@/utils/local-date';
 
 import { useServices } from './services-provider';
 
@@ -35,5 +35,5 @@ export function useNowMs(intervalMs: number): number {
 
 /** The phone's date. It changes at local midnight. */
 export function useToday(): LocalDate {
-  return useClockValue(MINUTE_MS, (clock) => toLocalDate(clock.getNowMs(), clock.getTimeZone()));
+  return useClockValue(MINUTE_MS, getToday);
 }

@@ -1,5 +1,7 @@
 import { fromAbsolute, parseDate, toCalendarDate } from '@internationalized/date';
 
+import type { Clock } from '@/types/clock';
+
 /** A calendar date as `YYYY-MM-DD`. Such strings sort chronologically. */
 export type LocalDate = string;
 
@@ -37,4 +39,9 @@ export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
 /** Returns the month of `date` as `YYYY-MM`. */
 export function getMonth(date: LocalDate): string {
   return date.slice(0, 7);
+}
+
+/** Returns the phone's current date. */
+export function getToday(clock: Clock): LocalDate {
+  return toLocalDate(clock.getNowMs(), clock.getTimeZone());
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScreenTimeCard } from '@/components/limits/ScreenTimeCard';
 import { PrayerHeroCard } from '@/components/prayer/PrayerHeroCard';
 import { ResumeCard } from '@/components/quran/ResumeCard';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -11,6 +12,7 @@ export function TodayScreen(): ReactElement {
   return (
     <ScrollContent>
       <PrayerHeroCard />
+      <ScreenTimeCard />
       <View style={styles.cardRow}>
         <WorshipProgressCard />
         <ResumeCard />

@@ -26,7 +26,12 @@ export const common = {
   crashed: { title: 'Something went wrong', body: 'Your data is safe. Please try again, or reopen Jeda.' },
   notFound: { title: 'This page does not exist', action: 'Go to Today' },
   damagedData: 'Some saved data was damaged and has been reset. A copy is kept in your export.',
-  duration: { minutes: '{{minutes}} min', hours: '{{hours}} h', hoursMinutes: '{{hours}} h {{minutes}} min' },
+  duration: {
+    limit: '{{hours}}h{{minutes}}',
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursMinutes: '{{hours}} h {{minutes}} min',
+  },
   languages: { id: 'Bahasa Indonesia', en: 'English' },
   prayers: { fajr: 'Fajr', dhuhr: 'Dhuhr', asr: 'Asr', maghrib: 'Maghrib', isha: 'Isha' },
   categories: { worship: 'Worship', social: 'Social media', messaging: 'Messaging', games: 'Games' },

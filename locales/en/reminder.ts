@@ -1,1 +1,27 @@
-export const reminder = {};
+export const reminder = {
+  label: 'Time to pause',
+  usedToday: {
+    social: '{{duration}} of social media today',
+    messaging: '{{duration}} of messaging today',
+    games: '{{duration}} of games today',
+  },
+  hint: 'Tap once for each dhikr',
+  ofTotal: 'of {{total}}',
+  tapLabel: 'Count a dhikr, {{tapCount}} of {{total}}',
+  closeApp: 'Close app',
+  continue: 'Continue 10 min',
+  graceUsed: 'Today’s extra 10 minutes are used. Tomorrow is a fresh start.',
+  native: {
+    serviceChannel: 'Jeda in the background',
+    alertChannel: 'Limits and protection',
+    serviceTitle: 'Jeda is on',
+    serviceBody: 'Everything it counts stays on this phone.',
+    warningTitle: '{{category}}: 5 minutes or less left',
+    warningBody: 'A good moment to finish what you are doing.',
+    protectionPausedTitle: 'Protection paused — permission needed',
+    protectionPausedBody: 'Open Jeda to turn it back on.',
+    prayerPauseTitle: 'It is time to pray',
+    blockTitle: 'This content is hidden',
+    overlayButton: 'Open',
+  },
+};

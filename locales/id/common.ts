@@ -29,7 +29,12 @@ export const common: Translation<typeof source> = {
   crashed: { title: 'Terjadi kendala', body: 'Data Anda aman. Silakan coba lagi atau buka ulang Jeda.' },
   notFound: { title: 'Halaman ini tidak ada', action: 'Ke Beranda' },
   damagedData: 'Sebagian data tersimpan rusak dan telah diatur ulang. Salinannya ada di hasil ekspor Anda.',
-  duration: { minutes: '{{minutes}} mnt', hours: '{{hours}} jam', hoursMinutes: '{{hours}} jam {{minutes}} mnt' },
+  duration: {
+    limit: '{{hours}}j{{minutes}}',
+    minutes: '{{minutes}} mnt',
+    hours: '{{hours}} jam',
+    hoursMinutes: '{{hours}} jam {{minutes}} mnt',
+  },
   languages: { id: 'Bahasa Indonesia', en: 'English' },
   prayers: { fajr: 'Subuh', dhuhr: 'Zuhur', asr: 'Asar', maghrib: 'Magrib', isha: 'Isya' },
   categories: { worship: 'Ibadah', social: 'Media sosial', messaging: 'Pesan', games: 'Game' },

@@ -1,4 +1,76 @@
 import type { limits as source } from '@/locales/en/limits';
 import type { Translation } from '@/locales/translation';
 
-export const limits: Translation<typeof source> = {};
+export const limits: Translation<typeof source> = {
+  screenTime: 'Waktu layar',
+  active: 'Batas waktu aktif',
+  noLimits: 'Atur batas harian untuk memulai',
+  lockedByPin: 'Perubahan memerlukan PIN',
+  noWarning: 'Tidak ada pemberitahuan sebelum batas',
+  restart: 'Jalankan lagi',
+  reached: 'Batas tercapai',
+  used: '{{duration}}',
+  usedOfLimit: '{{used}} dari {{limit}}',
+  usedWithoutLimit: '{{used}} · tanpa batas',
+  appCount_other: '{{count}} aplikasi',
+  limitTitle: { social: 'Batas media sosial', messaging: 'Batas aplikasi pesan', games: 'Batas game' },
+  wheel: {
+    hours: 'Jam',
+    minutes: 'Menit',
+    hourUnit: 'jam',
+    minuteUnit: 'mnt',
+    set: 'Atur',
+    offHint: 'Pilih 0j00 untuk mematikan batas ini.',
+  },
+  problems: {
+    usageAccess: {
+      title: 'Batas memerlukan akses penggunaan',
+      description: 'Pilih Jeda di daftar, lalu izinkan. Jeda hanya melihat lama pemakaian, bukan isi aplikasi.',
+    },
+    overlay: { title: 'Pengingat belum bisa muncul', description: 'Izinkan Jeda tampil di atas aplikasi lain.' },
+    notRunning: { title: 'Batas waktu tidak berjalan', description: 'Ponsel menghentikan Jeda di latar belakang.' },
+    backgroundActivityStart: {
+      title: 'Ponsel ini menahan pengingat',
+      description: 'Di perizinan lainnya, izinkan Jeda membuka jendela saat berjalan di latar belakang.',
+    },
+    autostart: {
+      title: 'Ponsel ini bisa menghentikan batas',
+      description: 'Izinkan mulai otomatis untuk Jeda agar batas tetap berjalan setelah ponsel dinyalakan ulang.',
+    },
+    battery: {
+      title: 'Penghemat baterai bisa menghentikan batas',
+      description: 'Izinkan Jeda berjalan di latar belakang.',
+    },
+  },
+  therapy: {
+    title: 'Mode terapi',
+    heading: 'Berkurang sedikit tiap pekan',
+    explanation: 'Tentukan target, lalu Jeda menurunkan batas selangkah setiap pekan sampai target tercapai.',
+    chip: 'Terapi: {{next}} pada {{date}}, target {{target}}',
+    currentLimit: 'Sekarang {{limit}} per hari',
+    needsLimit: 'Atur dulu batas minimal 10 menit',
+    goal: 'Target',
+    goalHint: 'Batas harian yang ingin dicapai, dari {{limit}} saat ini.',
+    weeklyStep: 'Turun per pekan',
+    nextStep: 'Berikutnya: {{next}} pada {{date}}',
+    goalDate: 'Target tercapai pada {{date}}',
+    goalReached: 'Target terapi tercapai',
+    ended: 'Mode terapi dimatikan karena batas tidak lagi di atas targetnya.',
+    errors: {
+      targetIsOff: '0j00 berarti batas dimatikan. Pilih minimal 5 menit.',
+      targetNotBelowLimit: 'Pilih target di bawah batas saat ini, yaitu {{limit}}.',
+    },
+  },
+  apps: {
+    title: 'Kelompokkan aplikasi',
+    search: 'Cari aplikasi',
+    all: 'Semua',
+    new: 'Baru',
+    newCount_other: '{{count}} baru',
+    noCategory: 'Tanpa kategori',
+    noCategoryHint: 'Tidak dihitung dan tidak pernah dijeda',
+    choiceHint: 'Waktunya dihitung ke batas yang mana?',
+    empty: 'Aplikasi tidak ditemukan',
+    showAll: 'Tampilkan semua',
+  },
+};

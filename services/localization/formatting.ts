@@ -13,6 +13,7 @@ const DATE_STYLES = {
   long: { day: 'numeric', month: 'long' },
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Constructing a formatter calls into Java on Hermes, so each is kept. */
@@ -45,4 +46,12 @@ export function formatDuration(totalMinutes: number, t: Translator): string {
 export function formatByteCount(byteCount: number, language: Language): string {
   const megabytes = byteCount / 1e6;
   return `${megabytes.toLocaleString(DATE_LOCALES[language], { maximumFractionDigits: megabytes < 10 ? 1 : 0 })} MB`;
+}
+
+/** Formats a daily limit as the wheel shows it, such as `0h45`. */
+export function formatLimit(totalMinutes: number, t: Translator): string {
+  return t('common.duration.limit', {
+    hours: Math.floor(totalMinutes / 60),
+    minutes: String(totalMinutes % 60).padStart(2, '0'),
+  });
 }

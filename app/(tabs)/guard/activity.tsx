@@ -1,3 +1,1 @@
-export default function ActivityRoute(): null {
-  return null;
-}
+export { ActivityScreen as default } from '@/components/activity/ActivityScreen';

@@ -1,3 +1,1 @@
-export default function LimitsRoute(): null {
-  return null;
-}
+export { LimitsScreen as default } from '@/components/limits/LimitsScreen';

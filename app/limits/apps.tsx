@@ -1,0 +1,1 @@
+export { AppAssignmentScreen as default } from '@/components/limits/AppAssignmentScreen';

@@ -1,0 +1,1 @@
+export { TherapyScreen as default } from '@/components/limits/TherapyScreen';

@@ -1,0 +1,73 @@
+import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { mapValues } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+
+import { toWholeMinutes } from '@/services/activity/activity-service';
+import { listCategorizedApps, type CategorizedApp } from '@/services/limits/app-categories';
+import { getLimits } from '@/services/limits/current-limits';
+import {
+  appChoicesRecord,
+  appsReviewedAtRecord,
+  autostartVisitedRecord,
+  limitsRecord,
+} from '@/services/limits/limits-records';
+import {
+  getLimitsStatus,
+  resolveLimitsProblem,
+  type LimitsProblem,
+  type LimitsStatus,
+} from '@/services/limits/limits-status';
+import type { LimitCategory } from '@/types/guard';
+import type { UsageLimit } from '@/types/limits';
+import { MINUTE_MS, SECOND_MS } from '@/utils/local-date';
+
+import { useToday } from './clock-store';
+import { PERMISSIONS_KEY } from './permissions-store';
+import { useTranslation } from './preferences-provider';
+import { useServiceMutation } from './service-mutation';
+import { useServiceQuery } from './service-query';
+
+const STATUS_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
+
+export interface LimitUsage extends UsageLimit {
+  usedMinutes: number;
+  isReached: boolean;
+}
+
+/** Today's limit and usage of each category. */
+export function useLimitUsage(): UseQueryResult<Record<LimitCategory, LimitUsage>> {
+  return useServiceQuery(
+    [...PERMISSIONS_KEY, 'limit-usage', useToday()],
+    async (services) => {
+      const [limits, usageDay] = await Promise.all([getLimits(services), services.screenGuard.getUsageDay()]);
+      return mapValues(limits, (limit, category) => {
+        const usedMinutes = toWholeMinutes(usageDay.durationsMs[category]);
+        return { ...limit, usedMinutes, isReached: limit.dailyMinutes > 0 && usedMinutes >= limit.dailyMinutes };
+      });
+    },
+    { dependsOn: [limitsRecord], isLive: true, refetchInterval: MINUTE_MS, placeholderData: keepPreviousData },
+  );
+}
+
+export function useCategorizedApps(): UseQueryResult<CategorizedApp[]> {
+  return useServiceQuery(['apps'], listCategorizedApps, {
+    dependsOn: [appChoicesRecord, appsReviewedAtRecord],
+    isLive: true,
+  });
+}
+
+export function useLimitsStatus(): UseQueryResult<LimitsStatus> {
+  return useServiceQuery([...PERMISSIONS_KEY, 'limits-status'], getLimitsStatus, {
+    dependsOn: [limitsRecord, autostartVisitedRecord],
+    isLive: true,
+    refetchInterval: useIsFocused() && STATUS_REFRESH_INTERVAL_MS,
+  });
+}
+
+export function useResolveLimitsProblem(): UseMutationResult<void, Error, LimitsProblem> {
+  const { t } = useTranslation();
+  return useServiceMutation(resolveLimitsProblem, {
+    invalidates: [PERMISSIONS_KEY],
+    getErrorMessage: () => t('common.settingsUnavailable'),
+  });
+}

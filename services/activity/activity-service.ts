@@ -1,0 +1,97 @@
+import { countBy, isEqual, mapValues, pick, sum } from 'es-toolkit';
+
+import type { AppServices } from '@/types/app-services';
+import type { DailyUsage, GuardEvent } from '@/types/guard';
+import { LIMIT_CATEGORIES, type ActivityCategory } from '@/types/limits';
+import { createKeyedObject } from '@/utils/keyed-object';
+import {
+  addDays,
+  getStartOfDayMs,
+  getToday,
+  listDates,
+  MINUTE_MS,
+  toLocalDate,
+  type LocalDate,
+} from '@/utils/local-date';
+
+import { activityDays, MAXIMUM_DAILY_REMINDER_COUNT, usageArchiveDateRecord } from './activity-records';
+
+export const WEEK_DAY_COUNT = 7;
+
+type StoredDay = typeof activityDays.defaultValue;
+
+export interface ActivityDay {
+  date: LocalDate;
+  minutes: Record<ActivityCategory, number>;
+  /** The sum of `minutes`. */
+  totalMinutes: number;
+  outcomeCounts: Record<StoredDay['reminders'][number]['outcome'], number>;
+}
+
+export function toWholeMinutes(durationMs: number): number {
+  return Math.floor(durationMs / MINUTE_MS);
+}
+
+/** Takes the larger total, because imported history can exceed what this phone's guard has seen. */
+function mergeUsage(day: StoredDay, usage: DailyUsage): StoredDay {
+  const mergedMs = createKeyedObject(LIMIT_CATEGORIES, (category) =>
+    Math.max(day.durationsMs[category], usage.durationsMs[category]),
+  );
+  const durationsMs = { ...day.durationsMs, ...mergedMs };
+  return isEqual(durationsMs, day.durationsMs) ? day : { ...day, durationsMs };
+}
+
+/** Returns the seven days that end on `endDate`, oldest first. */
+export async function getActivityWeek(
+  { repository, screenGuard }: AppServices,
+  endDate: LocalDate,
+): Promise<ActivityDay[]> {
+  const startDate = addDays(endDate, 1 - WEEK_DAY_COUNT);
+  const guardDays = await screenGuard.getDailyUsage(startDate, endDate);
+  return Promise.all(
+    listDates(startDate, WEEK_DAY_COUNT).map(async (date) => {
+      const storedDay = await repository.read(activityDays.getRecord(date));
+      const day = guardDays.filter((usage) => usage.date === date).reduce(mergeUsage, storedDay);
+      const minutes = mapValues(day.durationsMs, toWholeMinutes);
+      const { closed = 0, grace = 0, abandoned = 0 } = countBy(day.reminders, (reminder) => reminder.outcome);
+      return { date, minutes, totalMinutes: sum(Object.values(minutes)), outcomeCounts: { closed, grace, abandoned } };
+    }),
+  );
+}
+
+/** Copies the guard's totals into storage, where they outlive the guard's 400 days and are part of an export. */
+export async function archiveUsage({ clock, repository, screenGuard }: AppServices): Promise<void> {
+  const today = getToday(clock);
+  const archiveDate = await repository.read(usageArchiveDateRecord);
+  for (const usage of await screenGuard.getDailyUsage(archiveDate < today ? archiveDate : today, today)) {
+    await repository.update(activityDays.getRecord(usage.date), (day) => mergeUsage(day, usage));
+  }
+  await repository.update(usageArchiveDateRecord, () => today);
+}
+
+/** Adds the `durationMs` that end now to the worship time, split at local midnight. */
+export async function addWorshipTime({ clock, repository }: AppServices, durationMs: number): Promise<void> {
+  const today = getToday(clock);
+  const todayMs = Math.min(durationMs, clock.getNowMs() - getStartOfDayMs(today, clock.getTimeZone()));
+  const durationByDate = { [addDays(today, -1)]: durationMs - todayMs, [today]: todayMs };
+  for (const [date, addedMs] of Object.entries(durationByDate)) {
+    if (addedMs <= 0) continue;
+    await repository.update(activityDays.getRecord(date), (day) => ({
+      ...day,
+      durationsMs: { ...day.durationsMs, worship: day.durationsMs.worship + addedMs },
+    }));
+  }
+}
+
+/** Stores the reminder outcomes among `events`. An event that is already stored is ignored. */
+export async function storeReminderEvents({ clock, repository }: AppServices, events: GuardEvent[]): Promise<void> {
+  for (const event of events) {
+    if (event.type !== 'reminderEnded') continue;
+    const reminder = pick(event, ['id', 'at', 'category', 'tapCount', 'outcome']);
+    await repository.update(activityDays.getRecord(toLocalDate(event.at, clock.getTimeZone())), (day) =>
+      day.reminders.some(({ id }) => id === reminder.id)
+        ? day
+        : { ...day, reminders: [...day.reminders, reminder].slice(-MAXIMUM_DAILY_REMINDER_COUNT) },
+    );
+  }
+}

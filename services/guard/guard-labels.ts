@@ -1,0 +1,26 @@
+import type { Translator } from '@/services/localization/translator';
+import type { GuardLabels } from '@/types/guard';
+import { LIMIT_CATEGORIES } from '@/types/limits';
+import { createKeyedObject } from '@/utils/keyed-object';
+
+export function createGuardLabels(t: Translator): GuardLabels {
+  return {
+    serviceChannelName: t('reminder.native.serviceChannel'),
+    alertChannelName: t('reminder.native.alertChannel'),
+    serviceNotification: { title: t('reminder.native.serviceTitle'), body: t('reminder.native.serviceBody') },
+    limitWarnings: createKeyedObject(LIMIT_CATEGORIES, (category) => ({
+      title: t('reminder.native.warningTitle', { category: t(`common.categories.${category}`) }),
+      body: t('reminder.native.warningBody'),
+    })),
+    protectionPaused: {
+      title: t('reminder.native.protectionPausedTitle'),
+      body: t('reminder.native.protectionPausedBody'),
+    },
+    overlayTitles: {
+      reminder: t('reminder.label'),
+      prayerPause: t('reminder.native.prayerPauseTitle'),
+      block: t('reminder.native.blockTitle'),
+    },
+    overlayButton: t('reminder.native.overlayButton'),
+  };
+}

@@ -1,0 +1,29 @@
+import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { requireAuthorization } from '@/services/pin/authorization';
+import type { AppServices } from '@/types/app-services';
+import type { LimitCategory } from '@/types/guard';
+
+import { appChoicesRecord, appsReviewedAtRecord } from './limits-records';
+
+export interface AppChoice {
+  packageName: string;
+  category: LimitCategory | null;
+}
+
+export async function setAppCategory(services: AppServices, newChoice: AppChoice): Promise<void> {
+  await requireAuthorization(services);
+  await services.repository.update(appChoicesRecord, (choices) => [
+    ...choices.filter((choice) => choice.packageName !== newChoice.packageName),
+    newChoice,
+  ]);
+  await syncGuardPolicy(services);
+}
+
+export async function markAppsReviewed({ repository, clock }: AppServices): Promise<void> {
+  await repository.update(appsReviewedAtRecord, () => clock.getNowMs());
+}
+
+/** Treats the apps that are present at the first launch as reviewed. */
+export async function initializeAppReview({ repository, clock }: AppServices): Promise<void> {
+  await repository.update(appsReviewedAtRecord, (reviewedAt) => reviewedAt ?? clock.getNowMs());
+}

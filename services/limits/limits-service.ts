@@ -1,0 +1,60 @@
+import { mapValues } from 'es-toolkit';
+
+import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { requireAuthorization } from '@/services/pin/authorization';
+import type { AppServices } from '@/types/app-services';
+import type { LimitCategory } from '@/types/guard';
+import type { Therapy, UsageLimit } from '@/types/limits';
+import { getToday } from '@/utils/local-date';
+
+import { getLimitsOnDate } from './current-limits';
+import { limitsRecord } from './limits-records';
+import { findTherapyTargetProblem } from './therapy';
+
+const THERAPY_STEP_DAYS = 7;
+
+export interface TherapyChange {
+  category: LimitCategory;
+  /** Null turns therapy off and keeps the current limit. */
+  plan: Pick<Therapy, 'targetMinutes' | 'stepMinutes'> | null;
+}
+
+async function updateLimits(
+  services: AppServices,
+  updateLimit: (limit: UsageLimit, category: LimitCategory) => UsageLimit,
+): Promise<void> {
+  await requireAuthorization(services);
+  await services.repository.update(limitsRecord, (storedLimits) =>
+    mapValues(getLimitsOnDate(storedLimits, getToday(services.clock)), updateLimit),
+  );
+  await syncGuardPolicy(services);
+}
+
+/** A changed limit restarts its therapy week, or ends the therapy when the limit is no longer above the target. */
+export function setDailyMinutes(
+  services: AppServices,
+  minutesByCategory: Partial<Record<LimitCategory, number>>,
+): Promise<void> {
+  return updateLimits(services, (limit, category) => {
+    const dailyMinutes = minutesByCategory[category] ?? limit.dailyMinutes;
+    if (dailyMinutes === limit.dailyMinutes) return limit;
+    const { therapy } = limit;
+    if (!therapy || findTherapyTargetProblem(dailyMinutes, therapy.targetMinutes))
+      return { dailyMinutes, therapy: null };
+    return { dailyMinutes, therapy: { ...therapy, lastStepDate: getToday(services.clock) } };
+  });
+}
+
+/** Changing a running therapy keeps the date of its next step. */
+export function setTherapy(services: AppServices, { category, plan }: TherapyChange): Promise<void> {
+  return updateLimits(services, (limit, limitCategory) => {
+    if (limitCategory !== category) return limit;
+    const { dailyMinutes, therapy } = limit;
+    if (!plan) return { dailyMinutes, therapy: null };
+    const problem = findTherapyTargetProblem(dailyMinutes, plan.targetMinutes);
+    if (problem) throw new RangeError(`${problem}: targetMinutes ${plan.targetMinutes}, dailyMinutes ${dailyMinutes}`);
+    const isRunning = therapy && therapy.targetMinutes < dailyMinutes;
+    const lastStepDate = isRunning ? therapy.lastStepDate : getToday(services.clock);
+    return { dailyMinutes, therapy: { ...plan, stepDays: THERAPY_STEP_DAYS, lastStepDate } };
+  });
+}

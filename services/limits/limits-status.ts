@@ -1,0 +1,43 @@
+import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import type { AppServices } from '@/types/app-services';
+import { SECOND_MS } from '@/utils/local-date';
+
+import { getLimits } from './current-limits';
+import { autostartVisitedRecord } from './limits-records';
+
+const MAXIMUM_POLL_AGE_MS = 10 * SECOND_MS;
+
+/** What keeps the limits from working, or from working reliably. */
+export type LimitsProblem =
+  'usageAccess' | 'overlay' | 'notRunning' | 'backgroundActivityStart' | 'autostart' | 'battery';
+
+export type LimitsStatus = 'active' | 'noLimits' | LimitsProblem;
+
+/** Reports the most serious problem first. `active` requires a recent poll by the guard, not only the permissions. */
+export async function getLimitsStatus(services: AppServices): Promise<LimitsStatus> {
+  const { clock, permissions, repository, screenGuard } = services;
+  if (!(await permissions.isGranted('usageAccess'))) return 'usageAccess';
+  if (Object.values(await getLimits(services)).every((limit) => limit.dailyMinutes === 0)) return 'noLimits';
+  if (!(await permissions.isGranted('overlay'))) return 'overlay';
+  const { lastPollAt, wasActivityStartBlocked, hasVendorAutostart } = await screenGuard.getStatus();
+  if (lastPollAt === null || clock.getNowMs() - lastPollAt > MAXIMUM_POLL_AGE_MS) return 'notRunning';
+  if (wasActivityStartBlocked) return 'backgroundActivityStart';
+  if (hasVendorAutostart && !(await repository.read(autostartVisitedRecord))) return 'autostart';
+  return (await permissions.isGranted('battery')) ? 'active' : 'battery';
+}
+
+/** Restarts the guard, or opens the setting in which the user can fix `problem`. */
+export async function resolveLimitsProblem(services: AppServices, problem: LimitsProblem): Promise<void> {
+  switch (problem) {
+    case 'notRunning':
+      return syncGuardPolicy(services);
+    case 'backgroundActivityStart':
+      return services.screenGuard.openVendorSetting(problem);
+    case 'autostart':
+      await services.screenGuard.openVendorSetting(problem);
+      await services.repository.update(autostartVisitedRecord, () => true);
+      return;
+    default:
+      await services.permissions.request(problem);
+  }
+}
