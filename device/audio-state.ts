@@ -1,5 +1,9 @@
+import { overlayModule } from '@/modules/screen-guard';
 import type { AudioState } from '@/types/audio-state';
 
 export function createAudioState(): AudioState {
-  throw new Error('createAudioState is not implemented');
+  return {
+    getRingerMode: () => overlayModule.getRingerMode(),
+    isCallActive: () => overlayModule.isCallActive(),
+  };
 }
