@@ -10,6 +10,7 @@
 
   <modules>
     <module>screen-guard</module>
+    <module>speech-recognition</module>
   </modules>
 
   <properties>
@@ -107,18 +108,4 @@
       </plugin>
     </plugins>
   </build>
-
-  <profiles>
-    <profile>
-      <id>speech-recognition</id>
-      <activation>
-        <file>
-          <exists>${basedir}/speech-recognition/pom.xml</exists>
-        </file>
-      </activation>
-      <modules>
-        <module>speech-recognition</module>
-      </modules>
-    </profile>
-  </profiles>
 </project>
