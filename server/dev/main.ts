@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import fastifyCors from '@fastify/cors';
 
 import { buildApp, createContext } from '../src/app.js';
@@ -12,6 +14,7 @@ import { startMailbox } from './mailbox.js';
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 runEntryPoint('The server did not start', async () => {
+  if (existsSync('.env')) process.loadEnvFile();
   const mailbox = await startMailbox(({ recipient, code }) => console.log(`Code for ${recipient}: ${code}`));
   const config = parseServerConfig({ ...DEVELOPMENT_ENVIRONMENT, ...process.env, SMTP_URL: mailbox.smtpUrl });
 

@@ -26,7 +26,7 @@ export function createRateLimits(modelDailyCallLimit: number): RateLimits {
     ],
     modelPerAddress: [
       { maxRequestCount: 60, durationMs: MINUTE_MS },
-      // One address cannot exhaust the total.
+      // The signed-out clients of one address cannot exhaust the total.
       { maxRequestCount: Math.ceil(modelDailyCallLimit / 5), durationMs: DAY_MS },
     ],
     modelTotal: [{ maxRequestCount: modelDailyCallLimit, durationMs: DAY_MS }],
