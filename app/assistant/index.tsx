@@ -1,3 +1,7 @@
-export default function AskRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { AskScreen } from '@/components/assistant/AskScreen';
+
+export default function AskRoute(): ReactElement {
+  return <AskScreen />;
 }

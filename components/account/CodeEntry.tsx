@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/layout';
+import { MINIMUM_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useApiErrorMessage, useRequestCode } from '@/hooks/account-store';
 import { useNowMs } from '@/hooks/clock-store';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -24,16 +24,21 @@ interface ResendButtonProps {
   onPress: () => void;
 }
 
-/** Disabled, with a countdown, for the first `RESEND_DELAY_MS` after it mounts. */
+/** Shows a countdown instead of the button for the first `RESEND_DELAY_MS` after it mounts. */
 function ResendButton({ isBusy, onPress }: ResendButtonProps): ReactElement {
+  const styles = useStyles();
   const { clock } = useServices();
   const { t } = useTranslation();
   const [deadlineMs] = useState(() => clock.getElapsedRealtimeMs() + RESEND_DELAY_MS);
   // Re-renders every second.
   useNowMs(1000);
   const seconds = Math.ceil((deadlineMs - clock.getElapsedRealtimeMs()) / 1000);
-  const label = seconds > 0 ? t('account.code.resendIn', { seconds }) : t('account.code.resend');
-  return <Button variant="text" label={label} disabled={seconds > 0} isBusy={isBusy} onPress={onPress} />;
+  if (seconds <= 0) return <Button variant="text" label={t('account.code.resend')} isBusy={isBusy} onPress={onPress} />;
+  return (
+    <View style={styles.countdown}>
+      <Text variant="secondary">{t('account.code.resendIn', { seconds })}</Text>
+    </View>
+  );
 }
 
 interface CodeEntryProps {
@@ -108,6 +113,7 @@ export function CodeEntry({ email, purpose, onSubmit }: CodeEntryProps): ReactEl
 }
 
 const useStyles = createStylesHook((colors) => ({
+  countdown: { minHeight: MINIMUM_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   entry: { gap: SPACING.md },
   badge: { alignSelf: 'center', padding: SPACING.lg, borderRadius: 32, backgroundColor: colors.primaryContainer },
 }));
