@@ -40,7 +40,7 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: `npm run export:preview && serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      command: `npm run export:preview && serve dev/dist --config ../serve.json --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NO_UPDATE_CHECK: '1' },
       url: PREVIEW_URL,
       timeout: 600_000,

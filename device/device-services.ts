@@ -18,6 +18,7 @@ import { createKeyValueStore, createSecureStore } from './storage';
 import { createLifecycle, createNetworkStatus, createSystemServices } from './system';
 
 export function createDeviceServices(): AppServices {
+  const screenGuard = createScreenGuard();
   const system = createSystemServices();
   const services: Omit<AppServices, 'push'> = {
     api: createApi(),
@@ -26,13 +27,13 @@ export function createDeviceServices(): AppServices {
     clock: createClock(),
     contentDatabase: createContentDatabase(),
     files: createFileStore(),
-    lifecycle: createLifecycle(),
+    lifecycle: createLifecycle(screenGuard),
     location: createLocationProvider(),
     network: createNetworkStatus(),
     notifications: createNotifications(),
     permissions: createPermissions(),
     repository: createRepository(createKeyValueStore()),
-    screenGuard: createScreenGuard(),
+    screenGuard,
     secureStore: createSecureStore(),
     sensors: createMotionSensors(),
     speech: createSpeechRecognizer(),

@@ -7,7 +7,9 @@ import { getLocales } from 'expo-localization';
 import * as Network from 'expo-network';
 import { AppState, Linking, Share } from 'react-native';
 
+import type { ScreenGuard } from '@/types/guard';
 import type { AppLifecycle, HapticKind, NetworkStatus, SystemServices } from '@/types/system';
+import { createObservable } from '@/utils/observable';
 
 const HAPTICS: Record<HapticKind, () => Promise<void>> = {
   selection: Haptics.selectionAsync,
@@ -20,14 +22,16 @@ function logError(error: unknown): void {
   console.error(error);
 }
 
-export function createLifecycle(): AppLifecycle {
-  return {
-    isForeground: () => AppState.currentState === 'active',
-    subscribe: (listener) => {
-      const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
-      return () => subscription.remove();
-    },
+/** `AppState` is also active while GuardActivity is in front, when the main activity is not visible. */
+export function createLifecycle(screenGuard: ScreenGuard): AppLifecycle {
+  const readIsForeground = (): boolean => AppState.currentState === 'active' && screenGuard.getRequest() === null;
+  const state = createObservable(readIsForeground());
+  const updateState = (): void => {
+    if (readIsForeground() !== state.getValue()) state.setValue(readIsForeground());
   };
+  AppState.addEventListener('change', updateState);
+  screenGuard.subscribeToRequest(updateState);
+  return { isForeground: readIsForeground, subscribe: state.subscribe };
 }
 
 export function createNetworkStatus(): NetworkStatus {

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { addWorshipTime } from '@/services/activity/activity-service';
 import { MINUTE_MS } from '@/utils/local-date';
@@ -12,12 +12,10 @@ const WORSHIP_PATH_PATTERN = /^\/(prayer|quran|reader|memorize|worship|hadith|ma
 /** Counts the time for which a worship screen is focused and visible, and saves it every minute. */
 export function useWorshipTimer(): void {
   const services = useServices();
-  const { clock, screenGuard, system } = services;
+  const { clock, system } = services;
   const isWorshipPath = WORSHIP_PATH_PATTERN.test(usePathname());
   const isForeground = useIsForeground();
-  // GuardActivity puts the process in the foreground while the main activity stays hidden.
-  const request = useSyncExternalStore(screenGuard.subscribeToRequest, screenGuard.getRequest);
-  const isCounting = isWorshipPath && isForeground && !request;
+  const isCounting = isWorshipPath && isForeground;
 
   useEffect(() => {
     if (!isCounting) return;

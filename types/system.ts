@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@/utils/emitter';
 
 export interface AppLifecycle {
+  /** True while the main activity is in front. */
   isForeground(): boolean;
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }

@@ -23,8 +23,7 @@ export function PreviewRoot({ phone, routes }: PreviewRootProps): ReactElement {
   const { screenGuard, lifecycle } = phone;
   const foreground = useSyncExternalStore(screenGuard.subscribeToForeground, screenGuard.getForeground);
 
-  // On the phone, GuardActivity also puts the process in the foreground.
-  useEffect(() => lifecycle.setForeground(['jeda', 'request'].includes(foreground.type)), [foreground.type, lifecycle]);
+  useEffect(() => lifecycle.setForeground(foreground.type === 'jeda'), [foreground.type, lifecycle]);
 
   return (
     <>

@@ -18,7 +18,6 @@ export const reminder = {
     serviceBody: 'Everything it counts stays on this phone.',
     warningTitle: '{{category}}: 5 minutes or less left',
     warningBody: 'A good moment to finish what you are doing.',
-    protectionPausedTitle: 'Protection paused — permission needed',
     protectionPausedBody: 'Open Jeda to turn it back on.',
     prayerPauseTitle: 'It is time to pray',
     blockTitle: 'This content is hidden',

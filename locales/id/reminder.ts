@@ -21,7 +21,6 @@ export const reminder: Translation<typeof source> = {
     serviceBody: 'Semua catatannya tetap di ponsel ini.',
     warningTitle: '{{category}}: sisa 5 menit atau kurang',
     warningBody: 'Saat yang baik untuk menuntaskan kegiatan Anda.',
-    protectionPausedTitle: 'Perlindungan dijeda — perlu izin',
     protectionPausedBody: 'Buka Jeda untuk mengaktifkannya lagi.',
     prayerPauseTitle: 'Waktunya salat',
     blockTitle: 'Konten ini disembunyikan',

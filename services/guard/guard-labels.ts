@@ -13,7 +13,7 @@ export function createGuardLabels(t: Translator): GuardLabels {
       body: t('reminder.native.warningBody'),
     })),
     protectionPaused: {
-      title: t('reminder.native.protectionPausedTitle'),
+      title: t('protection.permissionNeeded'),
       body: t('reminder.native.protectionPausedBody'),
     },
     overlayTitles: {

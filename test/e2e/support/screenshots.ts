@@ -11,6 +11,8 @@ const VARIANTS = [
 /** Rules about web documents and keyboards, which have no counterpart on the phone. */
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'document-title', 'html-has-lang', 'aria-hidden-focus'];
 
+const HIDE_FOCUS_RING = '* { outline: none !important }';
+
 interface ScreenshotFixtures {
   page: Page;
   t: Translator;
@@ -38,7 +40,10 @@ export function defineScreenshots(title: string, runSteps: (fixtures: Screenshot
           for (const colorScheme of ['dark', 'light'] as const) {
             await page.emulateMedia({ colorScheme });
             await page.waitForTimeout(400);
-            await page.screenshot({ path: `screenshots/${variant.name}/${name}-${colorScheme}.png` });
+            await page.screenshot({
+              path: `screenshots/${variant.name}/${name}-${colorScheme}.png`,
+              style: HIDE_FOCUS_RING,
+            });
             if (variant.name === 'en') expect.soft(await listViolations(page), `${name}-${colorScheme}`).toEqual([]);
           }
         };
