@@ -2,9 +2,10 @@
  * - `messages`: push messages, with the phone's notification tone.
  * - `prayerTone`: a prayer time, with the notification tone.
  * - `prayerSilent`: a prayer time without a tone, used while the recording plays or when sound is not allowed.
+ * - `prayerFollowUp`: stays after the recording ends, without vibrating or appearing on top again.
  * - `maintenance`: the daily refill, which is dismissed as soon as it is delivered.
  */
-export type NotificationChannel = 'messages' | 'prayerTone' | 'prayerSilent' | 'maintenance';
+export type NotificationChannel = 'messages' | 'prayerTone' | 'prayerSilent' | 'prayerFollowUp' | 'maintenance';
 
 export interface NotificationAction {
   id: string;

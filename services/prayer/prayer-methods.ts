@@ -7,7 +7,6 @@ import type { LocalDate } from '@/utils/local-date';
 import { toHijriDate } from './hijri-date';
 import { findHighlandRegion } from './kemenag-highlands';
 
-const RAMADAN_MONTH = 9;
 const RAMADAN_ISHA_INTERVAL_MINUTES = 120;
 
 const METHOD_BY_COUNTRY: Record<string, PrayerMethod> = {
@@ -67,7 +66,7 @@ function createUmmAlQuraParameters(_coordinates: Coordinates, date: LocalDate): 
   const parameters = CalculationMethod.UmmAlQura();
   parameters.rounding = Rounding.Up;
   parameters.methodAdjustments.sunrise = -1;
-  if (toHijriDate(date).month === RAMADAN_MONTH) parameters.ishaInterval = RAMADAN_ISHA_INTERVAL_MINUTES;
+  if (toHijriDate(date).month === 'ramadan') parameters.ishaInterval = RAMADAN_ISHA_INTERVAL_MINUTES;
   return parameters;
 }
 

@@ -1,6 +1,22 @@
 import type { AppServices } from '@/types/app-services';
 import type { PrayerPause } from '@/types/guard';
+import { MINUTE_MS } from '@/utils/local-date';
 
-export async function listPrayerPauses(_services: AppServices): Promise<PrayerPause[]> {
-  return [];
+import { endedPauseRecord, prayerSettingsRecord, toPrayerCalculation } from './prayer-records';
+import { listPrayerTimes } from './prayer-times';
+
+/** Outlasts a phone that withholds the daily refill alarm for two weeks. */
+const PAUSE_DAY_COUNT = 14;
+
+/** Lists the current and coming pauses in order, for the guard's policy. */
+export async function listPrayerPauses({ repository, clock }: AppServices): Promise<PrayerPause[]> {
+  const settings = await repository.read(prayerSettingsRecord);
+  const calculation = toPrayerCalculation(settings, clock.getTimeZone());
+  if (!calculation || settings.pauseMinutes === 0) return [];
+
+  const endedPauseStartMs = await repository.read(endedPauseRecord);
+  const durationMs = settings.pauseMinutes * MINUTE_MS;
+  return listPrayerTimes(calculation, clock.getNowMs() - durationMs, PAUSE_DAY_COUNT)
+    .filter(({ atMs }) => atMs !== endedPauseStartMs)
+    .map(({ prayer, date, atMs }) => ({ prayer, date, startsAt: atMs, endsAt: atMs + durationMs }));
 }

@@ -1,0 +1,187 @@
+import {
+  findNextScheduledAdhan,
+  reconcileAlarms,
+  scheduleTestAdhan,
+  TEST_DELAY_MS,
+} from '@/services/adhan/adhan-schedule';
+import { RECORDING_PATH } from '@/services/adhan/adhan-sound';
+import { downloadRecording } from '@/services/adhan/recording-download';
+import { worshipDays } from '@/services/worship/worship-records';
+import { advanceTo, createPrayerPhone } from '@/test/support/prayer-phone';
+import { MINUTE_MS } from '@/utils/local-date';
+
+beforeEach(() => jest.useFakeTimers());
+
+const flushTasks = () => jest.advanceTimersByTimeAsync(1000);
+const listChannels = (phone) => phone.notifications.listDisplayed().map((notification) => notification.channel);
+
+async function createAdhanPhone({ hasRecording = true, options = {} } = {}) {
+  const phone = await createPrayerPhone({}, options);
+  if (hasRecording) await downloadRecording(phone, 'general');
+  await reconcileAlarms(phone);
+  return phone;
+}
+
+async function deliverAt(phone, time) {
+  advanceTo(phone, time);
+  await phone.notifications.deliverDueAlarms();
+  await flushTasks();
+}
+
+async function pressAction(phone, title) {
+  const [{ id, actions }] = phone.notifications.listDisplayed();
+  await phone.notifications.pressAction(id, actions.find((action) => action.title === title).id);
+  await flushTasks();
+}
+
+describe('the sound', () => {
+  test('the recording plays at the prayer time', async () => {
+    const phone = await createAdhanPhone();
+    await deliverAt(phone, '15:30');
+    expect(phone.audio.getPlayingPlayer().uri).toBe(phone.files.getUri(RECORDING_PATH));
+  });
+
+  test('the tone sounds until a recording is downloaded', async () => {
+    const phone = await createAdhanPhone({ hasRecording: false });
+    await deliverAt(phone, '15:30');
+    expect(listChannels(phone)).toEqual(['prayerTone']);
+  });
+
+  test('a file that cannot be played falls back to the tone', async () => {
+    const phone = await createAdhanPhone();
+    await deliverAt(phone, '15:30');
+    phone.audio.getPlayingPlayer().reportStatus('failed');
+    await flushTasks();
+    expect(listChannels(phone)).toEqual(['prayerTone']);
+  });
+
+  test('a file deleted after scheduling falls back to the tone', async () => {
+    const phone = await createAdhanPhone();
+    await phone.files.deletePath(RECORDING_PATH);
+    await deliverAt(phone, '15:30');
+    expect(listChannels(phone)).toEqual(['prayerTone']);
+  });
+
+  test('a prayer time during a test Adhan is still announced', async () => {
+    const phone = await createAdhanPhone();
+    advanceTo(phone, '15:28');
+    await scheduleTestAdhan(phone, 'asr');
+    await deliverAt(phone, '15:28:30');
+    await deliverAt(phone, '15:30');
+    expect(phone.notifications.listDisplayed().map(({ title }) => title)).toContain('It is time for Asr');
+  });
+
+  test('a test Adhan leaves no notification', async () => {
+    const phone = await createAdhanPhone();
+    await scheduleTestAdhan(phone, 'asr');
+    phone.clock.advance(TEST_DELAY_MS);
+    await deliverAt(phone, '14:01');
+    phone.audio.finishPlayback();
+    await flushTasks();
+    expect([phone.audio.playedUris.length, listChannels(phone)]).toEqual([1, []]);
+  });
+});
+
+describe.each([
+  ['the recording', true, 'prayerFollowUp'],
+  ['the tone', false, 'prayerSilent'],
+])('%s is replaced by a notification without sound', (_name, hasRecording, silentChannel) => {
+  function expectSilentNotification(phone) {
+    expect(phone.audio.playedUris).toEqual([]);
+    expect(listChannels(phone)).toEqual([silentChannel]);
+  }
+
+  test('during a call', async () => {
+    const phone = await createAdhanPhone({ hasRecording });
+    phone.audioState.callState.setValue(true);
+    await deliverAt(phone, '15:30');
+    expectSilentNotification(phone);
+  });
+
+  test.each(['silent', 'vibrate'])('in %s mode', async (ringerMode) => {
+    const phone = await createAdhanPhone({ hasRecording });
+    phone.audioState.ringerMode.setValue(ringerMode);
+    await deliverAt(phone, '15:30');
+    expectSilentNotification(phone);
+  });
+
+  test('when it is more than 5 minutes late', async () => {
+    const phone = await createAdhanPhone({ hasRecording });
+    await deliverAt(phone, '15:35:01');
+    expectSilentNotification(phone);
+  });
+});
+
+test.each([true, false])(
+  'a phone that was off from 07:30 to 15:30 plays no late Adhan (recording: %s)',
+  async (hasRecording) => {
+    const phone = await createAdhanPhone({ hasRecording, options: { startMs: Date.parse('2026-03-01T07:30+07:00') } });
+    await deliverAt(phone, '2026-03-01T15:30+07:00');
+    expect(phone.audio.playedUris).toEqual([]);
+    expect(phone.notifications.listDisplayed()).toEqual([expect.objectContaining({ title: 'It is time for Asr' })]);
+    expect(listChannels(phone)).not.toContain('prayerTone');
+    expect(await findNextScheduledAdhan(phone)).toMatchObject({ prayer: 'maghrib', date: '2026-03-01' });
+  },
+);
+
+test('nothing plays when notifications are refused, since there would be no Stop button', async () => {
+  const phone = await createAdhanPhone({ options: { grantedPermissions: ['exactAlarms'] } });
+  await deliverAt(phone, '15:30');
+  expect(phone.audio.playedUris).toEqual([]);
+});
+
+describe('while the Adhan plays', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await createAdhanPhone();
+    await deliverAt(phone, '15:30');
+  });
+
+  test('Stop ends it and leaves the notification that ticks the prayer', async () => {
+    await pressAction(phone, 'Stop');
+    expect(phone.audio.players).toEqual([]);
+    expect(phone.notifications.listDisplayed()[0].actions).toEqual([{ id: 'prayed', title: 'I have prayed' }]);
+  });
+
+  test('"I have prayed" ends it and ticks the prayer', async () => {
+    await pressAction(phone, 'I have prayed');
+    expect([phone.audio.players, listChannels(phone)]).toEqual([[], []]);
+    expect((await phone.repository.read(worshipDays.getRecord('2027-01-15'))).prayers).toEqual(['asr']);
+  });
+
+  test('swiping the notification away ends it', async () => {
+    await phone.notifications.swipeAway(phone.notifications.listDisplayed()[0].id);
+    await flushTasks();
+    expect([phone.audio.players, listChannels(phone)]).toEqual([[], []]);
+  });
+
+  test('a call ends it for good', async () => {
+    phone.audioState.callState.setValue(true);
+    phone.audioState.callState.setValue(false);
+    await flushTasks();
+    expect(phone.audio.players).toEqual([]);
+  });
+
+  test('switching to silent mode ends it', async () => {
+    phone.audioState.ringerMode.setValue('silent');
+    await flushTasks();
+    expect(phone.audio.players).toEqual([]);
+  });
+
+  test('it ends after 10 minutes at the latest', async () => {
+    phone.clock.advance(10 * MINUTE_MS + 1);
+    await flushTasks();
+    expect(phone.audio.players).toEqual([]);
+  });
+});
+
+test('the Isha notification ticks the day of the prayer, also after midnight', async () => {
+  const phone = await createAdhanPhone({
+    hasRecording: false,
+    options: { startMs: Date.parse('2027-01-15T19:00+07:00') },
+  });
+  await deliverAt(phone, '19:33');
+  advanceTo(phone, '2027-01-16T00:30+07:00');
+  await pressAction(phone, 'I have prayed');
+  expect((await phone.repository.read(worshipDays.getRecord('2027-01-15'))).prayers).toEqual(['isha']);
+});

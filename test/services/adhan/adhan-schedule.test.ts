@@ -1,0 +1,133 @@
+import { refillPrayerSchedules } from '@/services/adhan/adhan-events';
+import { findNextScheduledAdhan, reconcileAlarms, scheduleTestAdhan } from '@/services/adhan/adhan-schedule';
+import { downloadRecording } from '@/services/adhan/recording-download';
+import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
+import { JAKARTA_LOCATION, MAKASSAR_LOCATION } from '@/test/support/prayer-locations';
+import { advanceTo, createPrayerPhone } from '@/test/support/prayer-phone';
+import { createTestPhone } from '@/test/support/test-phone';
+import { DAY_MS } from '@/utils/local-date';
+
+const listAdhanAlarms = (phone) => phone.notifications.listAlarms().filter((alarm) => !alarm.repeatsDaily);
+
+async function createScheduledPhone(settings, options) {
+  const phone = await createPrayerPhone(settings, options);
+  await reconcileAlarms(phone);
+  return phone;
+}
+
+test('seven days of Adhan are scheduled', async () => {
+  const alarms = listAdhanAlarms(await createScheduledPhone());
+  expect(alarms).toHaveLength(35);
+  expect(alarms[0]).toMatchObject({
+    atMs: Date.parse('2027-01-15T15:30+07:00'),
+    notification: { title: 'It is time for Asr', body: '15:30 · Jakarta' },
+  });
+});
+
+test('nothing is scheduled without a location', async () => {
+  const phone = createTestPhone();
+  await reconcileAlarms(phone);
+  expect(phone.notifications.listAlarms()).toEqual([]);
+});
+
+test('running the scheduler three times adds no alarm', async () => {
+  const phone = await createScheduledPhone();
+  const alarms = phone.notifications.listAlarms();
+  await Promise.all([reconcileAlarms(phone), reconcileAlarms(phone), reconcileAlarms(phone)]);
+  expect(phone.notifications.listAlarms()).toEqual(alarms);
+});
+
+test('a prayer that is switched off loses its alarms', async () => {
+  const phone = await createScheduledPhone();
+  await updatePrayerSettings(phone, { isAdhanOn: { asr: false } });
+  await reconcileAlarms(phone);
+  expect(listAdhanAlarms(phone)).toHaveLength(28);
+  expect(await findNextScheduledAdhan(phone)).toMatchObject({ prayer: 'maghrib' });
+});
+
+test('a prayer that moves into the past leaves no alarm at its old time', async () => {
+  const phone = await createScheduledPhone();
+  advanceTo(phone, '15:20');
+  await updatePrayerSettings(phone, { adjustmentMinutes: { asr: -15 } });
+  await reconcileAlarms(phone);
+  expect(listAdhanAlarms(phone)[0].notification.title).toBe('It is time for Maghrib');
+});
+
+test('an inexact alarm that Android has yet to deliver is kept', async () => {
+  const phone = await createScheduledPhone({}, { grantedPermissions: ['notifications'] });
+  advanceTo(phone, '15:40');
+  await reconcileAlarms(phone);
+  expect(listAdhanAlarms(phone)[0].notification.title).toBe('It is time for Asr');
+});
+
+test('a pending test Adhan survives a reconciliation', async () => {
+  const phone = await createScheduledPhone();
+  await scheduleTestAdhan(phone, 'asr');
+  await reconcileAlarms(phone);
+  expect(listAdhanAlarms(phone)[0].notification.title).toBe('Test Adhan');
+});
+
+test('a manual city in another time zone has its alarm at its own time', async () => {
+  const phone = await createScheduledPhone(
+    { location: MAKASSAR_LOCATION },
+    { startMs: Date.parse('2026-06-21T09:00Z') },
+  );
+  expect(listAdhanAlarms(phone)[0]).toMatchObject({
+    atMs: Date.parse('2026-06-21T10:02Z'),
+    notification: { title: 'It is time for Maghrib', body: '18:02 WITA · Makassar' },
+  });
+});
+
+test('alarms are inexact and use the tone while exact alarms are denied', async () => {
+  const phone = await createPrayerPhone({}, { grantedPermissions: ['notifications'] });
+  await downloadRecording(phone, 'general');
+  await reconcileAlarms(phone);
+  expect(listAdhanAlarms(phone)[0]).toMatchObject({
+    isExact: false,
+    startsPlayback: false,
+    notification: { channel: 'prayerTone' },
+  });
+});
+
+test('alarms become exact once the permission is granted', async () => {
+  const phone = await createScheduledPhone({}, { grantedPermissions: ['notifications'] });
+  phone.permissions.setGranted('exactAlarms', true);
+  await reconcileAlarms(phone);
+  expect(listAdhanAlarms(phone).map((alarm) => alarm.isExact)).toEqual(Array(35).fill(true));
+});
+
+test('deliveries refill the alarms, so they outlast 10 days without the app', async () => {
+  const phone = await createScheduledPhone();
+  const endMs = phone.clock.getNowMs() + 10 * DAY_MS;
+  while (phone.clock.getNowMs() < endMs) {
+    phone.clock.advance(phone.notifications.listAlarms()[0].atMs - phone.clock.getNowMs());
+    await phone.notifications.deliverDueAlarms();
+  }
+  expect(phone.notifications.listDisplayed().length).toBeGreaterThanOrEqual(50);
+  expect(listAdhanAlarms(phone).at(-1).atMs).toBeGreaterThan(endMs + 6 * DAY_MS);
+});
+
+test('the daily refill leaves no notification', async () => {
+  const phone = await createScheduledPhone({ isAdhanOn: { asr: false, maghrib: false, isha: false } });
+  advanceTo(phone, '2027-01-16T00:05+07:00');
+  await phone.notifications.deliverDueAlarms();
+  expect(phone.notifications.listDisplayed()).toEqual([]);
+});
+
+test('a time-zone change while the app is closed reschedules the alarms', async () => {
+  const phone = await createScheduledPhone({ location: JAKARTA_LOCATION });
+  phone.clock.setTimeZone('Asia/Makassar');
+  await refillPrayerSchedules(phone);
+  expect(listAdhanAlarms(phone)[0].notification.body).toBe('16:30 · Jakarta');
+  expect(phone.notifications.listAlarms().find((alarm) => alarm.repeatsDaily).atMs).toBe(
+    Date.parse('2027-01-16T00:05+08:00'),
+  );
+});
+
+test('setting the clock back a month moves the alarms with it', async () => {
+  const phone = await createScheduledPhone();
+  phone.clock.setWallClock(Date.parse('2026-12-15T14:00+07:00'));
+  await refillPrayerSchedules(phone);
+  expect(listAdhanAlarms(phone)).toHaveLength(35);
+  expect(await findNextScheduledAdhan(phone)).toMatchObject({ prayer: 'asr', date: '2026-12-15' });
+});

@@ -1,0 +1,74 @@
+import { FAKE_POSITIONS } from '@/dev/fakes/location';
+import { describeCoordinates, getLocationName, refreshGpsLocation } from '@/services/prayer/location-service';
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
+import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
+import { JAKARTA_LOCATION, MAKASSAR_LOCATION } from '@/test/support/prayer-locations';
+import { createPrayerPhone } from '@/test/support/prayer-phone';
+import { createTestPhone } from '@/test/support/test-phone';
+
+const KM_PER_DEGREE = 111.2;
+const readLocation = async (phone) => (await phone.repository.read(prayerSettingsRecord)).location;
+
+async function moveSouth(distanceKm) {
+  const phone = await createPrayerPhone();
+  const coordinates = {
+    latitude: JAKARTA_LOCATION.latitude - distanceKm / KM_PER_DEGREE,
+    longitude: JAKARTA_LOCATION.longitude,
+  };
+  phone.location.position.setValue({ status: 'found', coordinates });
+  await refreshGpsLocation(phone);
+  return { coordinates, location: await readLocation(phone) };
+}
+
+test('a granted permission sets and names the first location', async () => {
+  const phone = createTestPhone();
+  await refreshGpsLocation(phone);
+  expect(await readLocation(phone)).toEqual(JAKARTA_LOCATION);
+});
+
+test('a refresh never asks for the permission', async () => {
+  const phone = createTestPhone({ grantedPermissions: [] });
+  await refreshGpsLocation(phone);
+  expect(phone.permissions.hasPermission('location')).toBe(false);
+});
+
+test('a move of 9.9 km keeps the location', async () => {
+  expect((await moveSouth(9.9)).location).toEqual(JAKARTA_LOCATION);
+});
+
+test('a move of 10.1 km replaces the location', async () => {
+  const { coordinates, location } = await moveSouth(10.1);
+  expect(location).toMatchObject(coordinates);
+});
+
+test('a timeout keeps the last location', async () => {
+  const phone = await createPrayerPhone();
+  phone.location.position.setValue(FAKE_POSITIONS['No signal']);
+  await refreshGpsLocation(phone);
+  expect(await readLocation(phone)).toEqual(JAKARTA_LOCATION);
+});
+
+test('a city chosen while a fix is pending is not replaced', async () => {
+  const phone = await createPrayerPhone();
+  phone.location.getCurrentPosition = async () => {
+    await updatePrayerSettings(phone, { location: MAKASSAR_LOCATION });
+    return FAKE_POSITIONS.Bandung;
+  };
+  await refreshGpsLocation(phone);
+  expect(await readLocation(phone)).toEqual(MAKASSAR_LOCATION);
+});
+
+test('typed coordinates take the time zone of the nearest city', async () => {
+  const location = await describeCoordinates(createTestPhone(), { latitude: -2.54, longitude: 140.7 }, 'manual');
+  expect(location).toMatchObject({ name: 'Jayapura', timeZone: 'Asia/Jayapura' });
+});
+
+test('a position far from any city is named by its coordinates', async () => {
+  const location = await describeCoordinates(createTestPhone(), { latitude: -45, longitude: -130 }, 'gps');
+  expect(getLocationName(location)).toBe('-45.00, -130.00');
+});
+
+test('an unknown time zone cannot be stored', async () => {
+  const location = { ...MAKASSAR_LOCATION, timeZone: 'Asia/Nowhere' };
+  await expect(updatePrayerSettings(createTestPhone(), { location })).rejects.toThrow('not an IANA time zone');
+});
