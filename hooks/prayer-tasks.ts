@@ -1,1 +1,54 @@
-export function usePrayerTasks(): void {}
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+
+import { reconcileAlarms } from '@/services/adhan/adhan-schedule';
+import { adhanSoundsRecord } from '@/services/adhan/adhan-sound';
+import { refreshGpsLocation } from '@/services/prayer/location-service';
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
+import { endTickedPause } from '@/services/prayer/prayer-tick';
+import { preferencesRecord } from '@/services/preferences/preferences-service';
+import { worshipDays } from '@/services/worship/worship-records';
+
+import { NEXT_ADHAN_KEY } from './adhan-store';
+import { useToday } from './clock-store';
+import { useIsForeground } from './lifecycle-store';
+import { useIsPermissionGranted } from './permissions-store';
+import { usePhoneTimeZone } from './prayer-store';
+import { useServices } from './services-provider';
+
+const ALARM_RECORD_NAMES = [prayerSettingsRecord, adhanSoundsRecord, preferencesRecord].map((record) => record.name);
+
+/** Keeps the location and the alarms current: on return to the app, at midnight, and when an input of theirs changes. */
+export function usePrayerTasks(): void {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const isForeground = useIsForeground();
+  const today = useToday();
+  const timeZone = usePhoneTimeZone();
+  const hasLocationPermission = useIsPermissionGranted('location');
+  const hasAlarmPermission = useIsPermissionGranted('exactAlarms');
+
+  const updateAlarms = useCallback(() => {
+    reconcileAlarms(services)
+      .then(() => queryClient.invalidateQueries({ queryKey: NEXT_ADHAN_KEY }))
+      .catch(services.system.logError);
+  }, [services, queryClient]);
+
+  useEffect(() => {
+    if (isForeground && hasLocationPermission) refreshGpsLocation(services).catch(services.system.logError);
+  }, [services, isForeground, hasLocationPermission, today, timeZone]);
+
+  useEffect(() => {
+    if (isForeground && hasAlarmPermission !== undefined) updateAlarms();
+  }, [updateAlarms, isForeground, hasAlarmPermission, today, timeZone]);
+
+  useEffect(
+    () =>
+      services.repository.subscribe((event) => {
+        const changedName = event.type === 'changed' ? event.name : '';
+        if (event.type === 'replaced' || ALARM_RECORD_NAMES.includes(changedName)) updateAlarms();
+        if (changedName === worshipDays.name) endTickedPause(services).catch(services.system.logError);
+      }),
+    [services, updateAlarms],
+  );
+}

@@ -1,5 +1,95 @@
-import type { GuardRequest } from '@/types/guard';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-export function PrayerPauseScreen(_props: { request: Extract<GuardRequest, { type: 'prayerPause' }> }): null {
-  return null;
+import { GuardScreenLayout } from '@/components/reminder/GuardScreenLayout';
+import { ArabicText } from '@/components/ui/ArabicText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { DUSK_COLORS } from '@/constants/colors';
+import { usePrayerTimeFormatter } from '@/hooks/prayer-store';
+import { useTranslation } from '@/hooks/preferences-provider';
+import { useServiceMutation } from '@/hooks/service-mutation';
+import { stopAdhan } from '@/services/adhan/adhan-playback';
+import { markPrayed } from '@/services/prayer/prayer-tick';
+import type { GuardRequest } from '@/types/guard';
+import { createStarPath } from '@/utils/star-path';
+
+import { PRAYER_ICONS } from './PrayerRow';
+
+/** The end of 20:14. */
+const VERSE_EXCERPT = 'وَأَقِمِ ٱلصَّلَوٰةَ لِذِكْرِىٓ';
+const EMBLEM_RADIUS = 80;
+
+export function PrayerPauseScreen({
+  request,
+}: {
+  request: Extract<GuardRequest, { type: 'prayerPause' }>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formatPrayerTime = usePrayerTimeFormatter();
+  const closeApp = useServiceMutation(({ screenGuard }) => screenGuard.finishRequest(request.id, 'close'));
+  const confirmPrayed = useServiceMutation(async (services) => {
+    stopAdhan(services, { needsFollowUp: false });
+    await markPrayed(services, request);
+    await services.screenGuard.finishRequest(request.id, 'continue');
+  });
+
+  return (
+    <GuardScreenLayout
+      label={t('prayer.pause.title')}
+      title={t('prayer.timeFor', { prayer: t(`common.prayers.${request.prayer}`) })}
+      footer={
+        <>
+          <Text variant="secondary" align="center">
+            {t('prayer.pause.endsAt', { time: formatPrayerTime(request.endsAt) })}
+          </Text>
+          <Button label={t('prayer.pause.closeApp')} onPress={() => closeApp.mutate()} />
+          <Button
+            variant="outlined"
+            icon="check"
+            label={t('prayer.pause.prayed')}
+            isBusy={confirmPrayed.isPending}
+            onPress={() => confirmPrayed.mutate()}
+          />
+        </>
+      }
+    >
+      <View aria-hidden style={styles.emblem}>
+        <Svg
+          width={2 * EMBLEM_RADIUS}
+          height={2 * EMBLEM_RADIUS}
+          stroke={DUSK_COLORS.amber}
+          fill={DUSK_COLORS.amber}
+          style={StyleSheet.absoluteFill}
+        >
+          <Path
+            d={createStarPath(EMBLEM_RADIUS, EMBLEM_RADIUS, EMBLEM_RADIUS - 2)}
+            fillOpacity={0.04}
+            strokeOpacity={0.3}
+          />
+          <Path
+            d={createStarPath(EMBLEM_RADIUS, EMBLEM_RADIUS, EMBLEM_RADIUS - 16)}
+            fillOpacity={0.1}
+            strokeWidth={1.5}
+          />
+        </Svg>
+        <Icon name={PRAYER_ICONS[request.prayer]} size={48} tint={DUSK_COLORS.amber} />
+      </View>
+      <View>
+        <ArabicText size={32} align="center">
+          {VERSE_EXCERPT}
+        </ArabicText>
+        <Text align="center">{t('prayer.pause.verseTranslation')}</Text>
+        <Text variant="secondary" align="center">
+          {t('prayer.pause.verseReference')}
+        </Text>
+      </View>
+    </GuardScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  emblem: { width: 2 * EMBLEM_RADIUS, height: 2 * EMBLEM_RADIUS, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,3 +1,7 @@
-export default function TimesRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { PrayerTimesScreen } from '@/components/prayer/PrayerTimesScreen';
+
+export default function TimesRoute(): ReactElement {
+  return <PrayerTimesScreen />;
 }

@@ -1,3 +1,7 @@
-export default function QiblaRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { QiblaScreen } from '@/components/qibla/QiblaScreen';
+
+export default function QiblaRoute(): ReactElement {
+  return <QiblaScreen />;
 }

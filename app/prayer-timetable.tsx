@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { MonthTimetablePage } from '@/components/prayer/MonthTimetablePage';
+
+export default function MonthTimetableRoute(): ReactElement {
+  return <MonthTimetablePage />;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+
+interface PeriodNavigatorProps {
+  title: string;
+  subtitle: string;
+  previousLabel: string;
+  nextLabel: string;
+  onStep: (step: -1 | 1) => void;
+}
+
+/** The heading of a day or a month, between the buttons that step through them. */
+export function PeriodNavigator({
+  title,
+  subtitle,
+  previousLabel,
+  nextLabel,
+  onStep,
+}: PeriodNavigatorProps): ReactElement {
+  return (
+    <View style={styles.navigator}>
+      <IconButton icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
+      <View aria-live="polite" style={styles.texts}>
+        <Text variant="cardTitle" role="heading" align="center">
+          {title}
+        </Text>
+        <Text variant="secondary" align="center">
+          {subtitle}
+        </Text>
+      </View>
+      <IconButton icon="chevron-right" label={nextLabel} onPress={() => onStep(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigator: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+});

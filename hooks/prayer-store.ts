@@ -1,0 +1,96 @@
+import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { formatTime } from '@/services/localization/formatting';
+import { type City, searchCities } from '@/services/prayer/city-search';
+import { toHijriDate } from '@/services/prayer/hijri-date';
+import {
+  applyPrayerSettingsChanges,
+  type PrayerSettings,
+  type PrayerSettingsChanges,
+  prayerSettingsRecord,
+  toPrayerCalculation,
+} from '@/services/prayer/prayer-records';
+import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
+import { findNextPrayer } from '@/services/prayer/prayer-times';
+import { getForeignZoneLabel } from '@/services/prayer/time-format';
+import type { PrayerCalculation, PrayerTime } from '@/types/prayer';
+import { type LocalDate, MINUTE_MS, toLocalDate } from '@/utils/local-date';
+
+import { useNowMs } from './clock-store';
+import { useTranslation } from './preferences-provider';
+import { useServiceMutation } from './service-mutation';
+import { useRecord, useServiceQuery } from './service-query';
+import { useServices } from './services-provider';
+
+export function usePrayerSettings(): UseQueryResult<PrayerSettings> {
+  return useRecord(prayerSettingsRecord);
+}
+
+export function useUpdatePrayerSettings(): UseMutationResult<void, Error, PrayerSettingsChanges> {
+  return useServiceMutation(updatePrayerSettings, {
+    getOptimisticUpdate: (changes) => ({
+      record: prayerSettingsRecord,
+      updateValue: (settings: PrayerSettings) => applyPrayerSettingsChanges(settings, changes),
+    }),
+  });
+}
+
+export function usePhoneTimeZone(): string {
+  const { clock } = useServices();
+  return useSyncExternalStore(clock.subscribe, clock.getTimeZone);
+}
+
+/** Null while the settings load, and until a location is set. */
+export function usePrayerCalculation(): PrayerCalculation | null {
+  const { data: settings } = usePrayerSettings();
+  const phoneTimeZone = usePhoneTimeZone();
+  return useMemo(() => (settings ? toPrayerCalculation(settings, phoneTimeZone) : null), [settings, phoneTimeZone]);
+}
+
+interface PrayerClock {
+  /** Rounded down to the minute. */
+  nowMs: number;
+  /** The date at the location, which can differ from the phone's. */
+  today: LocalDate;
+  nextPrayer: PrayerTime;
+  /** Null when the location's clock agrees with the phone's. */
+  zoneLabel: string | null;
+}
+
+export function usePrayerClock(calculation: PrayerCalculation): PrayerClock {
+  const nowMs = useNowMs(MINUTE_MS);
+  const phoneTimeZone = usePhoneTimeZone();
+  return useMemo(
+    () => ({
+      nowMs,
+      today: toLocalDate(nowMs, calculation.timeZone),
+      nextPrayer: findNextPrayer(calculation, nowMs),
+      zoneLabel: getForeignZoneLabel(calculation.timeZone, phoneTimeZone, nowMs),
+    }),
+    [calculation, nowMs, phoneTimeZone],
+  );
+}
+
+/** Returns a function that formats a time in the location's time zone and the phone's 12- or 24-hour format. */
+export function usePrayerTimeFormatter(): (time: Date | number) => string {
+  const { clock } = useServices();
+  const phoneTimeZone = usePhoneTimeZone();
+  const timeZone = usePrayerSettings().data?.location?.timeZone ?? phoneTimeZone;
+  const uses24HourFormat = useSyncExternalStore(clock.subscribe, clock.uses24HourFormat);
+  return (time) => formatTime(Number(time), timeZone, uses24HourFormat);
+}
+
+/** Formats `date` in the Hijri calendar, with the user's adjustment. */
+export function useHijriDateText(date: LocalDate): string {
+  const { t } = useTranslation();
+  const { day, month, year } = toHijriDate(date, usePrayerSettings().data?.hijriAdjustmentDays);
+  return t('prayer.hijriDate', { day, month: t(`prayer.hijriMonths.${month}`), year });
+}
+
+export function useCitySearch(query: string): UseQueryResult<City[]> {
+  return useServiceQuery(['cities', query], ({ contentDatabase }) => searchCities(contentDatabase, query), {
+    enabled: query !== '',
+    placeholderData: keepPreviousData,
+  });
+}
