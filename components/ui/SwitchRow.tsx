@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { MOTION_DURATION_MS } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/theme-provider';
@@ -15,8 +15,12 @@ interface SwitchRowProps extends Omit<RowProps, 'onPress' | 'trailing' | 'value'
 /** The whole row is the switch. It is drawn here because React Native's `Switch` has the Material 2 shape. */
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactElement {
   const styles = useStyles();
-  const transitionDuration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
-  const transform = isOn ? [{ translateX: 22 }, { scale: 1.1 }] : [{ translateX: 3 }, { scale: 0.75 }];
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? 22 : 3, { duration: MOTION_DURATION_MS }) },
+      { scale: withTiming(isOn ? 1.1 : 0.75, { duration: MOTION_DURATION_MS }) },
+    ],
+  }));
   return (
     <Row
       role="switch"
@@ -24,13 +28,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactEl
       onPress={() => onChange(!isOn)}
       trailing={
         <View style={[styles.track, isOn && styles.activeTrack]}>
-          <Animated.View
-            style={[
-              styles.thumb,
-              isOn && styles.activeThumb,
-              { transform, transitionProperty: 'transform', transitionDuration },
-            ]}
-          />
+          <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbPosition]} />
         </View>
       }
       {...props}
