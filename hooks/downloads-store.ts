@@ -1,4 +1,4 @@
-import { type QueryKey, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { sumBy } from 'es-toolkit';
 import { useEffect, useSyncExternalStore } from 'react';
 
@@ -10,8 +10,11 @@ import {
   type StoredRecitation,
   type SurahRecitation,
 } from '@/services/downloads/stored-recitations';
+import type { AppServices } from '@/types/app-services';
 import type { FileStore } from '@/types/files';
+import { defineSingleton } from '@/utils/singleton';
 
+import { getQueryCache } from './query-cache';
 import { useServiceQuery } from './service-query';
 import { useServices } from './services-provider';
 
@@ -24,17 +27,19 @@ export interface AudioStorage {
   freeBytes: number;
 }
 
+/** One subscription serves every row, so that a change refetches each query once. */
+const subscribeToStorageChanges = defineSingleton((services: AppServices) => {
+  const { queryClient } = getQueryCache(services);
+  const filters = { queryKey: [STORAGE_KEY] };
+  return getRecitationDownloads(services).storageChanges.subscribe(
+    () => void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters)),
+  );
+});
+
 /** Reads from the stored audio files, again whenever a download or a deletion changes them. */
 function useStorageQuery<Value>(key: QueryKey, load: (files: FileStore) => Promise<Value>): UseQueryResult<Value> {
-  const { storageChanges } = getRecitationDownloads(useServices());
-  const queryClient = useQueryClient();
-  useEffect(
-    () =>
-      storageChanges.subscribe(
-        () => void queryClient.invalidateQueries({ queryKey: [STORAGE_KEY] }, { cancelRefetch: false }),
-      ),
-    [storageChanges, queryClient],
-  );
+  const services = useServices();
+  useEffect(() => void subscribeToStorageChanges(services), [services]);
   return useServiceQuery([STORAGE_KEY, ...key], ({ files }) => load(files), { isLive: true });
 }
 

@@ -5,20 +5,17 @@ import { ArabicText } from '@/components/ui/ArabicText';
 import { Row } from '@/components/ui/Row';
 import { StarBadge } from '@/components/ui/StarBadge';
 import { SPACING } from '@/constants/layout';
-import type { VerseReference } from '@/services/quran/verse-reference';
-
-import { openReader } from './reader-route';
 
 interface IndexRowProps {
   number: number;
   title: string;
   description: string;
   arabicTitle: string;
-  verse: VerseReference;
+  onPress: () => void;
 }
 
-/** A surah or a juz in its list. It opens the reader at `verse`. */
-export function IndexRow({ number, title, description, arabicTitle, verse }: IndexRowProps): ReactElement {
+/** A surah or a juz in its list. */
+export function IndexRow({ number, title, description, arabicTitle, onPress }: IndexRowProps): ReactElement {
   return (
     <Row
       aria-label={`${number}. ${title}, ${description}`}
@@ -30,7 +27,7 @@ export function IndexRow({ number, title, description, arabicTitle, verse }: Ind
           {arabicTitle}
         </ArabicText>
       }
-      onPress={() => openReader(verse)}
+      onPress={onPress}
       style={styles.row}
     />
   );

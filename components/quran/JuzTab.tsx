@@ -7,6 +7,7 @@ import { useTranslation } from '@/hooks/preferences-provider';
 import { useGetVerseLabel, useJuzSummaries } from '@/hooks/quran-store';
 
 import { IndexRow } from './IndexRow';
+import { openReader } from './reader-route';
 
 export function JuzTab(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function JuzTab(): ReactElement {
                 last: getVerseLabel(juz.lastVerse),
               })}
               arabicTitle={juz.openingWords}
-              verse={juz.firstVerse}
+              onPress={() => openReader(juz.firstVerse)}
             />
           )}
           ItemSeparatorComponent={Divider}

@@ -11,8 +11,8 @@ import { useServices } from '@/hooks/services-provider';
 import type { PlaybackPlan } from '@/services/audio/playback-order';
 import { getRecitationPlayer } from '@/services/audio/recitation-player';
 import { parseAyahInput } from '@/services/quran/ayah-input';
-import type { VerseRange } from '@/services/quran/quran-content';
 import { getAyahCount } from '@/services/quran/verse-reference';
+import type { VerseRange } from '@/types/quran';
 
 const REPEAT_COUNTS = [1, 2, 3, 5, 7, 10, 20, Infinity];
 

@@ -19,6 +19,7 @@ import type { SurahRow } from '@/types/content';
 
 import { IndexRow } from './IndexRow';
 import { LastReadCard } from './LastReadCard';
+import { openReader } from './reader-route';
 
 const MAXIMUM_QUERY_LENGTH = 200;
 
@@ -65,7 +66,7 @@ function SurahList({ surahs, query }: { surahs: SurahRow[]; query: string }): Re
           title={getSurahName(surah, language)}
           description={`${getSurahMeaning(surah, language)} · ${t('quran.verseCount', { count: surah.ayah_count })}`}
           arabicTitle={surah.name_ar}
-          verse={{ surah: surah.number, ayah: 1 }}
+          onPress={() => openReader({ surah: surah.number, ayah: 1 })}
         />
       )}
       keyboardShouldPersistTaps="handled"

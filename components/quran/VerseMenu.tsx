@@ -9,9 +9,10 @@ import { useServiceMutation } from '@/hooks/service-mutation';
 import { useServices } from '@/hooks/services-provider';
 import { useSnackbar } from '@/hooks/snackbar-provider';
 import { getRecitationPlayer } from '@/services/audio/recitation-player';
-import type { ReaderVerse, VerseRange } from '@/services/quran/quran-content';
+import type { ReaderVerse } from '@/services/quran/quran-content';
 import { formatSharedVerse } from '@/services/quran/verse-text';
 import type { SurahRow } from '@/types/content';
+import type { VerseRange } from '@/types/quran';
 
 import { RepeatDialog } from './RepeatDialog';
 

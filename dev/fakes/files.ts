@@ -34,6 +34,7 @@ export interface FakeFiles extends FileStore {
   /** What the picker returns next; null cancels it. */
   fileToPick: { name: string; text: string } | null;
   listPaths(): string[];
+  writeFile(path: string, file: FakeFile): void;
   /** Set by the preview. Without it, a transfer completes at once. */
   getTransferDurationMs?: (sizeBytes: number) => number;
   /** Set by the preview, in place of `fileToPick`. */
@@ -92,6 +93,7 @@ export function createFakeFileStore({ storage, network }: PhoneState): FakeFiles
     requestedUrls: [],
     sharedFiles: [],
     fileToPick: null,
+    writeFile,
     transferToFile,
     pickFile,
     listPaths: () =>

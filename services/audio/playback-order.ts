@@ -1,5 +1,5 @@
-import type { VerseRange } from '@/services/quran/quran-content';
 import { hasBasmalaHeader } from '@/services/quran/verse-reference';
+import type { VerseRange } from '@/types/quran';
 
 import { BASMALA_AYAH } from './audio-sources';
 

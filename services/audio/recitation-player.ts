@@ -1,10 +1,11 @@
 import { getPreferences } from '@/services/preferences/preferences-service';
-import { getSurah, getSurahRange, type VerseRange } from '@/services/quran/quran-content';
+import { getSurah, getSurahRange } from '@/services/quran/quran-content';
 import { readerSettingsRecord } from '@/services/quran/reader-settings';
 import { getSurahName } from '@/services/quran/verse-text';
 import { formatVerseReference, SURAH_COUNT, type VerseReference } from '@/services/quran/verse-reference';
 import type { AppServices } from '@/types/app-services';
 import type { AudioPlayer, AudioStatus } from '@/types/audio';
+import type { VerseRange } from '@/types/quran';
 import { createObservable, type Observable } from '@/utils/observable';
 import { defineSingleton } from '@/utils/singleton';
 

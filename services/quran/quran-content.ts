@@ -1,14 +1,9 @@
 import type { AyahRow, ContentDatabase, SurahRow } from '@/types/content';
+import type { VerseRange } from '@/types/quran';
 
 import { getAyahCount, type VerseReference } from './verse-reference';
 
 const WORD_SEPARATOR = '|';
-
-export interface VerseRange {
-  surah: number;
-  fromAyah: number;
-  toAyah: number;
-}
 
 /** A verse with its words joined into two columns, so that a surah is read as 286 rows at most instead of 6,116. */
 export interface ReaderVerse extends Omit<AyahRow, 'text_imlai'> {
