@@ -6,6 +6,7 @@ export const worship = {
   prayers: 'Prayers',
   excused: {
     label: 'Excused',
+    mark: 'Mark as excused',
     hint: 'For menstruation, childbirth or another excuse',
     note: 'This day is excused, so nothing counts as missed. You can still tick what you do.',
   },

@@ -9,6 +9,7 @@ export const worship: Translation<typeof source> = {
   prayers: 'Salat',
   excused: {
     label: 'Berhalangan',
+    mark: 'Tandai berhalangan',
     hint: 'Untuk haid, nifas, atau uzur lainnya',
     note: 'Anda berhalangan, jadi tidak ada yang dihitung terlewat. Yang dikerjakan tetap bisa dicentang.',
   },

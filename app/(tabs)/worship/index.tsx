@@ -1,3 +1,7 @@
-export default function TodayRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { WorshipTab } from '@/components/worship/WorshipTab';
+
+export default function WorshipRoute(): ReactElement {
+  return <WorshipTab />;
 }

@@ -1,0 +1,1 @@
+export const PRAYER_ICONS = { fajr: 'sunrise', dhuhr: 'sun', asr: 'cloud', maghrib: 'sunset', isha: 'moon' } as const;
