@@ -1,1 +1,20 @@
-export const tasbih = {};
+export const tasbih = {
+  counter: 'Count: {{total}}',
+  tapHint: 'Tap to count',
+  progress: '{{roundCount}} of {{target}}',
+  round: 'Round {{roundNumber}}',
+  roundComplete: 'Round {{roundNumber}} complete',
+  dayTotal: 'Today’s total: {{total}}',
+  reset: 'Reset',
+  wasReset: 'Count reset from {{total}}',
+  changePhrase: '{{phrase}}. Change the dhikr',
+  choosePhrase: 'Choose a dhikr',
+  separateCounts: 'Each one keeps its own count.',
+  target: {
+    custom: 'Custom',
+    title: 'Your own target',
+    field: 'Target',
+    hint: 'The phone vibrates differently when you reach it.',
+    error: 'Enter a whole number from 1 to {{maximum}}.',
+  },
+};

@@ -1,3 +1,7 @@
-export default function TasbihRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { TasbihTab } from '@/components/tasbih/TasbihTab';
+
+export default function TasbihRoute(): ReactElement {
+  return <TasbihTab />;
 }
