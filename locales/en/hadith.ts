@@ -18,7 +18,6 @@ export const hadith = {
   },
   allThemes: 'All',
   count: '{{total}} hadith',
-  reference: '{{collection}} {{number}}',
   position: '{{index}} of {{total}}',
   search: 'Search by word, narrator or number',
   noResults: {

@@ -21,7 +21,6 @@ export const hadith: Translation<typeof source> = {
   },
   allThemes: 'Semua',
   count: '{{total}} hadis',
-  reference: '{{collection}} {{number}}',
   position: '{{index}} dari {{total}}',
   search: 'Cari kata, perawi, atau nomor',
   noResults: {

@@ -3,14 +3,18 @@ import { uniq } from 'es-toolkit';
 import { getTranslator } from '@/services/localization/translator';
 import { searchHadith } from '@/services/search/hadith-search';
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
-import type { HadithCollection, HadithRow } from '@/types/hadith';
+import { HADITH_COLLECTIONS, type HadithCollection, type HadithRow } from '@/types/hadith';
 import { normalizeArabic, normalizeDigits } from '@/utils/arabic';
 import { countDaysBetween, type LocalDate } from '@/utils/local-date';
 
 /** More than the hadith of all collections, because the ranking is filtered by collection afterwards. */
 const RANKING_LIMIT = 500;
-const NUMBER_QUERY = /^(?:hadith|hadits?|hadis)? ?(?:no|nomor|number)? ?(\d+)$/;
+const NUMBER_QUERY = /^(?:hadith|hadits?|hadis)? ?(?:no|nomor|number|ke)? ?(\d+)$/;
 const ROTATION_START_DATE = '1970-01-01';
+
+export function isHadithCollection(value: unknown): value is HadithCollection {
+  return HADITH_COLLECTIONS.some((collection) => collection === value);
+}
 
 export function listHadith(database: ContentDatabase, collection: HadithCollection): Promise<HadithRow[]> {
   return database.queryRows('SELECT * FROM hadith WHERE collection = ? ORDER BY id', [collection]);
@@ -70,7 +74,7 @@ export async function filterHadith(
   ]);
 }
 
-/** Returns the text that is copied or shared, all in `language`. It carries the notice about the translation. */
+/** Returns the text that is shared, all in `language`. It carries the notice about the translation. */
 export function formatSharedHadith(hadith: HadithRow, language: TranslationLanguage): string {
   const t = getTranslator(language);
   const citation = t('hadith.citation', {

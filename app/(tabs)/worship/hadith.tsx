@@ -1,3 +1,7 @@
-export default function HadithRoute(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { HadithTab } from '@/components/hadith/HadithTab';
+
+export default function HadithRoute(): ReactElement {
+  return <HadithTab />;
 }

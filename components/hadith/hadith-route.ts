@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { HadithRow } from '@/types/hadith';
+
+export function openHadith({ collection, number }: HadithRow): void {
+  router.push(`/hadith/${collection}/${number}`);
+}
