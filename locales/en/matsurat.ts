@@ -16,5 +16,5 @@ export const matsurat = {
   tapHint: 'Tap after each reading',
   previous: 'Previous',
   next: 'Next',
-  finished: { title: 'Alhamdulillah', body: '{{title}} is done. May Allah accept it.', readAgain: 'Read again' },
+  finished: { title: 'Alhamdulillah', body: '{{title}} is done.\nMay Allah accept it.', readAgain: 'Read again' },
 };

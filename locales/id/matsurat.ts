@@ -18,5 +18,5 @@ export const matsurat: Translation<typeof source> = {
   tapHint: 'Ketuk setiap selesai membaca',
   previous: 'Sebelumnya',
   next: 'Berikutnya',
-  finished: { title: 'Alhamdulillah', body: '{{title}} selesai. Semoga Allah menerimanya.', readAgain: 'Baca lagi' },
+  finished: { title: 'Alhamdulillah', body: '{{title}} selesai.\nSemoga Allah menerimanya.', readAgain: 'Baca lagi' },
 };

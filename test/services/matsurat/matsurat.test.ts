@@ -1,0 +1,71 @@
+import { sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { listMatsuratItems } from '@/services/matsurat/matsurat-content';
+import { countRecitation, getItemIndex, getTapCount, openItem } from '@/services/matsurat/matsurat-reading';
+import { worshipDays } from '@/services/worship/worship-records';
+import { openTestContentDatabase } from '@/test/support/content-database';
+import { normalizeArabic } from '@/utils/arabic';
+
+const UNREAD = worshipDays.defaultValue.morning;
+
+const listItems = (edition, period = 'morning') => listMatsuratItems(openTestContentDatabase(), period, edition);
+const findItem = async (title, period?) => (await listItems('kubra', period)).find((item) => item.title_en === title)!;
+
+test.each([
+  ['sughra', 32],
+  ['kubra', 43],
+])('the %s has %i items, each with text', async (edition, expectedCount) => {
+  const items = await listItems(edition);
+  expect(items.filter((item) => item.passages[0]?.text_ar)).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['Al-Ikhlas', [null, 1, 2, 3, 4]],
+  ['Al-Fatihah', [1, 2, 3, 4, 5, 6, 7]],
+  ['Close of Al-Baqarah', [284, 285, 286]],
+])('%s has a basmala only where the mushaf has one', async (title, expectedAyahs) => {
+  expect((await findItem(title)).passages.map((passage) => passage.ayah)).toEqual(expectedAyahs);
+});
+
+test('part of a verse shows only that part', async () => {
+  const item = await findItem('Allah is enough for me');
+  expect(item.verseReference).toBe('9:129');
+  expect(normalizeArabic(item.passages[0]!.text_ar)).toMatch(/^حسبي الله/);
+});
+
+test.each([
+  ['morning', 'اصبحنا'],
+  ['evening', 'امسينا'],
+])('the %s has its own wording', async (period, expectedWord) => {
+  const item = await findItem('Upon the fitrah of Islam', period);
+  expect(normalizeArabic(item.passages[0]!.text_ar)).toContain(expectedWord);
+});
+
+test.each(['sughra', 'kubra'])('the %s is done after exactly the sum of its repetitions', async (edition) => {
+  const items = await listItems(edition);
+  let progress = UNREAD;
+  let tapCount = 0;
+  for (; !progress.isDone; tapCount++) progress = countRecitation(progress, items);
+  expect(tapCount).toBe(sumBy(items, (item) => item.repeatCount));
+});
+
+test('the sughra continues after an open item that only the kubra has', async () => {
+  const items = await listItems('sughra');
+  const progress = openItem(UNREAD, await findItem('From Taha'));
+  expect(items[getItemIndex(progress, items)]!.title_en).toBe('Al-Ikhlas');
+});
+
+test('any order of taps and jumps gives a storable record with no count above its repetitions', async () => {
+  const items = await listItems('kubra');
+  const actions = fc.array(fc.oneof(fc.constant(null), fc.constantFrom(...items)), { size: 'large' });
+  const property = fc.property(actions, (itemsToOpen) => {
+    const morning = itemsToOpen.reduce(
+      (progress, item) => (item ? openItem(progress, item) : countRecitation(progress, items)),
+      UNREAD,
+    );
+    worshipDays.schema.validateSync({ ...worshipDays.defaultValue, morning }, { strict: true });
+    expect(items.filter((item) => getTapCount(morning, item) > item.repeatCount)).toEqual([]);
+  });
+  fc.assert(property, { seed: 1 });
+});
