@@ -1,3 +1,5 @@
+import type { VerseRange } from './quran';
+
 export type WordStatus = 'correct' | 'missed' | 'wrong';
 
 export interface RecitationResult {
@@ -13,25 +15,18 @@ export interface RecitationProgress {
   nextWordIndex: number;
 }
 
-/** Consecutive verses of one surah, both ends included. */
-export interface VerseRange {
-  surah: number;
-  fromAyah: number;
-  toAyah: number;
-}
-
 export type TextMode = 'shown' | 'firstWords' | 'hidden';
 
 export interface ScoredRange extends VerseRange {
   score: number;
+  textMode: TextMode;
   atMs: number;
 }
 
 export interface MemorizeAttempt extends ScoredRange {
   id: string;
-  textMode: TextMode;
-  /** The status of each word of the range, in reading order. */
-  wordResults: WordStatus[];
+  /** The initial of each word's status, in reading order: "ccmw". */
+  wordResults: string;
 }
 
 /** The spaced-repetition state of one range. `stability` and `difficulty` are the FSRS memory parameters. */

@@ -1,6 +1,8 @@
 import { type Card, createEmptyCard, fsrs, type Grade, Rating, State } from 'ts-fsrs';
 
-import type { MemorizeAttempt, Review, VerseRange } from '@/types/memorization';
+import type { MemorizeAttempt, Review } from '@/types/memorization';
+import type { VerseRange } from '@/types/quran';
+import { countDaysBetween, type LocalDate, toLocalDate } from '@/utils/local-date';
 
 /** From this score on, a range counts as remembered. */
 export const REMEMBERED_SCORE = 90;
@@ -31,6 +33,11 @@ function containsRange(outer: VerseRange, inner: VerseRange): boolean {
 
 export function isSameRange(first: VerseRange, second: VerseRange): boolean {
   return first.surah === second.surah && first.fromAyah === second.fromAyah && first.toAyah === second.toAyah;
+}
+
+/** A review is due for the whole of its date, from when the result is 0 or less. */
+export function countDaysUntilReview(review: Review, today: LocalDate, timeZone: string): number {
+  return countDaysBetween(today, toLocalDate(review.dueAtMs, timeZone));
 }
 
 /**

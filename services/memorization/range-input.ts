@@ -1,0 +1,29 @@
+import { number, object, type ObjectSchema } from 'yup';
+
+import { parseAyahInput } from '@/services/quran/ayah-input';
+import type { VerseRange } from '@/types/quran';
+
+import { suggestRange } from './range-words';
+
+type RangeInput = Omit<VerseRange, 'surah'>;
+
+/** Returns the schema of typed verse numbers in `surah`. A reversed range fails the test named `order`. */
+export function createRangeSchema(surah: number): ObjectSchema<RangeInput> {
+  const ayahSchema = number()
+    .transform((_value, input) => parseAyahInput(String(input), surah) ?? NaN)
+    .required();
+  return object({
+    fromAyah: ayahSchema,
+    toAyah: ayahSchema.test('order', (toAyah, { parent }) => !(toAyah < parent.fromAyah)),
+  });
+}
+
+/** Returns the range that a link's parameters describe, or null when there is none. Both verses are optional. */
+export function parseRange(parameters: Partial<Record<keyof VerseRange, string>>): VerseRange | null {
+  const surah = Number(parameters.surah);
+  const fromAyah = parseAyahInput(parameters.fromAyah ?? '1', surah);
+  if (fromAyah === null) return null;
+  if (parameters.toAyah === undefined) return suggestRange(surah, fromAyah);
+  const toAyah = parseAyahInput(parameters.toAyah, surah);
+  return toAyah !== null && toAyah >= fromAyah ? { surah, fromAyah, toAyah } : null;
+}

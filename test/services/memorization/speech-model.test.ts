@@ -1,0 +1,63 @@
+import { deleteSpeechModel, getSpeechModel } from '@/services/memorization/speech-model';
+import { createTestPhone, restartPhone } from '@/test/support/test-phone';
+
+function waitUntilStatus(model, expectedStatus) {
+  return new Promise((resolve) => model.state.subscribe(({ status }) => status === expectedStatus && resolve()));
+}
+
+test('requests nothing until asked to install', async () => {
+  const phone = createTestPhone();
+  await waitUntilStatus(getSpeechModel(phone), 'absent');
+
+  expect(phone.files.requestedUrls).toEqual([]);
+});
+
+test('keeps only the unpacked model, across a restart', async () => {
+  const phone = createTestPhone();
+  await getSpeechModel(phone).install();
+  await waitUntilStatus(getSpeechModel(restartPhone(phone)), 'installed');
+
+  expect(phone.files.listPaths()).toEqual(['speech/model/am/final.mdl']);
+});
+
+test('downloads once when asked twice', async () => {
+  const phone = createTestPhone();
+  await Promise.all([getSpeechModel(phone).install(), getSpeechModel(phone).install()]);
+
+  expect(phone.files.requestedUrls).toEqual([phone.speech.modelArchive.url]);
+});
+
+test.each([
+  ['offline', (phone) => phone.network.setOnline(false)],
+  ['httpError', (phone) => phone.files.transferFault.setValue('httpError')],
+  ['diskFull', (phone) => phone.files.transferFault.setValue('diskFull')],
+  ['invalidContent', (phone) => (phone.speech.installOutcome = 'invalidContent')],
+  ['storageError', (phone) => (phone.speech.installModel = () => Promise.reject(new Error('EIO')))],
+])('fails with %s and leaves no file', async (reason, injectFault) => {
+  const phone = createTestPhone();
+  injectFault(phone);
+  await getSpeechModel(phone).install();
+
+  expect(getSpeechModel(phone).state.getValue()).toEqual({ status: 'failed', reason });
+  expect(phone.files.listPaths()).toEqual([]);
+});
+
+test('deleting ends a running download', async () => {
+  const phone = createTestPhone();
+  const model = getSpeechModel(phone);
+  phone.files.transferFault.setValue('stall');
+  void model.install();
+  await waitUntilStatus(model, 'downloading');
+
+  await deleteSpeechModel(phone);
+
+  expect([model.state.getValue().status, phone.system.wakeLockCount]).toEqual(['absent', 0]);
+});
+
+test('removes the files of an installation that the process did not finish', async () => {
+  const phone = createTestPhone();
+  await phone.files.writeText('speech/model.staging/am/final.mdl', 'partial');
+  await waitUntilStatus(getSpeechModel(phone), 'absent');
+
+  expect(phone.files.listPaths()).toEqual([]);
+});
