@@ -1,3 +1,1 @@
-export default function MemorizeRoute(): null {
-  return null;
-}
+export { MemorizeTab as default } from '@/components/memorization/MemorizeTab';

@@ -1,0 +1,1 @@
+export { SurahChooserScreen as default } from '@/components/memorization/SurahChooserScreen';

@@ -1,0 +1,75 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { AppProviders } from '@/components/app/AppProviders';
+import { SpeechModelRow } from '@/components/memorization/SpeechModelRow';
+import { saveAttempt } from '@/services/memorization/memorization-progress';
+import { createAttempt, createListeningPhone } from '@/test/support/memorization';
+import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { createTestPhone } from '@/test/support/test-phone';
+import { DAY_MS } from '@/utils/local-date';
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
+}
+
+async function createPhoneWithProgress() {
+  const phone = createTestPhone();
+  await saveAttempt(phone, createAttempt(phone));
+  await saveAttempt(phone, createAttempt(phone, { score: 1400 / 15, wordResults: 'cccccccccwccccc' }));
+  return phone;
+}
+
+test('a surah of Juz ‘Amma is one tap away', async () => {
+  await renderApp('/quran/memorize');
+  await pressButton(/Al-Falaq/);
+  expect(screen.getByText('Al-Falaq 1–5')).toBeOnTheScreen();
+});
+
+test('any surah can be found by name', async () => {
+  await renderApp('/quran/memorize');
+  await pressButton('Choose a surah');
+  fireEvent.changeText(screen.getByLabelText('Surah name, number or meaning'), 'mulk');
+  await flushUpdates();
+  await pressButton(/Al-Mulk/);
+  expect(screen.getByText('Al-Mulk 1–5')).toBeOnTheScreen();
+});
+
+test('the tab shows the best and the latest score of a surah', async () => {
+  await renderApp('/quran/memorize', await createPhoneWithProgress());
+  expect(screen.getByText('Best 100% · Latest 93%')).toBeOnTheScreen();
+});
+
+test('a due review opens with the text hidden', async () => {
+  const phone = await createPhoneWithProgress();
+  phone.clock.advance(30 * DAY_MS);
+  await renderApp('/quran/memorize', phone);
+  await pressButton('Review');
+  expect(screen.getAllByLabelText('Hidden word')).toHaveLength(15);
+});
+
+test('a surah lists its missed words', async () => {
+  await renderApp('/memorize/progress?surah=112', await createPhoneWithProgress());
+  expect(screen.getByText('Verse 3 · missed once')).toBeOnTheScreen();
+});
+
+test('a range can be taken off the schedule', async () => {
+  await renderApp('/memorize/progress?surah=112', await createPhoneWithProgress());
+  await pressButton('Stop reviewing Al-Ikhlas 1–4');
+  await pressButton('Stop reviewing');
+  expect(screen.queryByText('Reviews')).toBeNull();
+});
+
+test('the settings row shows the size of the model and deletes it', async () => {
+  const phone = createListeningPhone();
+  jest.useFakeTimers();
+  render(
+    <AppProviders services={phone}>
+      <SpeechModelRow />
+    </AppProviders>,
+  );
+  await flushUpdates();
+  await pressButton(/301 MB/);
+  await pressButton('Delete');
+  expect(phone.files.listPaths()).toEqual([]);
+});
