@@ -54,6 +54,8 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { enableBackgroundPlayback: true, enableBackgroundRecording: false }],
     ['expo-secure-store', { configureAndroidBackup: false }],
+    // Both languages read left to right, so a phone set to Arabic must not mirror the layout or the word order.
+    ['expo-localization', { supportsRTL: false }],
     'expo-location',
     'expo-sqlite',
     './plugins/with-notifee.ts',
