@@ -42,10 +42,10 @@ export function formatDuration(totalMinutes: number, t: Translator): string {
   return minutes === 0 ? t('common.duration.hours', { hours }) : t('common.duration.hoursMinutes', { hours, minutes });
 }
 
-/** Formats a file size in decimal megabytes, as Android's storage settings do. */
+/** Formats a file size in decimal megabytes or gigabytes, as Android's storage settings do. */
 export function formatByteCount(byteCount: number, language: Language): string {
-  const megabytes = byteCount / 1e6;
-  return `${megabytes.toLocaleString(DATE_LOCALES[language], { maximumFractionDigits: megabytes < 10 ? 1 : 0 })} MB`;
+  const [size, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
+  return `${size.toLocaleString(DATE_LOCALES[language], { maximumFractionDigits: size < 10 ? 1 : 0 })} ${unit}`;
 }
 
 /** Formats a daily limit as the wheel shows it, such as `0h45`. */
