@@ -4,26 +4,21 @@ const DIVINE_NAME = /^[وف]?(?:[بت]?الله|لله|اللهم)$/;
 /** The wa and al of والد (parent) are part of the word. */
 const ARTICLE = /^(?!والد(?:ه|ين|ي[كه]?|ات|ان|ت.+)?$)[وف]?(?:[بك]?ال|لل)(?=..)/;
 const PRONOUN_SUFFIX = /(?:هما|كما|هم|هن|كم|كن|نا|ها|ه|ك|ي)$/;
-const NUMBER_SUFFIX = /(?:ات|ون|ين|وا|ا|ه)$/;
+const INFLECTION_SUFFIXES = [/(?:ات|ون|ين|وا|تم)$/, /[اته]$/];
 const MINIMUM_STEM_LENGTH = 3;
 
-/** Derivation patterns, longest first; each group is a radical. */
+/** Derivation patterns; each group is a radical. */
 const ROOT_PATTERNS = [
-  /^است(.)(.)ا(.)$/,
-  /^[اميتن]ست(.)(.)ي?(.)$/,
-  /^ا(.)ت(.)ا(.)$/,
-  /^ان(.)(.)ا(.)$/,
-  /^[ميتن]ت(.)ا?(.)(.)$/,
-  /^[اميتن](.)ت(.)(.)$/,
+  /^[اميتن]ست(.)(.)[اي]?(.)$/,
+  /^[اميتن](.)ت(.)ا?(.)$/,
+  /^[اميت]ن(.)(.)ا?(.)$/,
+  /^[اميتن]?ت(.)ا?(.)(.)$/,
   /^[اميتن](.)ا(.)ي?(.)$/,
-  /^[امت](.)(.)[اوي](.)$/,
-  /^[ميت]ن(.)(.)(.)$/,
-  /^(.)(.)(.)(?:ان|اء)$/,
+  /^[اميتن](.)(.)[اوي]?(.)$/,
+  /^ا?(.)(.)(.)(?:ان|اء)$/,
   /^(.)(?:وا|ا)(.)(.)$/,
   /^(.)(.)(?:اا|ا|و|ي)(.)$/,
-  /^[اميتن](.)(.)(.)$/,
-  /^(.)(.)(.)[تيا]$/,
-  /^(.)(.)(.)(?:تم|ن)$/,
+  /^(.)(.)(.)[ين]?$/,
 ];
 
 function stripAffix(word: string, affix: RegExp): string {
@@ -31,25 +26,31 @@ function stripAffix(word: string, affix: RegExp): string {
   return stripped.length >= MINIMUM_STEM_LENGTH ? stripped : word;
 }
 
-function stripSuffixes(word: string): string {
-  return stripAffix(stripAffix(word, PRONOUN_SUFFIX), NUMBER_SUFFIX);
+function stripInflection(word: string): string {
+  return INFLECTION_SUFFIXES.map((suffix) => stripAffix(word, suffix)).find((stem) => stem !== word) ?? word;
 }
 
 /**
- * Returns `word` without its clitics and number endings. A leading و ف ب ل ك س may be a clitic or a radical, so
+ * Returns `word` without its clitics and inflectional endings. A leading و ف ب ل س may be a clitic or a radical, so
  * the stems without it come first, for a dictionary to confirm, and the stem with it is last.
  */
 export function listArabicStems(word: string): string[] {
   if (DIVINE_NAME.test(word)) return ['الله'];
-  if (ARTICLE.test(word)) return [stripAffix(stripAffix(word.replace(ARTICLE, ''), NUMBER_SUFFIX), /ي$/)];
-  const stem = stripSuffixes(word);
+  if (ARTICLE.test(word)) return [stripAffix(stripInflection(word.replace(ARTICLE, '')), /ي$/)];
+  const stem = stripInflection(stripAffix(word, PRONOUN_SUFFIX)).replace(/^[وف](?=است.|[يت]...)/, '');
   const stems = [/^[وف](?:[بل]|س(?=[يتن]))/, /^(?:[وفبل]|س(?=[يتن]))/].map((prefix) => stripAffix(stem, prefix));
   return [...stems.filter((candidate) => candidate !== stem), stem];
 }
 
-/** Returns the likely triliteral root of `stem`, or `stem` when no pattern fits. */
-export function extractArabicRoot(stem: string): string {
-  const letters = stem.replace(/[ؤئ](?=.)/g, 'ا');
-  const pattern = ROOT_PATTERNS.find((candidate) => candidate.test(letters));
-  return pattern ? letters.replace(pattern, '$1$2$3') : letters;
+/** A weak radical changes between a root's forms (صام, يصوم, صيام), so each position has one spelling of it. */
+function normalizeWeakRadicals(root: string): string {
+  return root.replace(/^ي/, 'و').replace(/^(.)[اي]/, '$1و').replace(/[او]$/, 'ي');
+}
+
+/** Returns the triliteral roots of the patterns that `stem` fits, and lastly `stem`. */
+export function listArabicRoots(stem: string): string[] {
+  // The hamza of يؤمن is the first radical, and not the long vowel of a pattern.
+  const letters = stem.replace(/^[ميتن]ؤ/, 'ا').replace(/[ؤئ]/g, 'ا');
+  const roots = ROOT_PATTERNS.filter((pattern) => pattern.test(letters)).map((pattern) => letters.replace(pattern, '$1$2$3'));
+  return [...new Set(roots.map(normalizeWeakRadicals)), stem];
 }

@@ -4,10 +4,10 @@ import type { QueryPlan } from './query-plan';
 import { HADITH_ID_OFFSET } from './search-index';
 
 /** The best alternative for a word counts in full, and each further one by this much. */
-const FURTHER_ALTERNATIVE_WEIGHT = 0.25;
+const FURTHER_ALTERNATIVE_WEIGHT = 0.15;
 /** How much of a document's score depends on its matching every part of the query. */
-const COVERAGE_WEIGHT = 0.5;
-const NEIGHBOUR_WEIGHT = 0.1;
+const COVERAGE_WEIGHT = 0.8;
+const NEIGHBOUR_WEIGHT = 0.2;
 const MINIMUM_CANDIDATE_COUNT = 150;
 /** A document is dropped when its coverage is below this share of the best coverage. */
 const MINIMUM_RELATIVE_COVERAGE = 0.3;
@@ -29,7 +29,7 @@ const RANKING_SQL = `
   hit AS MATERIALIZED (
     SELECT search_index.rowid AS id, group_index, -bm25(search_index) * weight AS score, coverage
     FROM clause CROSS JOIN search_index
-    WHERE search_index MATCH expression AND search_index.rowid BETWEEN ? AND ?
+    WHERE search_index MATCH expression AND search_index.rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER)
   ),
   group_hit AS (
     SELECT id, max(score) + ${FURTHER_ALTERNATIVE_WEIGHT} * (sum(score) - max(score)) AS score, max(coverage) AS coverage

@@ -33,7 +33,7 @@ const MINIMUM_ROOT_LENGTH = 3;
 const UNSTEMMED_WORDS = new Set(
   `masalah kemaluan meninggal perhatian pendapat keadaan berat berani beri perang perut perak peras pelan semut sedang
    selamat setan setia kepala kemah keras kelak teman terang makan bulan jalan badan hujan tuhan pelita menang ketika
-   sekali sejarah sekolah kerajinan perempuan binatang berita beruang keluarga pengertian menteri memang petani`.split(
+   sekali sejarah sekolah kerajinan perempuan binatang berita beruang keluarga pengertian menteri memang petani sekutu`.split(
     /\s+/,
   ),
 );

@@ -3,9 +3,8 @@ import type { ContentDatabase } from '@/types/content';
 import { findHadith, type HadithResult } from './hadith-search';
 import { runVerseSearch, type SearchOptions, type VerseResult } from './verse-search';
 
-/** A passage is a real match when it covers this share of the question by its text, or by a topic that lists it. */
-const MINIMUM_TEXT_COVERAGE = 0.55;
-const MINIMUM_TOPIC_COVERAGE = 0.25;
+/** A real match covers this share of the question. For a verse, its text and the topics that list it both count. */
+const MINIMUM_COVERAGE = 0.55;
 /** Verses keep the larger share of the places, unless the question asks for hadith. */
 const HADITH_SHARE = 0.4;
 const REQUESTED_HADITH_SHARE = 0.6;
@@ -20,16 +19,14 @@ export async function searchPassages(
   options: SearchOptions,
 ): Promise<Passage[]> {
   const search = await runVerseSearch(database, question, options);
-  const verses = search.verses.filter(
-    ({ textCoverage, topicCoverage }) =>
-      textCoverage >= MINIMUM_TEXT_COVERAGE || topicCoverage >= MINIMUM_TOPIC_COVERAGE,
-  );
+  const hasRealMatch = search.verses.some((verse) => verse.textCoverage + verse.topicCoverage >= MINIMUM_COVERAGE);
+  const verses = hasRealMatch ? search.verses : [];
   const hadithMatches = search.plan ? await findHadith(database, search.plan, options) : [];
 
   const hadithShare = HADITH_REQUEST.test(question) ? REQUESTED_HADITH_SHARE : HADITH_SHARE;
   const hadithLimit = Math.max(Math.floor(options.limit * hadithShare), options.limit - verses.length);
   const hadiths = hadithMatches
-    .filter(({ textCoverage }) => textCoverage >= MINIMUM_TEXT_COVERAGE)
+    .filter(({ textCoverage }) => textCoverage >= MINIMUM_COVERAGE)
     .slice(0, hadithLimit);
   return [
     ...verses.slice(0, options.limit - hadiths.length).map((verse) => ({ kind: 'verse' as const, ...verse })),

@@ -1,28 +1,29 @@
-import { sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { isSubset, maxBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
 
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
 
 import { analyzeQuery, type QueryWord } from './query-words';
 import { calculateIdf, type Expansion, parseExpansions } from './search-index';
-import { formatNearExpression, getTopicTerm, type WordTerms } from './text-analysis';
+import { formatNearExpression, getMeaningTerm, type WordTerms } from './text-analysis';
 import { matchTopics, type TopicMatch } from './topic-match';
 
 const FRAMING_WORD_WEIGHT = 0.15;
 /** A word that the texts lack counts as if this many documents had it, and a rarer word counts no higher. */
 const MINIMUM_DOCUMENT_COUNT = 10;
 const ROOT_CONFIDENCE = 0.7;
-const TRANSLATION_CONFIDENCE = 0.7;
-const SYNONYM_CONFIDENCE = 0.6;
+const TRANSLATION_CONFIDENCE = 0.9;
+const SYNONYM_CONFIDENCE = 0.5;
 const PARTIAL_NAME_WEIGHT = 0.4;
 const TOPIC_WEIGHT = 2;
 const TOPIC_RANK_DECAY = 0.1;
-const TOPIC_COVERAGE_EXPONENT = 1;
+const TOPIC_COVERAGE_EXPONENT = 1.25;
 const WORD_PAIR_WEIGHT = 0.3;
 const PHRASE_WEIGHT = 1;
+const MAXIMUM_TOPIC_COUNT = 6;
 const MAXIMUM_WORD_PAIR_COUNT = 6;
 const MAXIMUM_PHRASE_LENGTH = 12;
 /** Scoring time is proportional to the number of matches, so a query's clauses may match this many in total. */
-const MATCH_BUDGET = 4000;
+const MATCH_BUDGET = 2500;
 
 /** One FTS5 query. Clauses with the same `groupIndex` are alternatives for the same part of the user's query. */
 export interface Clause {
@@ -60,6 +61,7 @@ interface TermRow {
   translations: string;
 }
 
+type QueryTopic = TopicMatch & { keywords: Keyword[]; coverage: number };
 type CountedClause = Clause & { documentCount: number };
 
 async function weighKeywords(database: ContentDatabase, words: QueryWord[]): Promise<Keyword[]> {
@@ -75,7 +77,7 @@ async function weighKeywords(database: ContentDatabase, words: QueryWord[]): Pro
   });
 
   const weightedWords = words.map((word) => {
-    const row = word.terms && rowsByTerm.get(getTopicTerm(word.terms));
+    const row = word.terms && rowsByTerm.get(getMeaningTerm(word.terms));
     const idf = calculateIdf(Math.max(row?.document_count ?? 0, MINIMUM_DOCUMENT_COUNT));
     return { ...word, row, idf, weight: word.role === 'framing' ? idf * FRAMING_WORD_WEIGHT : idf };
   });
@@ -104,19 +106,28 @@ function createClause(groupIndex: number, share: number, idf: number, alternativ
   return { groupIndex, expression, documentCount, coverage, weight: coverage / alternativeIdf };
 }
 
-function listTopicKeywords(topic: TopicMatch, keywords: Keyword[]): Keyword[] {
-  return keywords.filter(({ terms }) => topic.terms.includes(getTopicTerm(terms)));
+/** Finds the topics that the keywords name, each with the share of the query that its best name covers. */
+async function findTopics(database: ContentDatabase, keywords: Keyword[]): Promise<QueryTopic[]> {
+  const matches = await matchTopics(database, keywords.flatMap(({ terms }) => [terms.stem, terms.root]));
+  const namedTopics = matches.map((match) => ({
+    ...match,
+    keywords: keywords.filter(({ terms }) => match.terms.includes(terms.stem) || match.terms.includes(terms.root)),
+  }));
+  const topics = namedTopics.map((topic) => {
+    // "day of judgment" says more than the "judgment" within it.
+    const isPartOfLongerName = namedTopics.some(
+      (other) => other.keywords.length > topic.keywords.length && isSubset(other.keywords, topic.keywords),
+    );
+    const coverage = sumBy(topic.keywords, ({ share }) => share) * topic.confidence;
+    return { ...topic, coverage: isPartOfLongerName ? coverage * PARTIAL_NAME_WEIGHT : coverage };
+  });
+  return uniqBy(orderBy(topics, ['coverage'], ['desc']), ({ id }) => id).slice(0, MAXIMUM_TOPIC_COUNT);
 }
 
-function getTopicCoverage(topic: TopicMatch, keywords: Keyword[]): number {
-  const share = sumBy(listTopicKeywords(topic, keywords), (keyword) => keyword.share);
-  return topic.isPartOfLongerName ? share * PARTIAL_NAME_WEIGHT : share;
-}
-
-function createSynonymClauses(topic: TopicMatch, keywords: Keyword[]): CountedClause[] {
-  const [keyword] = sortBy(listTopicKeywords(topic, keywords), [({ share }) => -share]);
+function createSynonymClauses(topic: QueryTopic, keywords: Keyword[]): CountedClause[] {
+  const keyword = maxBy(topic.keywords, ({ share }) => share);
   if (!keyword) return [];
-  const share = getTopicCoverage(topic, keywords) * SYNONYM_CONFIDENCE;
+  const share = topic.coverage * SYNONYM_CONFIDENCE;
   return topic.expansions.map((expansion) => createClause(keywords.indexOf(keyword), share, keyword.idf, expansion));
 }
 
@@ -142,12 +153,12 @@ function createProximityClauses(words: QueryWord[], keywords: Keyword[]): Clause
   const pairs = keywords.flatMap((keyword, index) => {
     const nextKeyword = keywords[index + 1];
     if (!nextKeyword) return [];
-    const expression = formatNearExpression([getTopicTerm(keyword.terms), getTopicTerm(nextKeyword.terms)], 3);
+    const expression = formatNearExpression([getMeaningTerm(keyword.terms), getMeaningTerm(nextKeyword.terms)], 3);
     const weight =
       (WORD_PAIR_WEIGHT * 2 * Math.min(keyword.share, nextKeyword.share)) / (keyword.idf + nextKeyword.idf);
     return [{ expression, weight, coverage: 0 }];
   });
-  const clauses = sortBy(pairs, [({ weight }) => -weight]).slice(0, MAXIMUM_WORD_PAIR_COUNT);
+  const clauses = orderBy(pairs, ['weight'], ['desc']).slice(0, MAXIMUM_WORD_PAIR_COUNT);
 
   const stems = words.flatMap(({ terms }) => (terms ? [terms.stem] : []));
   if (stems.length === words.length && stems.length > 1) {
@@ -157,11 +168,10 @@ function createProximityClauses(words: QueryWord[], keywords: Keyword[]): Clause
   return clauses.map((clause, index) => ({ ...clause, groupIndex: keywords.length + index }));
 }
 
-function calculateTopicBoosts(topics: TopicMatch[], keywords: Keyword[]): Map<number, TopicBoost> {
+function calculateTopicBoosts(topics: QueryTopic[]): Map<number, TopicBoost> {
   const boostsByVerseId = new Map<number, TopicBoost>();
-  for (const topic of topics) {
-    const coverage = getTopicCoverage(topic, keywords);
-    topic.verseIds.forEach((verseId, rank) => {
+  for (const { coverage, verseIds } of topics) {
+    verseIds.forEach((verseId, rank) => {
       const score = (TOPIC_WEIGHT * coverage ** TOPIC_COVERAGE_EXPONENT) / (1 + TOPIC_RANK_DECAY * rank);
       const boost = boostsByVerseId.get(verseId) ?? { score: 0, coverage: 0 };
       boostsByVerseId.set(verseId, { score: boost.score + score, coverage: boost.coverage + coverage });
@@ -180,13 +190,9 @@ export async function planQuery(
   const significantWords = words.filter(({ role }) => role !== 'stop');
   const keywords = await weighKeywords(
     database,
-    uniqBy(significantWords, ({ terms, text }) => (terms ? getTopicTerm(terms) : text)),
+    uniqBy(significantWords, ({ terms, text }) => (terms ? getMeaningTerm(terms) : text)),
   );
-  const matches = await matchTopics(
-    database,
-    keywords.map(({ terms }) => getTopicTerm(terms)),
-  );
-  const topics = uniqBy(sortBy(matches, [(topic) => -getTopicCoverage(topic, keywords)]), ({ id }) => id);
+  const topics = await findTopics(database, keywords);
 
   const wordClauses = keywords.flatMap(({ share, idf, alternatives }, index) =>
     alternatives.map((alternative) => createClause(index, share, idf, alternative)),
@@ -194,7 +200,7 @@ export async function planQuery(
   const synonymClauses = topics.flatMap((topic) => createSynonymClauses(topic, keywords));
   return {
     clauses: [...selectClauses([...wordClauses, ...synonymClauses]), ...createProximityClauses(words, keywords)],
-    boostsByVerseId: calculateTopicBoosts(topics, keywords),
+    boostsByVerseId: calculateTopicBoosts(topics),
     hasUnknownWord: significantWords.some(({ terms, confidence }) => !terms || confidence < 1),
   };
 }

@@ -1,6 +1,7 @@
 import { maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
+import { normalizeArabic } from '@/utils/arabic';
 import { isWithinOneEdit } from '@/utils/edit-distance';
 
 import { isFramingWord, isStopWord } from './stop-words';
@@ -13,10 +14,12 @@ import {
   type WordTerms,
 } from './text-analysis';
 
-/** NFKC would expand these to Arabic phrases. */
-const HONORIFIC_LIGATURES = /[\ufdfa\ufdfb]/g;
+/** Matched after `normalizeArabic`, which also expands the honorific ligatures. */
+const HONORIFICS = /صلي الله عليه وسلم|عليه(?:ا|م|ما)? (?:الصلاه و)?السلام|جل جلاله|عز وجل|سبحانه وتعالي|peace be upon him|'?alaihis? ?salam/gi;
 const MAXIMUM_GUESSED_WORD_COUNT = 3;
 const MINIMUM_GUESSED_WORD_LENGTH = 4;
+/** A shorter word is often one edit from an unrelated one: hello, hell. */
+const MINIMUM_CORRECTED_WORD_LENGTH = 6;
 const GUESS_CONFIDENCE = 0.5;
 
 export interface QueryWord {
@@ -85,7 +88,7 @@ async function guessTerms(
     [language, word, word],
   );
   if (completion) return completion;
-  if (word.length <= MINIMUM_GUESSED_WORD_LENGTH) return null;
+  if (word.length < MINIMUM_CORRECTED_WORD_LENGTH) return null;
 
   // One edit leaves either the first two or the last two letters unchanged.
   const firstLetter = word.charAt(0);
@@ -131,7 +134,7 @@ export async function analyzeQuery(
   query: string,
   translationLanguage: TranslationLanguage,
 ): Promise<QueryWord[]> {
-  const text = query.replace(HONORIFIC_LIGATURES, ' ').normalize('NFKC');
+  const text = normalizeArabic(query).replace(HONORIFICS, ' ');
   const isArabic = splitWords(text, 'ar').length > splitWords(text, 'en').length;
   const [language, words]: [SearchLanguage, QueryWord[]] = isArabic
     ? ['ar', await readWords(database, text, 'ar')]

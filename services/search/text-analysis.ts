@@ -4,7 +4,7 @@ import { newStemmer } from 'snowball-stemmers';
 import type { TranslationLanguage } from '@/types/content';
 import { normalizeArabic } from '@/utils/arabic';
 
-import { extractArabicRoot, listArabicStems } from './arabic-stemmer';
+import { listArabicRoots, listArabicStems } from './arabic-stemmer';
 import { listIndonesianRoots, listIndonesianStems, normalizeIndonesianSpelling } from './indonesian-stemmer';
 
 export type SearchLanguage = TranslationLanguage | 'ar';
@@ -54,7 +54,7 @@ export const ANALYZERS: Record<SearchLanguage, Analyzer> = {
     tokenPattern: ARABIC_TOKEN,
     normalizeToken: (token) => normalizeArabic(token).replace(/[^\u0621-\u064a]/g, ''),
     listStems: listArabicStems,
-    listRoots: (stem) => [extractArabicRoot(stem)],
+    listRoots: listArabicRoots,
   },
 };
 
@@ -72,8 +72,8 @@ export function formatRootTerm(root: string, language: SearchLanguage): string {
   return language === 'en' ? formatStemTerm(root, language) : `${language}_root:${root}`;
 }
 
-/** Returns the term by which topics are matched. An Arabic root spans too many meanings to name a topic. */
-export function getTopicTerm({ stem, root }: WordTerms): string {
+/** Returns the term that best stands for a word's meaning: its root, except in Arabic, where a root has too many. */
+export function getMeaningTerm({ stem, root }: WordTerms): string {
   return stem.startsWith('ar:') ? stem : root;
 }
 

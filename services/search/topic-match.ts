@@ -1,5 +1,3 @@
-import { isSubset } from 'es-toolkit';
-
 import type { ContentDatabase } from '@/types/content';
 
 import { type Expansion, parseExpansions } from './search-index';
@@ -7,10 +5,10 @@ import { type Expansion, parseExpansions } from './search-index';
 /** A lexicon topic, one of whose names is contained in the query. */
 export interface TopicMatch {
   id: number;
-  /** The terms of that name. */
+  /** The stems or the roots of that name. */
   terms: string[];
-  /** True when another matched name includes these terms and more, as "day of judgment" includes "judgment". */
-  isPartOfLongerName: boolean;
+  /** 1 for stems, and less for roots. */
+  confidence: number;
   /** The topic's names as they occur in the texts. */
   expansions: Expansion[];
   /** The document ids of the topic's verses, most relevant first. */
@@ -20,6 +18,7 @@ export interface TopicMatch {
 interface TopicRow {
   id: number;
   terms: string;
+  confidence: number;
   expansions: string;
   verse_ids: string;
 }
@@ -28,15 +27,14 @@ interface TopicRow {
 export async function matchTopics(database: ContentDatabase, queryTerms: string[]): Promise<TopicMatch[]> {
   const rows = await database.queryRows<TopicRow>(
     `WITH query_term AS MATERIALIZED (SELECT value FROM json_each(?))
-     SELECT id, terms, expansions, verse_ids FROM search_topic_name JOIN search_topic ON id = topic_id
+     SELECT id, terms, confidence, expansions, verse_ids FROM search_topic_name JOIN search_topic ON id = topic_id
      WHERE first_term IN query_term AND NOT EXISTS (SELECT 1 FROM json_each(terms) WHERE value NOT IN query_term)`,
     [JSON.stringify(queryTerms)],
   );
-  const names = rows.map((row) => ({ row, terms: JSON.parse(row.terms) as string[] }));
-  return names.map(({ row, terms }) => ({
+  return rows.map((row) => ({
     id: row.id,
-    terms,
-    isPartOfLongerName: names.some((other) => other.terms.length > terms.length && isSubset(other.terms, terms)),
+    terms: JSON.parse(row.terms) as string[],
+    confidence: row.confidence,
     expansions: parseExpansions(row.expansions),
     verseIds: JSON.parse(row.verse_ids) as number[],
   }));

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit';
+
 import { isStopWord } from '@/services/search/stop-words';
 import {
   ANALYZERS,
@@ -11,9 +13,10 @@ import { readVariants } from './lexicon';
 
 export type Vocabulary = Map<string, WordTerms & { frequency: number }>;
 
-/** Returns the first of `candidates` that is in `dictionary`, or else the last one. */
-function chooseCandidate(candidates: string[], dictionary: Set<string>): string {
-  return candidates.find((candidate) => dictionary.has(candidate)) ?? candidates.at(-1) ?? '';
+function countOccurrences(values: string[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return counts;
 }
 
 /**
@@ -24,8 +27,7 @@ export function buildVocabulary(occurrences: string[], language: SearchLanguage)
   const { listStems, listRoots } = ANALYZERS[language];
   const variants = readVariants(language);
   const standardize = (word: string): string => variants.get(word) ?? word;
-  const frequencies = new Map<string, number>();
-  for (const word of occurrences) frequencies.set(word, (frequencies.get(word) ?? 0) + 1);
+  const frequencies = countOccurrences(occurrences);
   const words = [...new Set([...frequencies.keys(), ...variants.keys(), ...variants.values()])].sort();
   const stemLists = words.filter((word) => !isStopWord(word, language)).map(listStems);
   const dictionary = new Set(stemLists.flatMap((stems) => stems.slice(-1)));
@@ -35,13 +37,21 @@ export function buildVocabulary(occurrences: string[], language: SearchLanguage)
   const findStem = (word: string): string => {
     const stems = listStems(standardize(word));
     const longestStem = stems.at(-1) ?? word;
-    return standardize(unambiguousStems.has(longestStem) ? longestStem : chooseCandidate(stems, dictionary));
+    if (unambiguousStems.has(longestStem)) return standardize(longestStem);
+    return standardize(stems.find((stem) => dictionary.has(stem)) ?? longestStem);
   };
 
+  const stemCountsByRoot = countOccurrences([...new Set(words.map(findStem))].flatMap(listRoots));
   const findRoot = (stem: string): string => {
-    const root = standardize(chooseCandidate(listRoots(stem), dictionary));
-    // An Indonesian word can have several layers of affixes: keberuntungan, beruntung, untung.
-    return language === 'id' && root.length < stem.length ? findRoot(root) : root;
+    const roots = listRoots(stem).slice(0, -1);
+    const getStemCount = (root: string): number => stemCountsByRoot.get(root) ?? 0;
+    if (language === 'ar') return maxBy(roots, getStemCount) ?? stem;
+
+    // "pimpin" never occurs alone, but "pemimpin" and "memimpin" share it.
+    const sharedRoot = maxBy(roots.filter((root) => root.length >= 5 && getStemCount(root) >= 2), getStemCount);
+    const root = standardize(roots.find((candidate) => dictionary.has(candidate)) ?? sharedRoot ?? stem);
+    // A word can have several layers of affixes: keberuntungan, beruntung, untung.
+    return root.length < stem.length ? findRoot(root) : root;
   };
 
   return new Map(

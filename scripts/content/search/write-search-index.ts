@@ -1,12 +1,12 @@
 import type { Database } from 'better-sqlite3';
-import { countBy, groupBy, mapValues, round, uniq } from 'es-toolkit';
+import { countBy, groupBy, mapValues, orderBy, round, uniq, uniqBy } from 'es-toolkit';
 
 import { formatVerseReference } from '@/services/quran/verse-reference';
 import { HADITH_ID_OFFSET, type StoredExpansion } from '@/services/search/search-index';
 import { isStopWord } from '@/services/search/stop-words';
 import {
   formatNearExpression,
-  getTopicTerm,
+  getMeaningTerm,
   type SearchLanguage,
   splitWords,
   type WordTerms,
@@ -31,7 +31,8 @@ const SCHEMA = `
   ) WITHOUT ROWID;
   CREATE TABLE search_topic (id INTEGER PRIMARY KEY, verse_ids TEXT NOT NULL, expansions TEXT NOT NULL);
   CREATE TABLE search_topic_name (
-    first_term TEXT NOT NULL, terms TEXT NOT NULL, topic_id INTEGER NOT NULL, PRIMARY KEY (first_term, terms, topic_id)
+    first_term TEXT NOT NULL, terms TEXT NOT NULL, topic_id INTEGER NOT NULL, confidence REAL NOT NULL,
+    PRIMARY KEY (first_term, terms, topic_id)
   ) WITHOUT ROWID;
 `;
 
@@ -42,6 +43,9 @@ const TYPICAL_ENGLISH_WORD_COUNT = 25;
 const TOPIC_COUNT_PRIOR_WEIGHT = 0.15;
 /** A topic name that more documents contain is too general to stand in for the topic's other names. */
 const MAXIMUM_EXPANSION_DOCUMENT_COUNT = 400;
+const MINIMUM_EXPANSION_CONFIDENCE = 0.5;
+/** An Arabic root spans more meanings than an Indonesian one. */
+const ROOT_NAME_CONFIDENCE: Record<SearchLanguage, number> = { en: 1, id: 0.6, ar: 0.25 };
 
 interface SearchDocument {
   id: number;
@@ -75,11 +79,8 @@ function lookUpTerms(words: string[], vocabulary: Vocabulary): WordTerms[] {
   return words.flatMap((word) => vocabulary.get(word) ?? []);
 }
 
-function listTopicTerms({ words, language }: TopicName, vocabularies: Vocabularies): string[] {
-  return lookUpTerms(
-    words.filter((word) => !isStopWord(word, language)),
-    vocabularies[language],
-  ).map(getTopicTerm);
+function listSignificantTerms({ words, language }: TopicName, vocabularies: Vocabularies): WordTerms[] {
+  return lookUpTerms(words.filter((word) => !isStopWord(word, language)), vocabularies[language]);
 }
 
 /** Indexes each language's stems and then its roots, both in the order of the text, so that phrases match in either. */
@@ -121,7 +122,7 @@ function writeVocabularies(database: Database, documents: SearchDocument[], voca
   const countDocuments = createDocumentCounter(database);
   const translationsByTerm = learnTermTranslations(
     documents.map(({ words }) =>
-      SEARCH_LANGUAGES.flatMap((language) => listTopicTerms({ language, words: words[language] }, vocabularies)),
+      SEARCH_LANGUAGES.flatMap((language) => listSignificantTerms({ language, words: words[language] }, vocabularies)).map(getMeaningTerm),
     ),
   );
 
@@ -144,16 +145,33 @@ function writeVocabularies(database: Database, documents: SearchDocument[], voca
   }
 }
 
+/** Returns the stems of `name`, and then its roots, which match more words and less surely. */
+function listNameForms(name: TopicName, vocabularies: Vocabularies): { terms: string[]; confidence: number }[] {
+  const wordTerms = listSignificantTerms(name, vocabularies);
+  if (wordTerms.length === 0) return [];
+  // The other words of a longer name rule out most wrong senses of a root.
+  const rootConfidence = ROOT_NAME_CONFIDENCE[name.language] ** (1 / wordTerms.length ** 2);
+  return [
+    { terms: uniq(wordTerms.map(({ stem }) => stem)).sort(), confidence: 1 },
+    { terms: uniq(wordTerms.map(({ root }) => root)).sort(), confidence: round(rootConfidence, 2) },
+  ];
+}
+
 function writeTopics(database: Database, topics: (Topic & { verseIds: number[] })[], vocabularies: Vocabularies): void {
   const insertTopic = database.prepare('INSERT INTO search_topic VALUES (?, ?, ?)');
-  const insertName = database.prepare('INSERT OR IGNORE INTO search_topic_name VALUES (?, ?, ?)');
+  const insertName = database.prepare('INSERT INTO search_topic_name VALUES (?, ?, ?, ?)');
   const countDocuments = createDocumentCounter(database);
 
   topics.forEach(({ names, verseIds }, topicId) => {
-    const termLists = names.map((name) => uniq(listTopicTerms(name, vocabularies))).filter((terms) => terms.length > 0);
-    for (const terms of termLists) insertName.run(terms.toSorted()[0], JSON.stringify(terms.toSorted()), topicId);
-    const expansions = uniq(termLists.map((terms) => formatNearExpression(terms, terms.length + 1)))
-      .map((expression): StoredExpansion => [expression, countDocuments(expression), 1])
+    const allForms = names.flatMap((name) => listNameForms(name, vocabularies));
+    const forms = uniqBy(orderBy(allForms, ['confidence'], ['desc']), ({ terms }) => terms.join());
+    for (const { terms, confidence } of forms) insertName.run(terms[0], JSON.stringify(terms), topicId, confidence);
+    const expansions = forms
+      .filter(({ confidence }) => confidence >= MINIMUM_EXPANSION_CONFIDENCE)
+      .map(({ terms, confidence }): StoredExpansion => {
+        const expression = formatNearExpression(terms, terms.length + 1);
+        return [expression, countDocuments(expression), confidence];
+      })
       .filter(([, documentCount]) => documentCount > 0 && documentCount <= MAXIMUM_EXPANSION_DOCUMENT_COUNT);
     insertTopic.run(topicId, JSON.stringify(verseIds), JSON.stringify(expansions));
   });
