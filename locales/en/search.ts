@@ -1,1 +1,36 @@
-export const search = {};
+export const search = {
+  fieldLabel: 'Search the Qur’an',
+  lengthLimit: 'Up to {{limit}} characters',
+  offlineNote: 'Searches all 6,236 verses, without internet.',
+  topicsTitle: 'Topics',
+  topics: {
+    patience: 'Patience',
+    peace: 'Peace of mind',
+    parents: 'Parents',
+    gratitude: 'Gratitude',
+    forgiveness: 'Forgiveness',
+    time: 'Time',
+  },
+  examplesTitle: 'Ways to search',
+  example: '“{{query}}”',
+  examples: {
+    question: { title: 'Ask in your own words', query: 'How do I control my anger?' },
+    reference: { title: 'Go to a verse', query: 'Al-Baqarah 286' },
+    name: { title: 'Use a well-known name', query: 'Ayat al-Kursi' },
+    arabic: { title: 'Type in Arabic', query: 'رب زدني علما' },
+    sound: { title: 'Type it as it sounds', query: 'inna ma’al usri yusra' },
+  },
+  count_one: '{{count}} verse',
+  count_other: '{{count}} verses',
+  partialCount: 'The {{count}} best matches',
+  surahTitle: 'Surah {{surah}}',
+  openSurah: 'Read from the beginning',
+  noResults: {
+    title: 'No verses found',
+    noMatch: 'Check the spelling, or try another word with the same meaning.',
+    noSuchSurah: 'The Qur’an has {{surahCount}} surahs. Check the number.',
+    noSuchVerse: '{{surah}} has {{ayahCount}} verses. Check the number.',
+    tooLong: 'Shorten your search to {{limit}} characters.',
+    action: 'See suggestions',
+  },
+};

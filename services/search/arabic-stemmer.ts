@@ -44,13 +44,18 @@ export function listArabicStems(word: string): string[] {
 
 /** A weak radical changes between a root's forms (صام, يصوم, صيام), so each position has one spelling of it. */
 function normalizeWeakRadicals(root: string): string {
-  return root.replace(/^ي/, 'و').replace(/^(.)[اي]/, '$1و').replace(/[او]$/, 'ي');
+  return root
+    .replace(/^ي/, 'و')
+    .replace(/^(.)[اي]/, '$1و')
+    .replace(/[او]$/, 'ي');
 }
 
 /** Returns the triliteral roots of the patterns that `stem` fits, and lastly `stem`. */
 export function listArabicRoots(stem: string): string[] {
-  // The hamza of يؤمن is the first radical, and not the long vowel of a pattern.
-  const letters = stem.replace(/^[ميتن]ؤ/, 'ا').replace(/[ؤئ]/g, 'ا');
-  const roots = ROOT_PATTERNS.filter((pattern) => pattern.test(letters)).map((pattern) => letters.replace(pattern, '$1$2$3'));
+  // The second letter of يؤمن and of إيمان is the first radical, a hamza.
+  const letters = stem.replace(/^(?:[ميتن]ؤ|اي(?=...))/, 'ا').replace(/[ؤئ]/g, 'ا');
+  const roots = ROOT_PATTERNS.filter((pattern) => pattern.test(letters)).map((pattern) =>
+    letters.replace(pattern, '$1$2$3'),
+  );
   return [...new Set(roots.map(normalizeWeakRadicals)), stem];
 }

@@ -1,14 +1,13 @@
 import type { ContentDatabase } from '@/types/content';
 
 import type { QueryPlan } from './query-plan';
-import { HADITH_ID_OFFSET } from './search-index';
+import { HADITH_ID_OFFSET, MAXIMUM_RESULT_COUNT } from './search-index';
 
 /** The best alternative for a word counts in full, and each further one by this much. */
 const FURTHER_ALTERNATIVE_WEIGHT = 0.15;
 /** How much of a document's score depends on its matching every part of the query. */
 const COVERAGE_WEIGHT = 0.8;
 const NEIGHBOUR_WEIGHT = 0.2;
-const MINIMUM_CANDIDATE_COUNT = 150;
 /** A document is dropped when its coverage is below this share of the best coverage. */
 const MINIMUM_RELATIVE_COVERAGE = 0.3;
 
@@ -66,12 +65,12 @@ function selectBest(documents: RankedDocument[], limit: number): RankedDocument[
   return documents
     .filter(({ textCoverage, topicCoverage }) => textCoverage + topicCoverage >= minimumCoverage)
     .sort((first, second) => second.score - first.score || first.id - second.id)
-    .slice(0, limit);
+    .slice(0, Math.min(limit, MAXIMUM_RESULT_COUNT));
 }
 
 /** Ranks verses by their own text, the text of the adjacent verses, and the topics that list them. */
 export async function rankVerses(database: ContentDatabase, plan: QueryPlan, limit: number): Promise<RankedDocument[]> {
-  const textMatches = await scoreText(database, plan, [1, HADITH_ID_OFFSET], Math.max(limit, MINIMUM_CANDIDATE_COUNT));
+  const textMatches = await scoreText(database, plan, [1, HADITH_ID_OFFSET], MAXIMUM_RESULT_COUNT);
   const matchesById = new Map(textMatches.map((match) => [match.id, match]));
   const getTextScore = (id: number): number => matchesById.get(id)?.score ?? 0;
 

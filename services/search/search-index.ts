@@ -1,6 +1,9 @@
-// What the index's writer (scripts/content/search) and its readers agree on.
+// Limits of a search, and the formats that the index's writer (scripts/content/search) shares with its readers.
 
 export const MAXIMUM_QUERY_LENGTH = 200;
+
+/** Every search ranks this many candidates, so a larger limit extends its results without reordering them. */
+export const MAXIMUM_RESULT_COUNT = 400;
 
 /** A verse's document id is `ayah.id`. A hadith's is `hadith.id` plus this offset. */
 export const HADITH_ID_OFFSET = 10_000;

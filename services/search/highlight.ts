@@ -1,0 +1,59 @@
+import type { ContentDatabase } from '@/types/content';
+
+import type { QueryPlan } from './query-plan';
+import { ANALYZERS, type SearchLanguage } from './text-analysis';
+
+/** A clause's words are highlighted when it covers this share of what the strongest clause covers. */
+const MINIMUM_RELATIVE_COVERAGE = 0.25;
+const SINGLE_TERM_EXPRESSION = /^"([^" ]+)"$/;
+const ELLIPSIS = '… ';
+
+/** Normalized words by language. */
+export type HighlightWords = Record<SearchLanguage, string[]>;
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Returns every word of the texts that one of the main clauses of `plan` matches. */
+export async function listHighlightWords(
+  database: ContentDatabase,
+  plan: QueryPlan | undefined,
+): Promise<HighlightWords> {
+  const clauses = plan?.clauses ?? [];
+  const minimumCoverage = MINIMUM_RELATIVE_COVERAGE * Math.max(0, ...clauses.map(({ coverage }) => coverage));
+  const terms = clauses
+    .filter(({ coverage }) => coverage >= minimumCoverage)
+    .flatMap(({ expression }) => SINGLE_TERM_EXPRESSION.exec(expression)?.[1] ?? []);
+  const rows = await database.queryRows<{ term: string; words: string }>(
+    'SELECT term, words FROM search_term WHERE term IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(terms)],
+  );
+  const listWords = (language: SearchLanguage): string[] =>
+    rows.filter(({ term }) => term.startsWith(language)).flatMap(({ words }) => words.split(' '));
+  return { en: listWords('en'), id: listWords('id'), ar: listWords('ar') };
+}
+
+/** Splits `text` at its matching words. The segments join to `text`. */
+export function splitAtMatches(text: string, language: SearchLanguage, highlightWords: HighlightWords): TextSegment[] {
+  const { tokenPattern, normalizeToken } = ANALYZERS[language];
+  const words = new Set(highlightWords[language]);
+  const segments: TextSegment[] = [];
+  let endIndex = 0;
+  for (const { 0: token, index } of text.matchAll(tokenPattern)) {
+    if (!words.has(normalizeToken(token))) continue;
+    segments.push({ text: text.slice(endIndex, index), isMatch: false }, { text: token, isMatch: true });
+    endIndex = index + token.length;
+  }
+  return [...segments, { text: text.slice(endIndex), isMatch: false }].filter((segment) => segment.text !== '');
+}
+
+/** Drops the start of a text whose first match would be past `visibleWordCount` words, so that the match is in view. */
+export function startNearFirstMatch(segments: TextSegment[], visibleWordCount: number): TextSegment[] {
+  const [first, ...rest] = segments;
+  if (!first || first.isMatch || rest.length === 0) return segments;
+  const leadingWords = first.text.split(' ');
+  if (leadingWords.length <= visibleWordCount) return segments;
+  return [{ text: ELLIPSIS + leadingWords.slice(-Math.ceil(visibleWordCount / 2)).join(' '), isMatch: false }, ...rest];
+}
