@@ -26,11 +26,15 @@ test('a vocalized Arabic word is highlighted whole', async () => {
 });
 
 test('the words that frame a question are not highlighted', async () => {
-  expect(await listMatches('what does Allah say about orphans', 'What Allah says about the orphan', 'en')).toEqual(['orphan']);
+  expect(await listMatches('what does Allah say about orphans', 'What Allah says about the orphan', 'en')).toEqual([
+    'orphan',
+  ]);
 });
 
 test('the segments of any text join to that text', () => {
-  const text = fc.string({ unit: fc.oneof(fc.constantFrom(' mercy ', 'Mercy'), fc.string({ unit: 'grapheme', maxLength: 2 })) });
+  const text = fc.string({
+    unit: fc.oneof(fc.constantFrom(' mercy ', 'Mercy'), fc.string({ unit: 'grapheme', maxLength: 2 })),
+  });
   fc.assert(
     fc.property(text, (value) => {
       const segments = splitAtMatches(value, 'en', { en: ['mercy'], id: [], ar: [] });

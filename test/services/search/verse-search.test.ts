@@ -39,9 +39,12 @@ describe('references', () => {
     expect(await searchKeys('112:3-999999999999')).toEqual(['112:3', '112:4']);
   });
 
-  test.each(['surat al ikhlas', 'al-ikhlas', 'surah 112', '112'])('"%s" finds the surah from its start', async (query) => {
-    expect(await searchKeys(query)).toEqual(['112:1', '112:2', '112:3', '112:4']);
-  });
+  test.each(['surat al ikhlas', 'al-ikhlas', 'surah 112', '112'])(
+    '"%s" finds the surah from its start',
+    async (query) => {
+      expect(await searchKeys(query)).toEqual(['112:1', '112:2', '112:3', '112:4']);
+    },
+  );
 
   test.each(['115:1', '1:8', '0:0', 'al fatihah 8'])('"%s" does not exist and finds nothing', async (query) => {
     expect(await searchKeys(query)).toEqual([]);
@@ -128,16 +131,19 @@ describe('quality', () => {
     expect(hits.filter(Boolean).length / questions.length).toBeGreaterThanOrEqual(minimumShare);
   });
 
-  test.each(['trans_en', 'trans_id', 'text_imlai', 'text_ar'])('eight words quoted from %s find their verse', async (column) => {
-    const verses = await database.queryRows(`SELECT surah, ayah, ${column} AS text FROM ayah WHERE id % 60 = 0`);
-    const hits = await Promise.all(
-      verses.map(async (verse) => {
-        const quote = verse.text.split(' ').slice(0, 8).join(' ');
-        return (await searchKeys(quote, { limit: 10 })).includes(formatVerseReference(verse));
-      }),
-    );
-    expect(hits.filter(Boolean).length / verses.length).toBeGreaterThanOrEqual(0.93);
-  });
+  test.each(['trans_en', 'trans_id', 'text_imlai', 'text_ar'])(
+    'eight words quoted from %s find their verse',
+    async (column) => {
+      const verses = await database.queryRows(`SELECT surah, ayah, ${column} AS text FROM ayah WHERE id % 60 = 0`);
+      const hits = await Promise.all(
+        verses.map(async (verse) => {
+          const quote = verse.text.split(' ').slice(0, 8).join(' ');
+          return (await searchKeys(quote, { limit: 10 })).includes(formatVerseReference(verse));
+        }),
+      );
+      expect(hits.filter(Boolean).length / verses.length).toBeGreaterThanOrEqual(0.93);
+    },
+  );
 });
 
 describe('input', () => {
@@ -154,9 +160,28 @@ describe('input', () => {
   });
 
   test('any text gives distinct verses within the limit', async () => {
-    const syntax = ['"', "'", '(', ')', ':', '*', '^', '-', ' AND ', ' OR ', 'NEAR', 'constructor', '__proto__', ' ', 'surah '];
+    const syntax = [
+      '"',
+      "'",
+      '(',
+      ')',
+      ':',
+      '*',
+      '^',
+      '-',
+      ' AND ',
+      ' OR ',
+      'NEAR',
+      'constructor',
+      '__proto__',
+      ' ',
+      'surah ',
+    ];
     const words = ['mercy ', 'sabar ', 'الله ', 'ال', '2', '255', 'al ', 'ayat '];
-    const query = fc.string({ unit: fc.oneof(fc.constantFrom(...syntax, ...words), fc.string({ unit: 'binary', maxLength: 1 })), maxLength: 30 });
+    const query = fc.string({
+      unit: fc.oneof(fc.constantFrom(...syntax, ...words), fc.string({ unit: 'binary', maxLength: 1 })),
+      maxLength: 30,
+    });
     await fc.assert(
       fc.asyncProperty(query, fc.constantFrom('en', 'id'), async (text, language) => {
         const keys = await searchKeys(text, { language });
