@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { CLASSIFIER_PATH } from './classifier/classifier-format';
 import { convertModel } from './classifier/convert-model';
+import { pruneFirstBlock } from './classifier/prune-channels';
 import { loadSourceModel } from './classifier/source-model';
 
 const CONVERTER_DIRECTORY = 'scripts/classifier';
@@ -37,7 +38,7 @@ async function buildClassifier(): Promise<void> {
     console.log('classifier.onnx is up to date.');
     return;
   }
-  const modelBytes = convertModel(await loadSourceModel());
+  const modelBytes = convertModel(pruneFirstBlock(await loadSourceModel()));
   writeOutputFile(CLASSIFIER_PATH, modelBytes);
   writeOutputFile(BUILD_HASH_PATH, calculateBuildHash());
   console.log(`Wrote classifier.onnx (${modelBytes.length} bytes).`);

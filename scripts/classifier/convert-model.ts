@@ -2,7 +2,7 @@ import { onnx } from 'onnx-proto';
 
 import { CHANNEL_COUNT, CLASS_NAMES, INPUT_NAME, OUTPUT_NAME, TILE_SIZE } from './classifier-format';
 import { OnnxGraphBuilder } from './onnx-graph-builder';
-import type { QuantizedWeight, SourceModel, SourceNode } from './source-model';
+import { getRequired, type QuantizedWeight, type SourceModel, type SourceNode } from './source-model';
 
 const { DataType } = onnx.TensorProto;
 
@@ -11,12 +11,6 @@ const OPSET_VERSION = 13;
 const NHWC_TO_NCHW = [0, 3, 1, 2];
 const HWIO_TO_OIHW = [3, 2, 0, 1];
 const DEPTHWISE_HWIO_TO_IOHW = [2, 3, 0, 1];
-
-function getRequired<Value>(values: Map<string, Value>, name: string | undefined): Value {
-  const value = values.get(name ?? '');
-  if (value === undefined) throw new Error(`The source graph does not define "${name}" before its use.`);
-  return value;
-}
 
 /** Returns the height and width entries of an NHWC list attribute. */
 function getSpatialAttribute(node: SourceNode, name: string): number[] {

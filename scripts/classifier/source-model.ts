@@ -20,6 +20,12 @@ export interface SourceModel {
   weights: Map<string, QuantizedWeight>;
 }
 
+export function getRequired<Value>(values: Map<string, Value>, name: string | undefined): Value {
+  const value = values.get(name ?? '');
+  if (value === undefined) throw new Error(`The source graph does not define "${name}" before its use.`);
+  return value;
+}
+
 /** Reads the graph and the uint8 weights of nsfwjs's MobileNetV2Mid model. */
 export async function loadSourceModel(): Promise<SourceModel> {
   // A dynamic import selects the ES module build. The CommonJS build takes over 10 s to load the weights.

@@ -22,7 +22,7 @@ test.each(BENIGN_TILE_NAMES)('the ONNX model gives the probabilities of nsfwjs f
 test('the conversion gives the same bytes on every machine', () => {
   const hash = createHash('sha256').update(readFileSync(CLASSIFIER_PATH)).digest('hex');
 
-  expect(hash).toBe('a30675ea0b1574ddf20612e053dcd6c75e5a75e6f459e4221a9c41038c1476f2');
+  expect(hash).toBe('bec4b628ae894ff7fafb52f02ab9eadb84e5783aa32731313ab45208134836cf');
 });
 
 test('an operator without a conversion is refused by name', () => {
