@@ -33,9 +33,7 @@ export function BlockScreen({ request }: { request: Extract<GuardRequest, { type
     >
       <StarEmblem icon="eye-off" size={148} />
       <View style={styles.phrase}>
-        <ArabicText size={32} align="center">
-          {TAAWWUDH}
-        </ArabicText>
+        <ArabicText align="center">{TAAWWUDH}</ArabicText>
         <Text variant="row" color="primary" align="center">
           {t('protection.block.transliteration')}
         </Text>

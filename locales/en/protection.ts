@@ -5,7 +5,7 @@ export const protection = {
     on: { title: 'Protection is on', description: 'Nothing is saved or sent.' },
     off: { title: 'Protection is off', description: 'Turn it on to hide explicit images.' },
     waiting: { title: 'Waiting for the screen check', description: 'It starts within a few seconds.' },
-    paused: { title: 'Protection is paused', description: 'Images are not being checked.' },
+    paused: { title: 'Needs your attention', description: 'Images are not being checked.' },
     unsupported: { title: 'Protection is unavailable', description: 'It needs Android 11 or newer.' },
   },
   permissionNeeded: 'Protection paused — permission needed',

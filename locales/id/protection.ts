@@ -8,7 +8,7 @@ export const protection: Translation<typeof source> = {
     on: { title: 'Perlindungan aktif', description: 'Tidak ada yang disimpan atau dikirim.' },
     off: { title: 'Perlindungan mati', description: 'Aktifkan untuk menutup gambar dewasa.' },
     waiting: { title: 'Menunggu pemeriksaan layar', description: 'Dimulai dalam beberapa detik.' },
-    paused: { title: 'Perlindungan terhenti', description: 'Gambar sedang tidak diperiksa.' },
+    paused: { title: 'Perlu perhatian Anda', description: 'Gambar sedang tidak diperiksa.' },
     unsupported: { title: 'Perlindungan tidak tersedia', description: 'Perlu Android 11 atau yang lebih baru.' },
   },
   permissionNeeded: 'Perlindungan dijeda — perlu izin',

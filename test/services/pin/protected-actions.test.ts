@@ -1,9 +1,12 @@
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { deleteAccount, signOut } from '@/services/account/account-service';
 import { getSession } from '@/services/account/session';
+import { setAppCategory } from '@/services/limits/app-assignment-service';
+import { setDailyMinutes, setTherapy } from '@/services/limits/limits-service';
 import { AuthorizationRequiredError, endAuthorization } from '@/services/pin/authorization';
 import { linkRecoveryAccount, unlinkRecoveryAccount } from '@/services/pin/pin-recovery';
 import { enterPin, removePin, setPin } from '@/services/pin/pin-service';
+import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
 import {
   setProtectionEnabled,
   setSensitivity,
@@ -19,6 +22,12 @@ const PROTECTED_ACTIONS: Record<string, (phone: FakePhone) => Promise<unknown>> 
   'lowering the sensitivity': (phone) => setSensitivity(phone, 'low'),
   'turning the uninstall guard off': (phone) => setUninstallGuardEnabled(phone, false),
   'turning the uninstall guard on': (phone) => setUninstallGuardEnabled(phone, true),
+  'raising a limit': (phone) => setDailyMinutes(phone, { social: 120 }),
+  'turning a limit off': (phone) => setDailyMinutes(phone, { social: 0 }),
+  'changing therapy': (phone) => setTherapy(phone, { category: 'social', plan: null }),
+  'moving an app out of its category': (phone) =>
+    setAppCategory(phone, { packageName: 'com.instagram.android', category: null }),
+  'turning the prayer pause off': (phone) => updatePrayerSettings(phone, { pauseMinutes: 0 }),
   'changing the PIN': (phone) => setPin(phone, '730194'),
   'removing the PIN': removePin,
   'linking a recovery account': linkRecoveryAccount,
@@ -34,6 +43,8 @@ beforeEach(async () => {
   phone = createTestPhone();
   await signInAs(phone);
   await setProtectionEnabled(phone, true);
+  await setDailyMinutes(phone, { social: 60 });
+  await updatePrayerSettings(phone, { pauseMinutes: 10 });
   await setPin(phone, TEST_PIN);
   await linkRecoveryAccount(phone);
   endAuthorization(phone);
