@@ -78,7 +78,8 @@ export function usePrayerTimeFormatter(): (time: Date | number) => string {
   const phoneTimeZone = usePhoneTimeZone();
   const timeZone = usePrayerSettings().data?.location?.timeZone ?? phoneTimeZone;
   const uses24HourFormat = useSyncExternalStore(clock.subscribe, clock.uses24HourFormat);
-  return (time) => formatTime(Number(time), timeZone, uses24HourFormat);
+  // A no-break space keeps "AM" on the line of its time.
+  return (time) => formatTime(Number(time), timeZone, uses24HourFormat).replace(' ', '\u00a0');
 }
 
 /** Formats `date` in the Hijri calendar, with the user's adjustment. */

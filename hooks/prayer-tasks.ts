@@ -5,7 +5,7 @@ import { reconcileAlarms } from '@/services/adhan/adhan-schedule';
 import { adhanSoundsRecord } from '@/services/adhan/adhan-sound';
 import { refreshGpsLocation } from '@/services/prayer/location-service';
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
-import { endTickedPause } from '@/services/prayer/prayer-tick';
+import { endTickedPause } from '@/services/prayer/pause-ending';
 import { preferencesRecord } from '@/services/preferences/preferences-service';
 import { worshipDays } from '@/services/worship/worship-records';
 

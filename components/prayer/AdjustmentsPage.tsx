@@ -7,6 +7,7 @@ import { Page } from '@/components/ui/Page';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { Text } from '@/components/ui/Text';
+import { PRAYER_ICONS } from '@/constants/prayer-icons';
 import {
   useHijriDateText,
   usePrayerClock,
@@ -24,7 +25,6 @@ import { calculatePrayerDay } from '@/services/prayer/prayer-times';
 import { PRAYERS } from '@/types/prayer';
 
 import { type LocatedSettings, LocationGate } from './LocationGate';
-import { PRAYER_ICONS } from './PrayerRow';
 
 const NO_ADJUSTMENTS = pick(prayerSettingsRecord.defaultValue, ['adjustmentMinutes', 'hijriAdjustmentDays']);
 

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { RADII } from '@/constants/layout';
+import { PRAYER_ICONS } from '@/constants/prayer-icons';
 import { useHijriDateText, usePrayerClock, usePrayerTimeFormatter } from '@/hooks/prayer-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { createStylesHook } from '@/hooks/theme-provider';
@@ -12,7 +14,7 @@ import { formatDate, formatDuration } from '@/services/localization/formatting';
 import { getLocationName } from '@/services/prayer/location-service';
 import { calculatePrayerDay } from '@/services/prayer/prayer-times';
 import { type Prayer, PRAYERS } from '@/types/prayer';
-import { addDays, MINUTE_MS } from '@/utils/local-date';
+import { addDays, countDaysBetween, MINUTE_MS } from '@/utils/local-date';
 
 import type { LocatedSettings } from './LocationGate';
 import { PeriodNavigator } from './PeriodNavigator';
@@ -27,13 +29,14 @@ export function DayTimetable({ settings, location, calculation }: LocatedSetting
   const date = addDays(today, dayOffset);
   const day = useMemo(() => calculatePrayerDay(calculation, date), [calculation, date]);
   const hijriDateText = useHijriDateText(date);
+  const remainingText = t('prayer.remaining', { duration: formatDuration((nextPrayer.atMs - nowMs) / MINUTE_MS, t) });
 
   function renderRow(prayer: Prayer): ReactElement {
     const atMs = day[prayer].getTime();
     const isNext = atMs === nextPrayer.atMs;
     const otherStatus = atMs <= nowMs ? 'past' : 'later';
     const notes = [
-      ...(isNext ? [t('prayer.remaining', { duration: formatDuration((atMs - nowMs) / MINUTE_MS, t) })] : []),
+      ...(isNext ? [remainingText] : []),
       ...(prayer === 'fajr' ? [t('prayer.untilSunrise', { time: formatPrayerTime(day.sunrise) })] : []),
     ];
     return (
@@ -57,6 +60,15 @@ export function DayTimetable({ settings, location, calculation }: LocatedSetting
         nextLabel={t('prayer.nextDay')}
         onStep={(step) => setDayOffset(dayOffset + step)}
       />
+      {dayOffset === 0 && nextPrayer.date !== today && (
+        <Row
+          icon={PRAYER_ICONS[nextPrayer.prayer]}
+          title={`${t(`common.prayers.${nextPrayer.prayer}`)} ${formatPrayerTime(nextPrayer.atMs)}`}
+          value={remainingText}
+          onPress={() => setDayOffset(countDaysBetween(today, nextPrayer.date))}
+          style={styles.nextPrayer}
+        />
+      )}
       <View style={styles.timetable}>{PRAYERS.map(renderRow)}</View>
       {zoneLabel && (
         <Text variant="secondary" align="center">
@@ -79,5 +91,6 @@ export function DayTimetable({ settings, location, calculation }: LocatedSetting
 }
 
 const useStyles = createStylesHook((colors) => ({
+  nextPrayer: { borderRadius: RADII.group, backgroundColor: colors.primaryContainer },
   timetable: { padding: 6, borderRadius: RADII.group, backgroundColor: colors.surfaceContainerLow },
 }));

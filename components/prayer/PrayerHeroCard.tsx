@@ -153,7 +153,15 @@ const styles = StyleSheet.create({
   countdownBlock: { position: 'absolute', bottom: SPACING.sm, alignItems: 'center' },
   countdown: { fontSize: 44, lineHeight: 52 },
   estimate: { marginBottom: SPACING.sm },
-  strip: { flexDirection: 'row', paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  // The tint keeps white text above 4.5:1 on the lightest part of the gradient.
+  strip: {
+    flexDirection: 'row',
+    margin: SPACING.sm,
+    marginTop: 0,
+    padding: SPACING.xs,
+    borderRadius: RADII.pill - SPACING.sm,
+    backgroundColor: `${DUSK_COLORS.top}47`,
+  },
   stripItem: { flex: 1, alignItems: 'center', paddingVertical: 7, borderRadius: RADII.group },
   highlight: { backgroundColor: DUSK_COLORS.onDusk },
   prompt: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.headerGutter },

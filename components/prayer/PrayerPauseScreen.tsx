@@ -8,15 +8,17 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { DUSK_COLORS } from '@/constants/colors';
+import { PRAYER_ICONS } from '@/constants/prayer-icons';
 import { usePrayerTimeFormatter } from '@/hooks/prayer-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useServiceMutation } from '@/hooks/service-mutation';
+import { useRecord } from '@/hooks/service-query';
 import { stopAdhan } from '@/services/adhan/adhan-playback';
-import { markPrayed } from '@/services/prayer/prayer-tick';
+import { endPause } from '@/services/prayer/pause-ending';
+import { setPrayerDone } from '@/services/worship/worship-day-service';
+import { worshipDays } from '@/services/worship/worship-records';
 import type { GuardRequest } from '@/types/guard';
 import { createStarPath } from '@/utils/star-path';
-
-import { PRAYER_ICONS } from './PrayerRow';
 
 /** The end of 20:14. */
 const VERSE_EXCERPT = 'وَأَقِمِ ٱلصَّلَوٰةَ لِذِكْرِىٓ';
@@ -29,10 +31,12 @@ export function PrayerPauseScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const formatPrayerTime = usePrayerTimeFormatter();
+  const isExcused = useRecord(worshipDays.getRecord(request.date)).data?.isExcused;
   const closeApp = useServiceMutation(({ screenGuard }) => screenGuard.finishRequest(request.id, 'close'));
-  const confirmPrayed = useServiceMutation(async (services) => {
+  const leavePause = useServiceMutation(async (services) => {
     stopAdhan(services, { needsFollowUp: false });
-    await markPrayed(services, request);
+    if (!isExcused) await setPrayerDone(services, request.date, request.prayer, true);
+    await endPause(services, request);
     await services.screenGuard.finishRequest(request.id, 'continue');
   });
 
@@ -49,9 +53,9 @@ export function PrayerPauseScreen({
           <Button
             variant="outlined"
             icon="check"
-            label={t('prayer.pause.prayed')}
-            isBusy={confirmPrayed.isPending}
-            onPress={() => confirmPrayed.mutate()}
+            label={t(isExcused ? 'prayer.pause.excused' : 'prayer.pause.prayed')}
+            isBusy={leavePause.isPending}
+            onPress={() => leavePause.mutate()}
           />
         </>
       }

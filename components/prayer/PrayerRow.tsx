@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
+import { PRAYER_ICONS } from '@/constants/prayer-icons';
 import { useUpdatePrayerSettings } from '@/hooks/prayer-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { createStylesHook } from '@/hooks/theme-provider';
 import type { Prayer } from '@/types/prayer';
-
-export const PRAYER_ICONS: Record<Prayer, IconName> = {
-  fajr: 'sunrise',
-  dhuhr: 'sun',
-  asr: 'cloud',
-  maghrib: 'sunset',
-  isha: 'moon',
-};
 
 const TEXT_COLORS = { past: 'onSurfaceVariant', next: 'onPrimaryContainer', later: 'onSurface' } as const;
 

@@ -78,6 +78,12 @@ function QiblaCompass({ location, hasCompass }: { location: PrayerLocation; hasC
           </Text>
         </View>
         <QiblaDial bearing={bearing} readings={readings} size={dialSize} />
+        <Text variant="secondary" align="center">
+          {t('qibla.distance', {
+            location: getLocationName(location),
+            distance: Math.round(distanceKm).toLocaleString(language),
+          })}
+        </Text>
       </View>
       <View style={styles.notes}>
         <CalibrationHint readings={readings} />
@@ -97,12 +103,6 @@ function QiblaCompass({ location, hasCompass }: { location: PrayerLocation; hasC
             description={t('qibla.nearKaaba.description')}
           />
         )}
-        <Text variant="secondary" align="center">
-          {t('qibla.distance', {
-            location: getLocationName(location),
-            distance: Math.round(distanceKm).toLocaleString(language),
-          })}
-        </Text>
       </View>
     </ScrollContent>
   );
@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   heading: { gap: 2 },
   instruction: { fontSize: 32, lineHeight: 40 },
   // The height is reserved so that the dial stays still when the calibration hint comes and goes.
-  notes: { minHeight: 116, gap: SPACING.md },
+  notes: { minHeight: 84, gap: SPACING.md },
 });

@@ -169,6 +169,7 @@ export const prayer = {
     endsAt: 'This pause ends at {{time}}',
     closeApp: 'Close app',
     prayed: 'I have prayed',
+    excused: 'I am excused today',
   },
   channels: {
     messages: 'Messages',

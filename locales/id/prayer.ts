@@ -166,13 +166,14 @@ export const prayer: Translation<typeof source> = {
   pause: {
     title: 'Jeda salat',
     description: 'Menjeda aplikasi yang dibatasi setiap waktu salat',
-    help: 'Begitu waktu salat tiba, media sosial, pesan, dan gim menunggu sampai Anda selesai salat atau jeda berakhir.',
+    help: 'Begitu waktu salat tiba, media sosial, pesan, dan game menunggu sampai Anda selesai salat atau jeda berakhir.',
     needsLocation: 'Atur lokasi Anda agar jeda berjalan',
     verseReference: 'Taha 20:14',
     verseTranslation: 'Dan dirikanlah salat untuk mengingat Aku.',
     endsAt: 'Jeda ini berakhir pukul {{time}}',
     closeApp: 'Tutup aplikasi',
     prayed: 'Saya sudah salat',
+    excused: 'Saya sedang berhalangan',
   },
   channels: {
     messages: 'Pesan',

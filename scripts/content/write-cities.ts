@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { Database } from 'better-sqlite3';
-import { countBy, keyBy, uniq } from 'es-toolkit';
+import { countBy, keyBy, sortBy, uniq } from 'es-toolkit';
 
 import { createCitySearchKey, splitCityWords } from '@/services/prayer/city-name';
 
@@ -85,7 +85,11 @@ function createRegionNamer(cities: SourceCity[]): (city: SourceCity) => string {
   const isDistrictCapital = (city: SourceCity): boolean =>
     city.countryCode === 'ID' ? city.featureCode === 'PPLA2' : city.featureCode === 'PPLA';
   const countByName = countBy(cities, getNameKey);
-  const capitalByDistrict = keyBy(cities.filter(isDistrictCapital), getDistrictKey);
+  // The last city of each district wins: its capital, or else its largest city.
+  const capitalByDistrict = keyBy(
+    sortBy(cities, [(city) => Number(isDistrictCapital(city)), 'population']),
+    getDistrictKey,
+  );
 
   return (city) => {
     if (city.countryCode === 'US') return city.provinceCode;

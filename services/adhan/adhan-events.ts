@@ -1,5 +1,6 @@
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
-import { markPrayed } from '@/services/prayer/prayer-tick';
+import { endTickedPause } from '@/services/prayer/pause-ending';
+import { setPrayerDone } from '@/services/worship/worship-day-service';
 import type { AppServices } from '@/types/app-services';
 import type { NotificationEvent } from '@/types/notifications';
 
@@ -60,7 +61,8 @@ export async function handleNotificationEvent(services: AppServices, event: Noti
     case 'actionPressed':
       if (event.actionId !== PRAYED_ACTION_ID) return stopAdhan(services);
       if (isPlayback) stopAdhan(services, { needsFollowUp: false });
-      await markPrayed(services, announcement);
+      await setPrayerDone(services, announcement.date, announcement.prayer, true);
+      await endTickedPause(services);
       return services.notifications.dismissNotification(event.notificationId);
   }
 }

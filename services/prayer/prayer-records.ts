@@ -76,7 +76,7 @@ export const prayerSettingsRecord = defineRecord('prayer-settings', prayerSettin
   pauseMinutes: 0,
 });
 
-/** The start of the last pause that the user ended by ticking its prayer, in epoch milliseconds. */
+/** The start of the last pause that the user ended early, in epoch milliseconds. */
 export const endedPauseRecord = defineRecord('ended-prayer-pause', number().required(), 0);
 
 /** Resolves the settings that follow the country or the phone. Null until a location is set. */

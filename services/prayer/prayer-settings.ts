@@ -14,7 +14,7 @@ import {
 /** A pause is weakened when it is shortened, and when its prayer times move, since they could be moved into the night. */
 function weakensPrayerPause(current: PrayerSettings, next: PrayerSettings): boolean {
   if (next.pauseMinutes < current.pauseMinutes) return true;
-  if (current.pauseMinutes === 0 || current.location === null) return false;
+  if (current.pauseMinutes === 0) return false;
   const unrelatedKeys = ['hijriAdjustmentDays', 'isAdhanOn', 'pauseMinutes'] as const;
   return !isEqual(omit(current, unrelatedKeys), omit(next, unrelatedKeys));
 }

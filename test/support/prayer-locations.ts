@@ -1,3 +1,5 @@
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
+
 export const JAKARTA_LOCATION = {
   latitude: -6.170089,
   longitude: 106.83105,
@@ -24,3 +26,10 @@ export const TROMSO_LOCATION = {
   source: 'manual',
   timeZone: 'Europe/Oslo',
 };
+
+/** The stored records of a phone whose location is Jakarta, for `openPreview`. */
+export function createPrayerRecords(settings = {}) {
+  return {
+    [prayerSettingsRecord.key]: { ...prayerSettingsRecord.defaultValue, location: JAKARTA_LOCATION, ...settings },
+  };
+}

@@ -3,11 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MAKASSAR_LOCATION, TROMSO_LOCATION } from '@/test/support/prayer-locations';
 import { advanceTo, createPrayerPhone } from '@/test/support/prayer-phone';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
+import { pressControl } from '@/test/support/screen-actions';
 
 describe('the Times tab', () => {
   test('acceptance check 7: a known city and date show the times of the reference method', async () => {
@@ -42,6 +38,12 @@ describe('the Times tab', () => {
     const phone = await renderApp('/prayer', await createPrayerPhone());
     act(() => advanceTo(phone, '2027-01-16T00:00+07:00'));
     await flushUpdates();
+    expect(screen.getByText(/Saturday,? 16 January/)).toBeOnTheScreen();
+  });
+
+  test("after Isha, tomorrow's Fajr is shown as the next prayer", async () => {
+    await renderApp('/prayer', await createPrayerPhone({}, { startMs: Date.parse('2027-01-15T21:00+07:00') }));
+    await pressControl('button', /^Fajr 04:2/);
     expect(screen.getByText(/Saturday,? 16 January/)).toBeOnTheScreen();
   });
 
