@@ -4,7 +4,7 @@ import { defineRecord, localDateSchema } from '@/services/storage/records';
 import { LIMIT_CATEGORIES, LIMIT_STEP_MINUTES, MAXIMUM_LIMIT_MINUTES } from '@/types/limits';
 import { createKeyedObject } from '@/utils/keyed-object';
 
-const wheelMinutesSchema = number()
+export const wheelMinutesSchema = number()
   .min(0)
   .max(MAXIMUM_LIMIT_MINUTES)
   .required()

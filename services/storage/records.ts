@@ -1,9 +1,14 @@
+import { parseDate } from '@internationalized/date';
+import { attempt } from 'es-toolkit';
 import { string, type InferType, type Schema } from 'yup';
 
 import type { RecordFamily, StoredRecord } from '@/types/storage';
 import { LOCAL_DATE_PATTERN } from '@/utils/local-date';
 
-export const localDateSchema = string().matches(LOCAL_DATE_PATTERN).required();
+export const localDateSchema = string()
+  .matches(LOCAL_DATE_PATTERN)
+  .required()
+  .test('date', '${path} is not a day of the calendar', (date) => attempt(() => parseDate(date))[0] === null);
 
 /** Defines the single record stored under `name`. `schema` is applied strictly: it neither casts nor fills defaults. */
 export function defineRecord<RecordSchema extends Schema>(

@@ -1,0 +1,88 @@
+import { activityDays, usageArchiveDateRecord } from '@/services/activity/activity-records';
+import { adhanSoundsRecord } from '@/services/adhan/adhan-sound';
+import { assistantNoticeRecord, chatRecord } from '@/services/assistant/chat-records';
+import {
+  appChoicesRecord,
+  appsReviewedAtRecord,
+  autostartVisitedRecord,
+  limitsRecord,
+} from '@/services/limits/limits-records';
+import { matsuratSettingsRecord } from '@/services/matsurat/matsurat-records';
+import { memorizeAttemptRecords, surahProgressRecords } from '@/services/memorization/memorization-records';
+import { endedPauseRecord, prayerSettingsRecord } from '@/services/prayer/prayer-records';
+import { preferencesRecord } from '@/services/preferences/preferences-service';
+import { blockEventsFamily, guardLogRecord, protectionSettingsRecord } from '@/services/protection/protection-records';
+import { readerSettingsRecord } from '@/services/quran/reader-settings';
+import { bookmarksRecord, lastReadRecord } from '@/services/quran/reading-marks';
+import { SURAH_COUNT } from '@/services/quran/verse-reference';
+import { gracesRecord } from '@/services/reminder/reminder-records';
+import { setupAnswersRecord, setupProgressRecord } from '@/services/setup/setup-records';
+import { localDateSchema } from '@/services/storage/records';
+import { tasbihRecord } from '@/services/tasbih/tasbih-records';
+import { practicesRecord, worshipDays } from '@/services/worship/worship-records';
+import type { RecordFamily, RecordType, StoredRecord } from '@/types/storage';
+
+function isDateId(id: string): boolean {
+  return localDateSchema.isValidSync(id);
+}
+
+function isSurahId(id: string): boolean {
+  return /^[1-9]\d*$/.test(id) && Number(id) <= SURAH_COUNT;
+}
+
+const EXPORTED_RECORDS: StoredRecord[] = [
+  appChoicesRecord,
+  bookmarksRecord,
+  chatRecord,
+  guardLogRecord,
+  lastReadRecord,
+  limitsRecord,
+  matsuratSettingsRecord,
+  practicesRecord,
+  prayerSettingsRecord,
+  preferencesRecord,
+  protectionSettingsRecord,
+  readerSettingsRecord,
+  setupAnswersRecord,
+  tasbihRecord,
+];
+
+const EXPORTED_FAMILIES: { family: RecordFamily; isValidId: (id: string) => boolean }[] = [
+  { family: activityDays, isValidId: isDateId },
+  { family: blockEventsFamily, isValidId: isDateId },
+  { family: memorizeAttemptRecords, isValidId: isDateId },
+  { family: surahProgressRecords, isValidId: isSurahId },
+  { family: worshipDays, isValidId: isDateId },
+];
+
+/** True only of this phone: never exported, and kept as they are by an import. */
+export const PHONE_RECORDS: StoredRecord[] = [
+  adhanSoundsRecord,
+  appsReviewedAtRecord,
+  assistantNoticeRecord,
+  autostartVisitedRecord,
+  endedPauseRecord,
+  gracesRecord,
+];
+
+/** Positions in work on the stored data: never exported, and reset by an import, which replaces that data. */
+const TRANSIENT_RECORDS: StoredRecord[] = [setupProgressRecord, usageArchiveDateRecord];
+
+/** Every record type of the app. A test fails when a defined type is missing. */
+export const RECORD_TYPES: RecordType[] = [
+  ...EXPORTED_RECORDS,
+  ...EXPORTED_FAMILIES.map(({ family }) => family),
+  ...PHONE_RECORDS,
+  ...TRANSIENT_RECORDS,
+];
+
+export function isLocalKey(key: string): boolean {
+  return [...PHONE_RECORDS, ...TRANSIENT_RECORDS].some((record) => record.key === key);
+}
+
+/** Returns the record that an export may hold under `key`, or undefined when there is none. */
+export function findExportedRecord(key: string): StoredRecord | undefined {
+  const [, name, id] = /^([^/]+)\/(.+)$/.exec(key) ?? [];
+  if (!id) return EXPORTED_RECORDS.find((record) => record.key === key);
+  return EXPORTED_FAMILIES.find(({ family, isValidId }) => family.name === name && isValidId(id))?.family.getRecord(id);
+}
