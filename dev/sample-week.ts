@@ -3,6 +3,7 @@ import { mapValues } from 'es-toolkit';
 import { activityDays } from '@/services/activity/activity-records';
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import { limitsRecord } from '@/services/limits/limits-records';
+import { DEFAULT_ANSWERS, setupAnswersRecord, setupProgressRecord } from '@/services/setup/setup-records';
 import { addDays, getToday, MINUTE_MS } from '@/utils/local-date';
 
 import type { FakePhone } from './fakes/fake-phone';
@@ -18,7 +19,7 @@ const SAMPLE_DAYS = [
   { worship: 20, social: 70, messaging: 60, games: 55 },
 ];
 
-/** Replaces the limits and the last seven days with a week of someone in therapy mode. */
+/** Completes setup, and replaces the limits and the last seven days with a week of someone in therapy mode. */
 export async function loadSampleWeek(phone: FakePhone): Promise<void> {
   const { clock, permissions, repository, screenGuard } = phone;
   const today = getToday(clock);
@@ -47,4 +48,6 @@ export async function loadSampleWeek(phone: FakePhone): Promise<void> {
     screenGuard.seedUsage(date, usageMs);
     await repository.update(activityDays.getRecord(date), () => ({ durationsMs: { worship, ...usageMs }, reminders }));
   }
+  await repository.update(setupAnswersRecord, (answers) => answers ?? DEFAULT_ANSWERS);
+  await repository.remove(setupProgressRecord);
 }

@@ -1,24 +1,71 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScreenTimeCard } from '@/components/limits/ScreenTimeCard';
 import { PrayerHeroCard } from '@/components/prayer/PrayerHeroCard';
+import { ProtectionHeroCard } from '@/components/protection/ProtectionHeroCard';
 import { ResumeCard } from '@/components/quran/ResumeCard';
+import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Touchable } from '@/components/ui/Touchable';
+import { PrayerChecklist } from '@/components/worship/PrayerChecklist';
 import { WorshipProgressCard } from '@/components/worship/WorshipProgressCard';
 import { SPACING } from '@/constants/layout';
+import { useToday } from '@/hooks/clock-store';
+import { useProtectionStatus } from '@/hooks/protection-store';
+import { useTodayLayout } from '@/hooks/today-store';
+import { useMarkDay, useWorshipDay } from '@/hooks/worship-store';
 
-export function TodayScreen(): ReactElement {
+import { NoticeBanner } from './NoticeBanner';
+import { Shortcuts } from './Shortcuts';
+import { UsageHeroCard } from './UsageHeroCard';
+
+/** Above this, the two small cards are stacked. */
+const MAXIMUM_ROW_FONT_SCALE = 1.3;
+
+function ProtectionHero(): ReactElement {
   return (
-    <ScrollContent>
-      <PrayerHeroCard />
-      <ScreenTimeCard />
-      <View style={styles.cardRow}>
-        <WorshipProgressCard />
-        <ResumeCard />
-      </View>
-    </ScrollContent>
+    <QueryView query={useProtectionStatus()}>
+      {({ state }) => (
+        <Touchable onPress={() => router.navigate('/guard/protection')}>
+          <ProtectionHeroCard state={state} />
+        </Touchable>
+      )}
+    </QueryView>
   );
 }
 
-const styles = StyleSheet.create({ cardRow: { flexDirection: 'row', gap: SPACING.md } });
+function TodayPrayerChecklist(): ReactElement {
+  const today = useToday();
+  const markDay = useMarkDay(today);
+  return <QueryView query={useWorshipDay(today)}>{(day) => <PrayerChecklist day={day} markDay={markDay} />}</QueryView>;
+}
+
+const HEROES = { prayer: PrayerHeroCard, usage: UsageHeroCard, protection: ProtectionHero };
+
+export function TodayScreen(): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <QueryView query={useTodayLayout()}>
+      {({ hero, showsScreenTime, showsPrayerChecklist }) => {
+        const Hero = HEROES[hero];
+        return (
+          <ScrollContent>
+            <Hero />
+            <NoticeBanner />
+            {showsScreenTime && <ScreenTimeCard />}
+            {showsPrayerChecklist && <TodayPrayerChecklist />}
+            <View style={[styles.cards, fontScale <= MAXIMUM_ROW_FONT_SCALE && styles.cardRow]}>
+              <WorshipProgressCard />
+              <ResumeCard />
+            </View>
+            <Shortcuts />
+          </ScrollContent>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: SPACING.md }, cardRow: { flexDirection: 'row' } });

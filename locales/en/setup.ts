@@ -1,1 +1,67 @@
-export const setup = {};
+export const setup = {
+  next: 'Continue',
+  finish: 'Open Today',
+  stepNumber: 'Step {{stepNumber}} of {{stepCount}}',
+  language: {
+    title: 'Welcome to Jeda',
+    description: 'A pause from the screen, and more room for worship. No account needed.',
+    import: 'Restore my data',
+  },
+  goals: {
+    title: 'How can Jeda help?',
+    description: 'Choose one or more.',
+    screenTime: { title: 'Less screen time', description: 'Daily limits, with a pause for dhikr' },
+    protection: { title: 'A safer screen', description: 'Covers adult images as they appear' },
+    worship: { title: 'Steady worship', description: 'Prayer times, the Qur’an and dhikr' },
+  },
+  audience: {
+    title: 'Who is this phone for?',
+    description: 'Jeda suggests settings to match.',
+    self: { title: 'Me', description: 'I am setting my own limits' },
+    child: { title: 'My child', description: 'I keep the settings behind a PIN' },
+    shared: { title: 'The whole family', description: 'Adults and children share it' },
+    sharingNotice:
+      'When you are online, these answers alone go to Jeda’s server and its AI provider to suggest limits.',
+  },
+  permissions: {
+    title: 'Only what Jeda needs',
+    description: 'Skip any of these. You can allow them later.',
+    chooseCity: 'Or choose your city',
+    city: 'Your city',
+    open: 'Open',
+    autostart: { title: 'Autostart', reason: 'This phone needs it to keep Jeda working after a restart.' },
+    backgroundActivityStart: {
+      title: 'Open in the background',
+      reason: 'Under other permissions, allow new windows, so that the reminder can open.',
+    },
+  },
+  limits: {
+    title: 'Your daily limits',
+    description: 'When the time is up, Jeda invites you to nine dhikr.',
+    waiting: 'Finding limits that suit you…',
+    modelTitle: 'Suggested by AI',
+    defaultTitle: 'A gentle start',
+    defaultReason: 'No personal suggestion is available right now, so Jeda offers its usual limits.',
+    apply: 'Use {{durations}}',
+    reviewApps: 'Review app categories',
+  },
+  protection: {
+    title: 'Keep this phone safe',
+    description: 'Two short steps. You can also do them later, under Guard.',
+    pin: 'PIN',
+    pinForGuardian: 'Only you can change the limits and protection. Keep it from your child.',
+    pinForSelf: 'Makes the settings harder to undo. Someone you trust can choose it for you.',
+    setPin: 'Set',
+    content: 'Content protection',
+    contentDescription: 'Checks the screen on this phone. No picture is saved or sent.',
+    turnOn: 'Turn on',
+  },
+  summary: {
+    title: 'Bismillah, let’s begin',
+    description: 'You can change all of this whenever you like.',
+    prayerTimes: 'Prayer times',
+    limits: 'Daily limits',
+    needsLocation: 'Needs a location',
+    needsPermission: 'Needs a permission',
+  },
+};

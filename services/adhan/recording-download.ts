@@ -6,7 +6,7 @@ import { defineSingleton } from '@/utils/singleton';
 import { RECORDING_PATH, setSoundSource, type SoundSlot } from './adhan-sound';
 
 /** "Beautiful adhan" by Adam-synagda, CC0. */
-const RECORDING_URL =
+export const RECORDING_URL =
   process.env.EXPO_PUBLIC_ADHAN_URL || 'https://upload.wikimedia.org/wikipedia/commons/b/b0/Beautiful_adhan.ogg';
 
 interface RecordingDownload {

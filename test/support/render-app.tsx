@@ -3,6 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { GuardRoot } from '@/components/app/GuardRoot';
+import { DEFAULT_ANSWERS, setupAnswersRecord } from '@/services/setup/setup-records';
 
 import { createTestPhone } from './test-phone';
 
@@ -12,8 +13,12 @@ export async function flushUpdates(durationMs = 0) {
   for (let round = 0; round < 4; round++) await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
-/** Renders the real routes at `initialUrl`, under fake timers, and returns `phone`. */
-export async function renderApp(initialUrl = '/', phone = createTestPhone()) {
+/** Renders the real routes at `initialUrl`, under fake timers, and returns `phone`. Setup is complete by default. */
+export async function renderApp(initialUrl = '/', phone = createTestPhone(), { isFreshInstall = false } = {}) {
+  const answersKey = `app/${setupAnswersRecord.key}`;
+  if (!isFreshInstall && !phone.storage.getItem(answersKey)) {
+    phone.storage.setItem(answersKey, JSON.stringify(DEFAULT_ANSWERS));
+  }
   const wrapper = ({ children }) => <AppProviders services={phone}>{children}</AppProviders>;
   renderRouter('app', { initialUrl, wrapper });
   await flushUpdates();

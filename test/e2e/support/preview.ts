@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { DEFAULT_ANSWERS, setupAnswersRecord } from '@/services/setup/setup-records';
 import { PERMISSION_NAMES, type PermissionName } from '@/types/permissions';
 
 import { SERVER_URL } from './addresses';
@@ -10,11 +11,15 @@ interface PreviewOptions {
   grantedPermissions?: readonly PermissionName[];
   /** Stored records by key, written before the first launch. */
   records?: Record<string, unknown>;
+  /** True starts before the wizard, with no permission granted. */
+  isFreshInstall?: boolean;
 }
 
 /** Opens `path` on a phone that was just set up. A reload or a later `page.goto` restarts the app and keeps its data. */
 export async function openPreview(page: Page, path = '/', options: PreviewOptions = {}) {
-  const { time = '2027-01-15T14:16:00+07:00', grantedPermissions = PERMISSION_NAMES, records = {} } = options;
+  const { time = '2027-01-15T14:16:00+07:00', isFreshInstall = false } = options;
+  const { grantedPermissions = isFreshInstall ? [] : PERMISSION_NAMES } = options;
+  const records = { ...(!isFreshInstall && { [setupAnswersRecord.key]: DEFAULT_ANSWERS }), ...options.records };
   const initialValues = {
     apiUrl: SERVER_URL,
     permissions: { grantedNames: grantedPermissions, isRefusing: false },
