@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TranslationText } from '@/components/hadith/TranslationText';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -15,6 +16,9 @@ import type { CitedPassage } from '@/services/assistant/cited-passages';
 
 /** The capture group makes `split` return the markers at the odd indexes. */
 const MARKER_PATTERN = /(\[\d\])/;
+
+/** About three lines. The Arabic of a longer verse is left to the reader screen, so that it is never cut mid-word. */
+const MAXIMUM_ARABIC_LENGTH = 170;
 
 function CitationCard({ number, passage }: { number: number; passage: CitedPassage }): ReactElement {
   const { t } = useTranslation();
@@ -30,14 +34,10 @@ function CitationCard({ number, passage }: { number: number; passage: CitedPassa
         <Text variant="label" color="primary" style={styles.title}>{`[${number}] ${title}`}</Text>
         <Icon name="chevron-right" size={18} />
       </View>
-      {arabic && (
-        <ArabicText size={22} numberOfLines={2}>
-          {arabic}
-        </ArabicText>
-      )}
-      <Text variant="secondary" numberOfLines={4}>
+      {arabic && arabic.length <= MAXIMUM_ARABIC_LENGTH && <ArabicText size={22}>{arabic}</ArabicText>}
+      <TranslationText variant="secondary" numberOfLines={4}>
         {translation}
-      </Text>
+      </TranslationText>
       {attribution && <Text variant="caption">{attribution}</Text>}
     </Card>
   );
@@ -54,7 +54,7 @@ export function Answer({ text, citations }: { text: string; citations: string[] 
       <Text selectable aria-live="polite">
         {text.split(MARKER_PATTERN).map((part, index) =>
           index % 2 === 0 ? (
-            part
+            <TranslationText key={index}>{part}</TranslationText>
           ) : (
             <Text key={index} variant="label" color="primary">
               {part}

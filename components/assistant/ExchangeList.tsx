@@ -6,12 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
-import { useClearChat } from '@/hooks/chat-store';
+import { useCitedPassages, useClearChat } from '@/hooks/chat-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { createStylesHook } from '@/hooks/theme-provider';
 import type { Exchange } from '@/services/assistant/chat-service';
 
 import { Reply } from './Reply';
+
+/** FlashList measures a resized row after the render that resized it. */
+const LAYOUT_DELAY_MS = 100;
 
 function ClearChatButton(): ReactElement {
   const { t } = useTranslation();
@@ -49,10 +52,16 @@ export function ExchangeList({ exchanges, isBusy, onRetry }: ExchangeListProps):
   const lastIndex = exchanges.length - 1;
   const lastExchange = exchanges[lastIndex];
   const [initialIndex] = useState(lastIndex);
+  const lastPassages = useCitedPassages(lastExchange?.citations ?? []).data;
 
+  // The last row grows twice: when its reply arrives, and when its citations have been read.
   useEffect(() => {
-    void listRef.current?.scrollToIndex({ index: lastIndex, animated: true });
-  }, [lastIndex, lastExchange?.id, lastExchange?.status]);
+    const timer = setTimeout(
+      () => listRef.current?.scrollToIndex({ index: lastIndex, animated: true }),
+      LAYOUT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [lastIndex, lastExchange?.id, lastExchange?.status, lastPassages]);
 
   return (
     <FlashList

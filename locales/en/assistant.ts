@@ -43,5 +43,4 @@ export const assistant = {
     title: 'Clear this chat?',
     body: 'All questions and answers are removed from this phone.',
   },
-  collections: { arbain: 'Arbain Nawawi', qudsi: 'Hadith Qudsi', riyad: 'Riyad as-Salihin' },
 };

@@ -46,5 +46,4 @@ export const assistant: Translation<typeof source> = {
     title: 'Hapus percakapan ini?',
     body: 'Semua pertanyaan dan jawaban dihapus dari ponsel ini.',
   },
-  collections: { arbain: 'Arbain Nawawi', qudsi: 'Hadis Qudsi', riyad: 'Riyadhus Shalihin' },
 };

@@ -4,8 +4,7 @@ import { formatVerseReference, type VerseReference } from '@/services/quran/vers
 import { getSurahName, getTranslation } from '@/services/quran/verse-text';
 import type { Passage } from '@/services/search/passage-search';
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
-
-type HadithCollection = 'arbain' | 'qudsi' | 'riyad';
+import type { HadithRow } from '@/types/hadith';
 
 export interface CitedPassage {
   /** `quran:SURAH:AYAH` or `hadith:COLLECTION:NUMBER`. */
@@ -49,16 +48,15 @@ async function findHadith(
   number: number,
   language: TranslationLanguage,
 ): Promise<PassageContent | undefined> {
-  const [row] = await database.queryRows<{ collection: HadithCollection; translation: string; source: string }>(
-    `SELECT collection, trans_${language} AS translation, source_${language} AS source
-     FROM hadith WHERE collection = ? AND number = ?`,
-    [collection, number],
-  );
+  const [row] = await database.queryRows<HadithRow>('SELECT * FROM hadith WHERE collection = ? AND number = ?', [
+    collection,
+    number,
+  ]);
   if (!row) return undefined;
   return {
-    title: `${getTranslator(language)(`assistant.collections.${row.collection}`)} ${number}`,
-    translation: row.translation,
-    attribution: row.source,
+    title: `${getTranslator(language)(`hadith.collections.${row.collection}.title`)} ${number}`,
+    translation: row[`trans_${language}`],
+    attribution: row[`source_${language}`],
     href: `/hadith/${collection}/${number}`,
   };
 }
