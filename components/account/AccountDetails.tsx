@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -46,16 +47,21 @@ export function AccountDetails({ account }: { account: Account }): ReactElement 
     <>
       <DuskSurface style={styles.hero}>
         <Icon name="check-circle" size={32} tint={DUSK_COLORS.amber} />
-        <Text variant="label" style={styles.heroText}>
+        <Text variant="pageTitle" role="heading" style={styles.heroText}>
           {t('account.signedIn')}
         </Text>
-        <Text variant="pageTitle" align="center" style={styles.heroText}>
+        <Text variant="cardTitle" align="center" style={styles.heroText}>
           {account.email}
         </Text>
       </DuskSurface>
       <SignInNotice />
       <Group title={t('account.benefits.title')}>
-        <Row icon="key" title={t('account.benefits.pin')} description={t('account.benefits.pinBody')} />
+        <Row
+          icon="key"
+          title={t('account.benefits.pin')}
+          description={t('account.benefits.pinBody')}
+          onPress={() => router.dismissTo('/guard/protection')}
+        />
         <Row icon="bell" title={t('account.benefits.notice')} description={t('account.benefits.noticeBody')} />
       </Group>
       <Group>

@@ -27,7 +27,7 @@ export const account = {
   benefits: {
     title: 'With your account',
     pin: 'Reset a forgotten PIN',
-    pinBody: 'We email you a code to set a new one.',
+    pinBody: 'Link this address as the recovery email in Protection first.',
     notice: 'Know about new sign-ins',
     noticeBody: 'Jeda tells you when another phone signs in.',
   },

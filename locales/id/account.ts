@@ -30,7 +30,7 @@ export const account: Translation<typeof source> = {
   benefits: {
     title: 'Dengan akun Anda',
     pin: 'Atur ulang PIN yang terlupa',
-    pinBody: 'Kami kirim kode lewat email untuk membuat PIN baru.',
+    pinBody: 'Tautkan dulu alamat ini sebagai email pemulihan di Perlindungan.',
     notice: 'Tahu saat ada yang masuk',
     noticeBody: 'Jeda memberi tahu saat ponsel lain masuk ke akun ini.',
   },
