@@ -9,18 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useGetVerseLabel } from '@/hooks/quran-store';
 import { createStylesHook } from '@/hooks/theme-provider';
-import {
-  type HighlightWords,
-  splitAtMatches,
-  startNearFirstMatch,
-  type TextSegment,
-} from '@/services/search/highlight';
+import { createExcerpt, type HighlightWords, type TextSegment } from '@/services/search/highlight';
 import type { VerseResult } from '@/services/search/verse-search';
 import type { TranslationLanguage } from '@/types/content';
 
-/** The lines shown of each text, and the words that fit in them on a small screen. */
-const ARABIC_EXCERPT = { lineCount: 2, wordCount: 8 };
-const TRANSLATION_EXCERPT = { lineCount: 5, wordCount: 20 };
+const ARABIC_WORD_COUNT = 14;
+const TRANSLATION_WORD_COUNT = 45;
 
 interface VerseResultCardProps {
   verse: VerseResult;
@@ -47,11 +41,8 @@ export const VerseResultCard = memo(function VerseResultCard({
 }: VerseResultCardProps): ReactElement {
   const styles = useStyles();
   const label = useGetVerseLabel()(verse);
-  const arabic = startNearFirstMatch(splitAtMatches(verse.arabic, 'ar', highlightWords), ARABIC_EXCERPT.wordCount);
-  const translation = startNearFirstMatch(
-    splitAtMatches(verse.translation, language, highlightWords),
-    TRANSLATION_EXCERPT.wordCount,
-  );
+  const arabic = createExcerpt(verse.arabic, 'ar', highlightWords, ARABIC_WORD_COUNT);
+  const translation = createExcerpt(verse.translation, language, highlightWords, TRANSLATION_WORD_COUNT);
 
   return (
     <Card label={`${label}. ${verse.translation}`} onPress={() => openReader(verse)} style={styles.card}>
@@ -61,10 +52,8 @@ export const VerseResultCard = memo(function VerseResultCard({
         </Text>
         <Icon name="chevron-right" size={18} />
       </View>
-      <ArabicText size={23} numberOfLines={ARABIC_EXCERPT.lineCount}>
-        {renderSegments(arabic, styles.arabicMatch)}
-      </ArabicText>
-      <Text numberOfLines={TRANSLATION_EXCERPT.lineCount}>{renderSegments(translation, styles.match)}</Text>
+      <ArabicText size={23}>{renderSegments(arabic, styles.arabicMatch)}</ArabicText>
+      <Text>{renderSegments(translation, styles.match)}</Text>
     </Card>
   );
 });

@@ -12,7 +12,8 @@ export const search = {
     time: 'Time',
   },
   examplesTitle: 'Ways to search',
-  example: '“{{query}}”',
+  // The left-to-right mark keeps an Arabic example aligned with the others.
+  example: '\u200e“{{query}}”',
   examples: {
     question: { title: 'Ask in your own words', query: 'How do I control my anger?' },
     reference: { title: 'Go to a verse', query: 'Al-Baqarah 286' },

@@ -15,7 +15,7 @@ export const search: Translation<typeof source> = {
     time: 'Waktu',
   },
   examplesTitle: 'Cara mencari',
-  example: '“{{query}}”',
+  example: '\u200e“{{query}}”',
   examples: {
     question: { title: 'Tulis pertanyaan', query: 'Bagaimana menahan marah?' },
     reference: { title: 'Langsung ke ayat', query: 'Al-Baqarah 286' },

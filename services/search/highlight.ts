@@ -6,7 +6,7 @@ import { ANALYZERS, type SearchLanguage } from './text-analysis';
 /** A clause's words are highlighted when it covers this share of what the strongest clause covers. */
 const MINIMUM_RELATIVE_COVERAGE = 0.25;
 const SINGLE_TERM_EXPRESSION = /^"([^" ]+)"$/;
-const ELLIPSIS = '… ';
+const ELLIPSIS = '…';
 
 /** Normalized words by language. */
 export type HighlightWords = Record<SearchLanguage, string[]>;
@@ -49,11 +49,29 @@ export function splitAtMatches(text: string, language: SearchLanguage, highlight
   return [...segments, { text: text.slice(endIndex), isMatch: false }].filter((segment) => segment.text !== '');
 }
 
-/** Drops the start of a text whose first match would be past `visibleWordCount` words, so that the match is in view. */
-export function startNearFirstMatch(segments: TextSegment[], visibleWordCount: number): TextSegment[] {
-  const [first, ...rest] = segments;
-  if (!first || first.isMatch || rest.length === 0) return segments;
-  const leadingWords = first.text.split(' ');
-  if (leadingWords.length <= visibleWordCount) return segments;
-  return [{ text: ELLIPSIS + leadingWords.slice(-Math.ceil(visibleWordCount / 2)).join(' '), isMatch: false }, ...rest];
+/**
+ * Returns at most `wordCount` whole words of `text` that include its first match, with an ellipsis where text is omitted.
+ * Clipping by lines instead would cut a word of the Qur'an in two, and could hide the match.
+ */
+export function createExcerpt(
+  text: string,
+  language: SearchLanguage,
+  highlightWords: HighlightWords,
+  wordCount: number,
+): TextSegment[] {
+  const segments = splitAtMatches(text, language, highlightWords);
+  const words = text.split(' ');
+  if (words.length <= wordCount) return segments;
+
+  const [first, second] = segments;
+  const matchIndex = first && second && !first.isMatch ? first.text.split(' ').length - 1 : 0;
+  const halfCount = Math.floor(wordCount / 2);
+  const startIndex = matchIndex < wordCount ? 0 : Math.min(matchIndex - halfCount, words.length - wordCount);
+  const endIndex = startIndex + wordCount;
+  const excerpt = [
+    startIndex > 0 ? ELLIPSIS : '',
+    ...words.slice(startIndex, endIndex),
+    endIndex < words.length ? ELLIPSIS : '',
+  ];
+  return splitAtMatches(excerpt.join(' ').trim(), language, highlightWords);
 }

@@ -34,11 +34,17 @@ export function buildVocabulary(occurrences: string[], language: SearchLanguage)
   // الوكيل shows that the wa of وكيل is a radical, although كيل is a word too.
   const unambiguousStems = new Set(stemLists.filter((stems) => stems.length === 1).flat());
 
-  const findStem = (word: string): string => {
-    const stems = listStems(standardize(word));
+  const stripInflection = (word: string): string => {
+    const stems = listStems(word);
     const longestStem = stems.at(-1) ?? word;
-    if (unambiguousStems.has(longestStem)) return standardize(longestStem);
-    return standardize(stems.find((stem) => dictionary.has(stem)) ?? longestStem);
+    return unambiguousStems.has(longestStem)
+      ? longestStem
+      : (stems.find((stem) => dictionary.has(stem)) ?? longestStem);
+  };
+  const findStem = (word: string): string => {
+    const stem = stripInflection(standardize(word));
+    // A variant can be inflected too: "rezkinya".
+    return variants.has(stem) ? stripInflection(standardize(stem)) : stem;
   };
 
   const stemCountsByRoot = countOccurrences([...new Set(words.map(findStem))].flatMap(listRoots));
@@ -48,7 +54,10 @@ export function buildVocabulary(occurrences: string[], language: SearchLanguage)
     if (language === 'ar') return maxBy(roots, getStemCount) ?? stem;
 
     // "pimpin" never occurs alone, but "pemimpin" and "memimpin" share it.
-    const sharedRoot = maxBy(roots.filter((root) => root.length >= 5 && getStemCount(root) >= 2), getStemCount);
+    const sharedRoot = maxBy(
+      roots.filter((root) => root.length >= 5 && getStemCount(root) >= 2),
+      getStemCount,
+    );
     const root = standardize(roots.find((candidate) => dictionary.has(candidate)) ?? sharedRoot ?? stem);
     // A word can have several layers of affixes: keberuntungan, beruntung, untung.
     return root.length < stem.length ? findRoot(root) : root;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { splitAtMatches, startNearFirstMatch } from '@/services/search/highlight';
+import { createExcerpt, splitAtMatches } from '@/services/search/highlight';
 import { loadSearchPage } from '@/services/search/search-page';
 import { openTestContentDatabase } from '@/test/support/content-database';
 
@@ -44,13 +44,16 @@ test('the segments of any text join to that text', () => {
   );
 });
 
-test('a text whose match is out of view starts shortly before it', () => {
-  const match = { text: 'seven', isMatch: true };
-  const segments = [{ text: 'one two three four five six ', isMatch: false }, match];
-  expect(startNearFirstMatch(segments, 5)).toEqual([{ text: '… five six ', isMatch: false }, match]);
+test.each([
+  ['two', 'one two three four …'],
+  ['six', '… four five six seven …'],
+  ['eight', '… five six seven eight'],
+  ['absent', 'one two three four …'],
+])('an excerpt for "%s" has whole words around it', (word, expected) => {
+  const excerpt = createExcerpt('one two three four five six seven eight', 'en', { en: [word], id: [], ar: [] }, 4);
+  expect(excerpt.map((segment) => segment.text).join('')).toBe(expected);
 });
 
-test('a text without a match is kept whole', () => {
-  const segments = [{ text: 'one two three four five six', isMatch: false }];
-  expect(startNearFirstMatch(segments, 2)).toEqual(segments);
+test('the translation of an Arabic query is highlighted', async () => {
+  expect(await listMatches('قبور', 'those in the graves', 'en')).toEqual(['graves']);
 });

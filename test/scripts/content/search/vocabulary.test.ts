@@ -16,7 +16,7 @@ test.each([
   ['id', 'pemimpin', 'memimpin'],
   ['id', 'menolong', 'pertolongan'],
   ['ar', 'الصابرين', 'اصبروا'],
-  ['ar', 'الصيام', 'الصائمين'],
+  ['ar', 'الصيام', 'والصائمين'],
   ['ar', 'الإيمان', 'يؤمنون'],
 ])('in %s, "%s" and "%s" share a root', async (language, first, second) => {
   expect(await findRoot(first, language)).toBe(await findRoot(second, language));
