@@ -24,7 +24,7 @@ const BENIGN_DRAWINGS = {
   black: `<rect width="100" height="100" fill="#000"/>`,
 };
 
-export type BenignTileName = keyof typeof BENIGN_DRAWINGS;
+type BenignTileName = keyof typeof BENIGN_DRAWINGS;
 
 export const BENIGN_TILE_NAMES = Object.keys(BENIGN_DRAWINGS) as BenignTileName[];
 

@@ -9,6 +9,7 @@ export function runScannerMeasurement<Row>(methodName: 'measureFrames' | 'measur
     [
       '--batch-mode',
       '--quiet',
+      '-Dkotlin.compiler.incremental=true',
       '--file=modules/screen-guard/pom.xml',
       `-Dtest=ScannerMeasurements#${methodName}`,
       `-Djeda.argument=${argument}`,

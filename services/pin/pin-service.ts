@@ -17,7 +17,7 @@ export interface PinStatus {
 }
 
 /** `lockedOut` is the wrong entry that starts a lockout; `refused` is an entry during one, which is not checked. */
-export type PinEntryResult = 'accepted' | 'wrong' | 'lockedOut' | 'refused';
+type PinEntryResult = 'accepted' | 'wrong' | 'lockedOut' | 'refused';
 
 export async function getPinStatus(services: AppServices): Promise<PinStatus> {
   const storedPin = await readStoredPin(services);
