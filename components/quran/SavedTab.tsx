@@ -17,7 +17,7 @@ import { useGetVerseLabel, useVerses } from '@/hooks/quran-store';
 import { useBookmarks, useLastRead, useToggleBookmark } from '@/hooks/reading-store';
 import type { Bookmark } from '@/services/quran/reading-marks';
 import { formatVerseReference } from '@/services/quran/verse-reference';
-import { getTranslation } from '@/services/quran/verse-text';
+import { getArabicExcerpt, getTranslation } from '@/services/quran/verse-text';
 import type { AyahRow } from '@/types/content';
 
 import { LastReadCard } from './LastReadCard';
@@ -35,9 +35,7 @@ function BookmarkCard({ verse, onRemove }: { verse: AyahRow; onRemove: () => voi
           <Text variant="cardTitle" style={styles.title}>
             {getVerseLabel(verse)}
           </Text>
-          <ArabicText size={23} numberOfLines={1}>
-            {verse.text_ar}
-          </ArabicText>
+          <ArabicText size={23}>{getArabicExcerpt(verse.text_ar)}</ArabicText>
           <Text variant="secondary" numberOfLines={2}>
             {getTranslation(verse, translationLanguage)}
           </Text>

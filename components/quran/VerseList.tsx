@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type RefObject, useMemo } from 'react';
+import { type ReactElement, type RefObject, useMemo, useState } from 'react';
 
 import { useRecitation } from '@/hooks/audio-store';
 import type { ReaderContent } from '@/hooks/quran-store';
@@ -30,7 +30,14 @@ interface VerseListProps {
 export function VerseList({ listRef, content, settings, initialAyah, ...rowProps }: VerseListProps): ReactElement {
   const recitation = useRecitation();
   const items = useMemo((): VerseListItem[] => ['header', ...content.verses], [content]);
-  const initialIndex = initialAyah > 1 ? initialAyah : undefined;
+  const [initialIndex] = useState(initialAyah > 1 ? initialAyah : undefined);
+
+  // FlashList estimates heights per item type. If its estimate for the items before initialScrollIndex changes during
+  // the first layout, it leaves stale offsets after that index and those verses stay blank. A separate type prevents it.
+  function getItemType(item: VerseListItem): string {
+    if (item === 'header') return item;
+    return item.ayah < (initialIndex ?? 0) ? 'earlierVerse' : 'verse';
+  }
 
   function renderItem({ item }: { item: VerseListItem }): ReactElement {
     if (item === 'header') return <SurahHeader content={content} arabicSize={settings.arabicSize} />;
@@ -52,7 +59,7 @@ export function VerseList({ listRef, content, settings, initialAyah, ...rowProps
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (item === 'header' ? item : String(item.id))}
-      getItemType={(item) => (item === 'header' ? item : 'verse')}
+      getItemType={getItemType}
       ListFooterComponent={<SurahFooter surah={content.surah.number} />}
       initialScrollIndex={initialIndex}
       // The initial offset comes from estimated heights, so it is corrected once the nearby verses are measured.

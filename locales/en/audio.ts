@@ -46,7 +46,7 @@ export const audio = {
   },
   downloads: {
     title: 'Audio downloads',
-    space: 'Used by audio · {{free}} free',
+    space: 'Used by audio\n{{free}} free',
     all: 'All surahs',
     stored: 'On this phone',
     deleteAll: 'Delete all',

@@ -49,7 +49,7 @@ export const audio: Translation<typeof source> = {
   },
   downloads: {
     title: 'Unduhan audio',
-    space: 'Dipakai audio · sisa {{free}}',
+    space: 'Dipakai audio\nSisa ruang {{free}}',
     all: 'Semua surah',
     stored: 'Di ponsel ini',
     deleteAll: 'Hapus semua',

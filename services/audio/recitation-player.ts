@@ -132,8 +132,9 @@ function createRecitationPlayer(services: AppServices): RecitationPlayer {
 
   /** Between two recordings the player holds no audio focus, so it is not told about a call that starts then. */
   function playUnlessInCall(track: RecitationTrack): void {
-    if (services.audioState.isCallActive()) selectTrack(track, 'paused');
-    else playTrack(track);
+    if (!services.audioState.isCallActive()) return playTrack(track);
+    selectTrack(track, 'paused');
+    audioPlayer?.pause();
   }
 
   function advanceTrack(track: RecitationTrack, position: PlaybackPosition | null): void {

@@ -2,6 +2,8 @@ import type { AyahRow, SurahRow, TranslationLanguage } from '@/types/content';
 
 import { formatVerseReference } from './verse-reference';
 
+const EXCERPT_WORD_COUNT = 5;
+
 type TranslatedVerse = Pick<AyahRow, 'surah' | 'ayah' | 'text_ar' | 'trans_en' | 'trans_id'>;
 
 export function getSurahName(surah: SurahRow, language: TranslationLanguage): string {
@@ -14,6 +16,13 @@ export function getSurahMeaning(surah: SurahRow, language: TranslationLanguage):
 
 export function getTranslation(verse: TranslatedVerse, language: TranslationLanguage): string {
   return verse[`trans_${language}`];
+}
+
+/** Shortens `textAr` between two words, because a text view's own ellipsis would cut a word of the Qur'an. */
+export function getArabicExcerpt(textAr: string): string {
+  // A pause mark follows a space, and stays with the word before it.
+  const words = textAr.split(/ (?![\u06d6-\u06dc])/);
+  return words.length > EXCERPT_WORD_COUNT ? `${words.slice(0, EXCERPT_WORD_COUNT).join(' ')} …` : textAr;
 }
 
 /** Returns the text that is copied or shared: the Arabic, the translation and the citation. */

@@ -2,6 +2,7 @@ import { parseAyahInput } from '@/services/quran/ayah-input';
 import { listJuzSummaries } from '@/services/quran/juz-summaries';
 import { getVerseWords, listReaderVerses, listVersesByReference } from '@/services/quran/quran-content';
 import { bookmarksRecord, lastReadRecord } from '@/services/quran/reading-marks';
+import { getArabicExcerpt } from '@/services/quran/verse-text';
 import { openTestContentDatabase } from '@/test/support/content-database';
 
 const database = openTestContentDatabase();
@@ -22,6 +23,10 @@ test('verses are returned in the order of their references', async () => {
     { surah: 2, ayah: 255 },
   ];
   expect(await listVersesByReference(database, references)).toMatchObject(references);
+});
+
+test('an excerpt ends between two words, and keeps a pause mark with its word', () => {
+  expect(getArabicExcerpt('ا ب ت ث ج ۚ ح')).toBe('ا ب ت ث ج ۚ …');
 });
 
 test('each juz ends before the next one starts, and the last at 114:6', async () => {

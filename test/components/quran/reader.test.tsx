@@ -1,0 +1,150 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { updatePreferences } from '@/services/preferences/preferences-service';
+import { bookmarksRecord, lastReadRecord } from '@/services/quran/reading-marks';
+import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { createTestPhone, restartPhone } from '@/test/support/test-phone';
+
+import { pressButton } from './press-button';
+
+const getVerse = (reference: string) => within(screen.getByTestId(`verse-${reference}`));
+
+test('acceptance check 1: without an account, surah 1 reads with Arabic, transliteration and translation', async () => {
+  await renderApp('/');
+  await pressButton('Qur’an', 'tab');
+  await pressButton(/Al-Fatihah, /);
+
+  expect(getVerse('1:1').getByText('بِسْمِ')).toBeOnTheScreen();
+  expect(getVerse('1:1').getByText('bismillāhir-raḥmānir-raḥīm')).toBeOnTheScreen();
+  expect(getVerse('1:1').getByText(/^In the name of Allah/)).toBeOnTheScreen();
+});
+
+test('acceptance check 9: after marking 2:255 and a restart, the resume card opens 2:255', async () => {
+  const phone = await renderApp('/reader?surah=2&ayah=255');
+  fireEvent(screen.getByTestId('verse-2:255'), 'longPress');
+  await flushUpdates();
+  screen.unmount();
+
+  await renderApp('/', restartPhone(phone));
+  await pressButton(/Resume 2:255/);
+
+  expect(getVerse('2:255').getByText('Last read')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 0],
+  [2, 1],
+  [9, 0],
+])('field case: surah %i has %i basmala header', async (surah, expectedCount) => {
+  await renderApp(`/reader?surah=${surah}`);
+  expect(screen.getByTestId(`verse-${surah}:1`)).toBeOnTheScreen();
+  expect(screen.queryAllByTestId('basmala')).toHaveLength(expectedCount);
+});
+
+test.each(['surah=115', 'surah=1&ayah=8', 'surah=abc'])(
+  'the link ?%s says that there is no such verse',
+  async (query) => {
+    await renderApp(`/reader?${query}`);
+    expect(screen.getByText('There is no verse with that number')).toBeOnTheScreen();
+  },
+);
+
+test('shows the chosen translation, whatever the app’s language', async () => {
+  const phone = createTestPhone();
+  await updatePreferences(phone, { translationLanguage: 'id' });
+  await renderApp('/reader?surah=112', phone);
+  expect(getVerse('112:1').getByText(/Yang Maha Esa/)).toBeOnTheScreen();
+});
+
+test('marks a sajda verse', async () => {
+  await renderApp('/reader?surah=96&ayah=19');
+  expect(getVerse('96:19').getByText('Sajda verse')).toBeOnTheScreen();
+});
+
+test('the next surah replaces the current one', async () => {
+  await renderApp('/reader?surah=112');
+  await pressButton(/Next surah/);
+  expect(screen.getByTestId('verse-113:1')).toBeOnTheScreen();
+});
+
+test('go to verse names the allowed range', async () => {
+  await renderApp('/reader?surah=112');
+  await pressButton('Go to verse');
+  fireEvent.changeText(screen.getByLabelText('Verse number'), '5');
+  await pressButton('Go');
+  expect(screen.getByText('Enter a number from 1 to 4')).toBeOnTheScreen();
+});
+
+test('keeps the screen awake only while the reader is in front', async () => {
+  const phone = await renderApp('/reader?surah=112');
+  expect(phone.system.wakeLockCount).toBe(1);
+  act(() => router.push('/settings/downloads'));
+  await flushUpdates();
+  expect(phone.system.wakeLockCount).toBe(0);
+});
+
+describe('options', () => {
+  beforeEach(async () => {
+    await renderApp('/reader?surah=112');
+    await pressButton('Reading options');
+  });
+
+  test.each([
+    ['Transliteration', 'qul huwallāhu aḥad'],
+    ['Translation', /^Say, "He is Allah/],
+  ])('%s can be hidden', async (name, text) => {
+    expect(getVerse('112:1').getByText(text)).toBeOnTheScreen();
+    await pressButton(name, 'switch');
+    expect(getVerse('112:1').queryByText(text)).toBeNull();
+  });
+
+  test('word by word puts the transliteration under each word', async () => {
+    await pressButton('Word by word', 'switch');
+    await pressButton('Done');
+    expect(getVerse('112:1').getByRole('button', { name: /huwa$/ })).toHaveTextContent('هُوَhuwa');
+  });
+});
+
+describe('verse menu', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await renderApp('/reader?surah=112');
+    await pressButton('More for 112:2');
+  });
+
+  test('marks last read', async () => {
+    await pressButton('Mark last read');
+    expect(await phone.repository.read(lastReadRecord)).toMatchObject({ surah: 112, ayah: 2 });
+  });
+
+  test('undo restores the earlier last-read mark', async () => {
+    await pressButton('Mark last read');
+    fireEvent(screen.getByTestId('verse-112:4'), 'longPress');
+    await flushUpdates();
+    await pressButton('Undo');
+    expect(await phone.repository.read(lastReadRecord)).toMatchObject({ surah: 112, ayah: 2 });
+  });
+
+  test.each([
+    ['Copy', 'copiedTexts'],
+    ['Share', 'sharedTexts'],
+  ])('%s passes the Arabic, the translation and the citation', async (name, textsName) => {
+    await pressButton(name);
+    expect(phone.system[textsName][0].split('\n\n')).toEqual([
+      expect.stringMatching(/^ٱ/),
+      'Allah, the Eternal Refuge.',
+      '(Qur’an, Al-Ikhlas 112:2)',
+    ]);
+  });
+});
+
+test('a bookmark that cannot be saved is reported and not shown as saved', async () => {
+  const phone = await renderApp('/reader?surah=112');
+  phone.keyValueStore.isWriteFailing = true;
+  await pressButton('Bookmark 112:1');
+
+  expect(screen.getByText(/was not saved/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Bookmark 112:1' })).toBeOnTheScreen();
+  expect(await phone.repository.read(bookmarksRecord)).toEqual([]);
+});
