@@ -10,26 +10,12 @@ import {
   removeBookmark,
 } from '@/services/quran/reading-marks';
 import { formatVerseReference, isSameVerse, type VerseReference } from '@/services/quran/verse-reference';
-import type { StoredRecord } from '@/types/storage';
 
 import { useTranslation } from './preferences-provider';
-import { useServiceMutation } from './service-mutation';
+import { useRecordUpdate } from './record-update';
 import { useRecord } from './service-query';
 import { useServices } from './services-provider';
 import { useSnackbar } from './snackbar-provider';
-
-type UpdateValue<Value> = (value: Value) => Value;
-
-/** Returns a function that updates `record` optimistically, and calls `onSaved` once the write has succeeded. */
-function useRecordUpdate<Value>(
-  record: StoredRecord<Value>,
-): (updateValue: UpdateValue<Value>, onSaved?: () => void) => void {
-  const { mutate } = useServiceMutation(
-    ({ repository }, updateValue: UpdateValue<Value>) => repository.update(record, updateValue),
-    { getOptimisticUpdate: (updateValue) => ({ record, updateValue }) },
-  );
-  return (updateValue, onSaved) => mutate(updateValue, { onSuccess: onSaved });
-}
 
 export function useReaderSettings(): UseQueryResult<ReaderSettings> {
   return useRecord(readerSettingsRecord);

@@ -18,8 +18,11 @@ import { GoToVerseDialog } from './GoToVerseDialog';
 import { MiniPlayer } from './MiniPlayer';
 import { moveReader } from './reader-route';
 import { ReaderOptionsDialog } from './ReaderOptionsDialog';
-import { VerseList, type VerseListRef } from './VerseList';
+import { getTopAyah, VerseList, type VerseListRef } from './VerseList';
 import { VerseMenu } from './VerseMenu';
+
+/** Scrolling further than this crosses unmeasured verses, and can miss its target. */
+const MAXIMUM_SCROLL_VERSE_COUNT = 4;
 
 /** While the reader is in front, keeps the screen on and the recited verse in view, into the next surah too. */
 function useRecitationFollowing(surah: number, scrollToAyah: (ayah: number) => void): void {
@@ -51,24 +54,29 @@ export function SurahReader({ initialVerse }: { initialVerse: VerseReference }):
   const settingsQuery = useReaderSettings();
   const canPlay = useCanPlaySurah(surah);
   const listRef = useRef<VerseListRef>(null);
-  // Text options change every verse's height, so the list is mounted again, at this verse, when one changes.
-  const [anchorAyah, setAnchorAyah] = useState(initialVerse.ayah);
+  // The list is mounted again at `anchor.ayah` after a distant jump, and when an option changes every verse's height.
+  const [anchor, setAnchor] = useState({ ayah: initialVerse.ayah, jumpCount: 0 });
   const [openDialog, setOpenDialog] = useState<'goToVerse' | 'options' | null>(null);
   const [menuVerse, setMenuVerse] = useState<ReaderVerse | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
 
-  const scrollToAyah = useCallback((ayah: number, animated = true) => {
-    void listRef.current?.scrollToIndex({ index: ayah > 1 ? ayah : 0, animated });
+  const scrollToAyah = useCallback((ayah: number) => {
+    const list = listRef.current;
+    if (list && Math.abs(ayah - getTopAyah(list)) <= MAXIMUM_SCROLL_VERSE_COUNT) {
+      void list.scrollToIndex({ index: ayah > 1 ? ayah : 0, animated: true });
+    } else {
+      setAnchor(({ jumpCount }) => ({ ayah, jumpCount: jumpCount + 1 }));
+    }
   }, []);
   useRecitationFollowing(surah, scrollToAyah);
 
   function openOptions(): void {
-    if (listRef.current) setAnchorAyah(listRef.current.getFirstVisibleIndex());
+    if (listRef.current) setAnchor({ ...anchor, ayah: getTopAyah(listRef.current) });
     setOpenDialog('options');
   }
 
   function showVerse(verse: VerseReference): void {
-    if (verse.surah === surah) scrollToAyah(verse.ayah, false);
+    if (verse.surah === surah) scrollToAyah(verse.ayah);
     else moveReader(verse);
   }
 
@@ -88,6 +96,7 @@ export function SurahReader({ initialVerse }: { initialVerse: VerseReference }):
             {(content) => (
               <VerseList
                 key={[
+                  anchor.jumpCount,
                   settings.arabicSize,
                   settings.isWordByWord,
                   settings.showsTransliteration,
@@ -96,7 +105,7 @@ export function SurahReader({ initialVerse }: { initialVerse: VerseReference }):
                 listRef={listRef}
                 content={content}
                 settings={settings}
-                initialAyah={anchorAyah}
+                initialAyah={anchor.ayah}
                 canPlay={canPlay}
                 onOpenMenu={setMenuVerse}
               />

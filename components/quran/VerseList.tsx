@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type RefObject, useMemo, useState } from 'react';
 
+import { SPACING } from '@/constants/layout';
 import { useRecitation } from '@/hooks/audio-store';
 import type { ReaderContent } from '@/hooks/quran-store';
 import { getRecitedVerse } from '@/services/audio/recitation-player';
@@ -25,6 +26,14 @@ interface VerseListProps {
   initialAyah: number;
   canPlay: boolean;
   onOpenMenu: (verse: ReaderVerse) => void;
+}
+
+/** Returns the first verse that shows more than its bottom padding, or 0 when the header is at the top. */
+export function getTopAyah(list: VerseListRef): number {
+  const index = list.getFirstVisibleIndex();
+  const layout = list.getLayout(index);
+  const isScrolledPast = layout && layout.y + layout.height - list.getAbsoluteLastScrollOffset() < SPACING.cardGutter;
+  return isScrolledPast ? index + 1 : index;
 }
 
 export function VerseList({ listRef, content, settings, initialAyah, ...rowProps }: VerseListProps): ReactElement {
