@@ -2,9 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getRecitationDownloads } from '@/services/downloads/recitation-downloads';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressControl } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
-
-import { pressButton } from './press-button';
 
 const IKHLAS = { reciterId: 'alafasy', surah: 112 } as const;
 
@@ -33,7 +32,7 @@ test('a word without audio shows a message and leaves play enabled', async () =>
 
 test('the mini player and the verse’s button follow the recitation', async () => {
   const phone = await renderApp('/reader?surah=112');
-  await pressButton('Play from 112:2');
+  await pressControl('button', 'Play from 112:2');
   await finishPlayback(phone);
   expect(screen.getByText('Al-Ikhlas 112:3')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pause 112:3' })).toBeOnTheScreen();
@@ -41,7 +40,7 @@ test('the mini player and the verse’s button follow the recitation', async () 
 
 test('the reader follows the recitation into the next surah', async () => {
   const phone = await renderApp('/reader?surah=112');
-  await pressButton('Play from 112:4');
+  await pressControl('button', 'Play from 112:4');
   await finishPlayback(phone);
   expect(screen.getByTestId('verse-113:1')).toBeOnTheScreen();
 });
@@ -50,19 +49,19 @@ describe('repeat', () => {
   let phone;
   beforeEach(async () => {
     phone = await renderApp('/reader?surah=112');
-    await pressButton('More for 112:2');
-    await pressButton('Repeat');
+    await pressControl('button', 'More for 112:2');
+    await pressControl('button', 'Repeat');
   });
 
   test('shows which repetition is playing', async () => {
-    await pressButton('Play');
+    await pressControl('button', 'Play');
     await finishPlayback(phone);
     expect(screen.getByText('Repeat 2/3')).toBeOnTheScreen();
   });
 
   test('refuses a range that ends before it starts', async () => {
     fireEvent.changeText(screen.getByLabelText('To verse'), '1');
-    await pressButton('Play');
+    await pressControl('button', 'Play');
     expect(screen.getByText('Enter a number from 2 to 4')).toBeOnTheScreen();
     expect(phone.audio.playedUris).toEqual([]);
   });
@@ -88,9 +87,9 @@ describe('availability', () => {
   async function failDownload(fault) {
     const phone = await renderApp('/reader?surah=112');
     phone.files.transferFault.setValue(fault);
-    await pressButton('Reading options');
-    await pressButton('Download Al-Ikhlas');
-    await pressButton('Done');
+    await pressControl('button', 'Reading options');
+    await pressControl('button', 'Download Al-Ikhlas');
+    await pressControl('button', 'Done');
     return phone;
   }
 
@@ -100,7 +99,7 @@ describe('availability', () => {
     expect(screen.getByText('Audio needs internet')).toBeOnTheScreen();
 
     phone.files.transferFault.setValue('none');
-    await pressButton('Try again');
+    await pressControl('button', 'Try again');
     expect(getPlayButton()).toBeEnabled();
   });
 
@@ -113,28 +112,28 @@ describe('availability', () => {
 describe('downloads page', () => {
   test('a download adds to the space used, and deleting it frees that space', async () => {
     await renderApp('/settings/downloads');
-    await pressButton('Download Al-Fatihah');
+    await pressControl('button', 'Download Al-Fatihah');
     expect(screen.getByText('1.7 MB')).toBeOnTheScreen();
 
-    await pressButton('Delete the audio of Al-Fatihah');
-    await pressButton('Delete');
+    await pressControl('button', 'Delete the audio of Al-Fatihah');
+    await pressControl('button', 'Delete');
     expect(screen.getByText('0 MB')).toBeOnTheScreen();
   });
 
   test('a running download can be cancelled', async () => {
     const phone = await renderApp('/settings/downloads');
     phone.files.transferFault.setValue('stall');
-    await pressButton('Download Al-Fatihah');
+    await pressControl('button', 'Download Al-Fatihah');
     expect(screen.getByText('Downloading · 0%')).toBeOnTheScreen();
 
-    await pressButton('Cancel downloading Al-Fatihah');
+    await pressControl('button', 'Cancel downloading Al-Fatihah');
     expect(screen.getByRole('button', { name: 'Download Al-Fatihah' })).toBeOnTheScreen();
   });
 
   test('a full disk is named as the cause', async () => {
     const phone = await renderApp('/settings/downloads');
     phone.files.transferFault.setValue('diskFull');
-    await pressButton('Download Al-Fatihah');
+    await pressControl('button', 'Download Al-Fatihah');
     expect(screen.getByText(/The phone is full/)).toBeOnTheScreen();
   });
 });

@@ -2,8 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { flushUpdates, renderApp } from '@/test/support/render-app';
-
-import { pressButton } from './press-button';
+import { pressControl } from '@/test/support/screen-actions';
 
 async function searchSurahs(query: string) {
   await renderApp('/quran');
@@ -24,22 +23,22 @@ test.each([
 
 test('a search without a surah offers the same words to verse search', async () => {
   await searchSurahs('forgiveness of sins');
-  await pressButton('Search the verses');
+  await pressControl('button', 'Search the verses');
   expect(screen).toHavePathname('/assistant/search');
   expect(screen).toHaveSearchParams({ query: 'forgiveness of sins' });
 });
 
 test('a juz opens at its first verse', async () => {
   await renderApp('/quran/juz');
-  await pressButton(/Juz 3,/);
+  await pressControl('button', /Juz 3,/);
   expect(screen).toHavePathnameWithParams('/reader?surah=2&ayah=253');
 });
 
 describe('a verse bookmarked in the reader', () => {
   beforeEach(async () => {
     await renderApp('/quran/saved');
-    await pressButton('Read the Qur’an');
-    await pressButton('Bookmark 1:2');
+    await pressControl('button', 'Read the Qur’an');
+    await pressControl('button', 'Bookmark 1:2');
     act(() => router.back());
     await flushUpdates();
   });
@@ -49,9 +48,9 @@ describe('a verse bookmarked in the reader', () => {
   });
 
   test('can be removed, and restored with undo', async () => {
-    await pressButton('Remove bookmark 1:2');
+    await pressControl('button', 'Remove bookmark 1:2');
     expect(screen.getByText('No bookmarks yet')).toBeOnTheScreen();
-    await pressButton('Undo');
+    await pressControl('button', 'Undo');
     expect(screen.getByText('Al-Fatihah 1:2')).toBeOnTheScreen();
   });
 });

@@ -4,16 +4,15 @@ import { router } from 'expo-router';
 import { updatePreferences } from '@/services/preferences/preferences-service';
 import { bookmarksRecord, lastReadRecord } from '@/services/quran/reading-marks';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressControl } from '@/test/support/screen-actions';
 import { createTestPhone, restartPhone } from '@/test/support/test-phone';
-
-import { pressButton } from './press-button';
 
 const getVerse = (reference: string) => within(screen.getByTestId(`verse-${reference}`));
 
 test('acceptance check 1: without an account, surah 1 reads with Arabic, transliteration and translation', async () => {
   await renderApp('/');
-  await pressButton('Qur’an', 'tab');
-  await pressButton(/Al-Fatihah, /);
+  await pressControl('tab', 'Qur’an');
+  await pressControl('button', /Al-Fatihah, /);
 
   expect(getVerse('1:1').getByText('بِسْمِ')).toBeOnTheScreen();
   expect(getVerse('1:1').getByText('bismillāhir-raḥmānir-raḥīm')).toBeOnTheScreen();
@@ -27,7 +26,7 @@ test('acceptance check 9: after marking 2:255 and a restart, the resume card ope
   screen.unmount();
 
   await renderApp('/', restartPhone(phone));
-  await pressButton(/Resume 2:255/);
+  await pressControl('button', /Resume 2:255/);
 
   expect(getVerse('2:255').getByText('Last read')).toBeOnTheScreen();
 });
@@ -64,15 +63,15 @@ test('marks a sajda verse', async () => {
 
 test('the next surah replaces the current one', async () => {
   await renderApp('/reader?surah=112');
-  await pressButton(/Next surah/);
+  await pressControl('button', /Next surah/);
   expect(screen.getByTestId('verse-113:1')).toBeOnTheScreen();
 });
 
 test('go to verse names the allowed range', async () => {
   await renderApp('/reader?surah=112');
-  await pressButton('Go to verse');
+  await pressControl('button', 'Go to verse');
   fireEvent.changeText(screen.getByLabelText('Verse number'), '5');
-  await pressButton('Go');
+  await pressControl('button', 'Go');
   expect(screen.getByText('Enter a number from 1 to 4')).toBeOnTheScreen();
 });
 
@@ -87,7 +86,7 @@ test('keeps the screen awake only while the reader is in front', async () => {
 describe('options', () => {
   beforeEach(async () => {
     await renderApp('/reader?surah=112');
-    await pressButton('Reading options');
+    await pressControl('button', 'Reading options');
   });
 
   test.each([
@@ -95,13 +94,13 @@ describe('options', () => {
     ['Translation', /^Say, "He is Allah/],
   ])('%s can be hidden', async (name, text) => {
     expect(getVerse('112:1').getByText(text)).toBeOnTheScreen();
-    await pressButton(name, 'switch');
+    await pressControl('switch', name);
     expect(getVerse('112:1').queryByText(text)).toBeNull();
   });
 
   test('word by word puts the transliteration under each word', async () => {
-    await pressButton('Word by word', 'switch');
-    await pressButton('Done');
+    await pressControl('switch', 'Word by word');
+    await pressControl('button', 'Done');
     expect(getVerse('112:1').getByRole('button', { name: /huwa$/ })).toHaveTextContent('هُوَhuwa');
   });
 });
@@ -110,19 +109,19 @@ describe('verse menu', () => {
   let phone;
   beforeEach(async () => {
     phone = await renderApp('/reader?surah=112');
-    await pressButton('More for 112:2');
+    await pressControl('button', 'More for 112:2');
   });
 
   test('marks last read', async () => {
-    await pressButton('Mark last read');
+    await pressControl('button', 'Mark last read');
     expect(await phone.repository.read(lastReadRecord)).toMatchObject({ surah: 112, ayah: 2 });
   });
 
   test('undo restores the earlier last-read mark', async () => {
-    await pressButton('Mark last read');
+    await pressControl('button', 'Mark last read');
     fireEvent(screen.getByTestId('verse-112:4'), 'longPress');
     await flushUpdates();
-    await pressButton('Undo');
+    await pressControl('button', 'Undo');
     expect(await phone.repository.read(lastReadRecord)).toMatchObject({ surah: 112, ayah: 2 });
   });
 
@@ -130,7 +129,7 @@ describe('verse menu', () => {
     ['Copy', 'copiedTexts'],
     ['Share', 'sharedTexts'],
   ])('%s passes the Arabic, the translation and the citation', async (name, textsName) => {
-    await pressButton(name);
+    await pressControl('button', name);
     expect(phone.system[textsName][0].split('\n\n')).toEqual([
       expect.stringMatching(/^ٱ/),
       'Allah, the Eternal Refuge.',
@@ -142,7 +141,7 @@ describe('verse menu', () => {
 test('a bookmark that cannot be saved is reported and not shown as saved', async () => {
   const phone = await renderApp('/reader?surah=112');
   phone.keyValueStore.isWriteFailing = true;
-  await pressButton('Bookmark 112:1');
+  await pressControl('button', 'Bookmark 112:1');
 
   expect(screen.getByText(/was not saved/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Bookmark 112:1' })).toBeOnTheScreen();
