@@ -65,7 +65,7 @@ export function DialNeedle({ bearing, isAligned }: { bearing: number; isAligned:
         <G transform={`translate(0 ${-DIAL_RADIUS + 6})`}>
           <Circle r={21} fill={DUSK_COLORS.amber} stroke={colors.surface} strokeWidth={2} />
           <Rect x={-10} y={-11} width={20} height={22} rx={2} fill={LIGHT_COLORS.onSurface} />
-          <Path d="M-10 -4.5H10M4 4V11" stroke={DUSK_COLORS.amber} strokeWidth={3} />
+          <Path d="M-10 -4.5H10" stroke={DUSK_COLORS.amber} strokeWidth={3} />
         </G>
       </G>
     </Svg>

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -18,7 +19,9 @@ import { QiblaDial } from './QiblaDial';
 /** A stored location can be 10 km from the phone, which near Mecca changes the bearing entirely. */
 const NEAR_KAABA_KM = 25;
 const MAXIMUM_DIAL_SIZE = 360;
-const DIAL_HEIGHT_RATIO = 0.42;
+const MINIMUM_DIAL_SIZE = 200;
+/** The header, both tab bars, the texts and the calibration hint. */
+const SURROUNDING_HEIGHT = 420;
 
 function TurnInstruction({ readings }: { readings: QiblaReadings }): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +65,11 @@ function QiblaCompass({ location, hasCompass }: { location: PrayerLocation; hasC
   const readings = useQiblaReadings(location, hasCompass);
   const bearing = calculateQiblaBearing(location);
   const distanceKm = calculateKaabaDistanceKm(location);
-  const dialSize = Math.min(MAXIMUM_DIAL_SIZE, width - 2 * SPACING.cardGutter, height * DIAL_HEIGHT_RATIO);
+  const dialSize = clamp(
+    Math.min(width - 2 * SPACING.cardGutter, height - SURROUNDING_HEIGHT),
+    MINIMUM_DIAL_SIZE,
+    MAXIMUM_DIAL_SIZE,
+  );
 
   return (
     <ScrollContent>

@@ -11,7 +11,7 @@ import type { AppServices } from '@/types/app-services';
 import type { LocalNotification, NotificationChannel } from '@/types/notifications';
 import { PRAYERS } from '@/types/prayer';
 
-export const STOP_ACTION_ID = 'stop';
+const STOP_ACTION_ID = 'stop';
 export const PRAYED_ACTION_ID = 'prayed';
 
 /**

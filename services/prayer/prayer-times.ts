@@ -47,6 +47,11 @@ function applySeventhOfNightRule(times: PrayerTimes): PrayerTimes {
   return new PrayerTimes(times.coordinates, times.date, parameters);
 }
 
+/** adhan rounds away the seconds, but keeps the milliseconds of a time that a night fraction produced. */
+function truncateToMinute(time: Date): Date {
+  return new Date(Math.floor(time.getTime() / MINUTE_MS) * MINUTE_MS);
+}
+
 function getLaterTime(time: Date, previousTime: Date): Date {
   return new Date(Math.max(time.getTime(), previousTime.getTime() + MINUTE_MS));
 }
@@ -71,10 +76,10 @@ export function calculatePrayerDay(calculation: PrayerCalculation, date: LocalDa
 
   // On very short days and nights, margins and adjustments could otherwise reorder neighbouring times.
   const { sunrise, dhuhr } = times;
-  const fajr = new Date(Math.min(times.fajr.getTime(), sunrise.getTime() - MINUTE_MS));
+  const fajr = new Date(Math.min(truncateToMinute(times.fajr).getTime(), sunrise.getTime() - MINUTE_MS));
   const asr = getLaterTime(times.asr, dhuhr);
   const maghrib = getLaterTime(times.maghrib, asr);
-  const isha = getLaterTime(times.isha, maghrib);
+  const isha = getLaterTime(truncateToMinute(times.isha), maghrib);
   const imsak = new Date(fajr.getTime() - IMSAK_OFFSET_MS);
   return { date, imsak, fajr, sunrise, dhuhr, asr, maghrib, isha, isEstimated };
 }

@@ -127,6 +127,11 @@ describe('high latitudes', () => {
     expect(calculatePrayerDay(calculation, date).isEstimated).toBe(isEstimated);
   });
 
+  test('estimated times fall on whole minutes', () => {
+    const times = listPrayerTimes(TROMSO, Date.parse('2027-01-01'), 365);
+    expect(times.filter(({ atMs }) => atMs % MINUTE_MS !== 0)).toEqual([]);
+  });
+
   test('times increase until the next Fajr for any location, method and adjustment', () => {
     const minutes = fc.integer({ min: -30, max: 30 });
     const calculations = fc.record({
