@@ -25,9 +25,7 @@ export async function searchPassages(
 
   const hadithShare = HADITH_REQUEST.test(question) ? REQUESTED_HADITH_SHARE : HADITH_SHARE;
   const hadithLimit = Math.max(Math.floor(options.limit * hadithShare), options.limit - verses.length);
-  const hadiths = hadithMatches
-    .filter(({ textCoverage }) => textCoverage >= MINIMUM_COVERAGE)
-    .slice(0, hadithLimit);
+  const hadiths = hadithMatches.filter(({ textCoverage }) => textCoverage >= MINIMUM_COVERAGE).slice(0, hadithLimit);
   return [
     ...verses.slice(0, options.limit - hadiths.length).map((verse) => ({ kind: 'verse' as const, ...verse })),
     ...hadiths.map((hadith) => ({ kind: 'hadith' as const, ...hadith })),

@@ -108,7 +108,10 @@ function createClause(groupIndex: number, share: number, idf: number, alternativ
 
 /** Finds the topics that the keywords name, each with the share of the query that its best name covers. */
 async function findTopics(database: ContentDatabase, keywords: Keyword[]): Promise<QueryTopic[]> {
-  const matches = await matchTopics(database, keywords.flatMap(({ terms }) => [terms.stem, terms.root]));
+  const matches = await matchTopics(
+    database,
+    keywords.flatMap(({ terms }) => [terms.stem, terms.root]),
+  );
   const namedTopics = matches.map((match) => ({
     ...match,
     keywords: keywords.filter(({ terms }) => match.terms.includes(terms.stem) || match.terms.includes(terms.root)),

@@ -15,7 +15,8 @@ import {
 } from './text-analysis';
 
 /** Matched after `normalizeArabic`, which also expands the honorific ligatures. */
-const HONORIFICS = /صلي الله عليه وسلم|عليه(?:ا|م|ما)? (?:الصلاه و)?السلام|جل جلاله|عز وجل|سبحانه وتعالي|peace be upon him|'?alaihis? ?salam/gi;
+const HONORIFICS =
+  /صلي الله عليه وسلم|عليه(?:ا|م|ما)? (?:الصلاه و)?السلام|جل جلاله|عز وجل|سبحانه وتعالي|peace be upon him|'?alaihis? ?salam/gi;
 const MAXIMUM_GUESSED_WORD_COUNT = 3;
 const MINIMUM_GUESSED_WORD_LENGTH = 4;
 /** A shorter word is often one edit from an unrelated one: hello, hell. */

@@ -1,5 +1,4 @@
-import { once } from 'es-toolkit';
-import { newStemmer } from 'snowball-stemmers';
+import { stem as stemEnglishWord } from 'porter2';
 
 import type { TranslationLanguage } from '@/types/content';
 import { normalizeArabic } from '@/utils/arabic';
@@ -26,8 +25,6 @@ interface Analyzer {
 const LATIN_TOKEN = /[a-z\u00c0-\u024f\u0300-\u036f\u1e00-\u1eff]+(?:['`‘’ʼʾʿ][a-z\u00c0-\u024f\u1e00-\u1eff]+)*/gi;
 const ARABIC_TOKEN = /[\u0621-\u065f\u0670-\u06d3\u06df-\u06e8\u06ea-\u06ed]+/g;
 
-const getEnglishStemmer = once(() => newStemmer('english'));
-
 function normalizeLatinToken(token: string): string {
   if (/^[a-z]+$/i.test(token)) return token.toLowerCase();
   return token
@@ -41,7 +38,7 @@ export const ANALYZERS: Record<SearchLanguage, Analyzer> = {
   en: {
     tokenPattern: LATIN_TOKEN,
     normalizeToken: (token) => normalizeLatinToken(token).replace(/'s$|'/g, ''),
-    listStems: (word) => [getEnglishStemmer().stem(word)],
+    listStems: (word) => [stemEnglishWord(word)],
     listRoots: (stem) => [stem],
   },
   id: {

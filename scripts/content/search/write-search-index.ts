@@ -80,7 +80,10 @@ function lookUpTerms(words: string[], vocabulary: Vocabulary): WordTerms[] {
 }
 
 function listSignificantTerms({ words, language }: TopicName, vocabularies: Vocabularies): WordTerms[] {
-  return lookUpTerms(words.filter((word) => !isStopWord(word, language)), vocabularies[language]);
+  return lookUpTerms(
+    words.filter((word) => !isStopWord(word, language)),
+    vocabularies[language],
+  );
 }
 
 /** Indexes each language's stems and then its roots, both in the order of the text, so that phrases match in either. */
@@ -122,7 +125,9 @@ function writeVocabularies(database: Database, documents: SearchDocument[], voca
   const countDocuments = createDocumentCounter(database);
   const translationsByTerm = learnTermTranslations(
     documents.map(({ words }) =>
-      SEARCH_LANGUAGES.flatMap((language) => listSignificantTerms({ language, words: words[language] }, vocabularies)).map(getMeaningTerm),
+      SEARCH_LANGUAGES.flatMap((language) =>
+        listSignificantTerms({ language, words: words[language] }, vocabularies),
+      ).map(getMeaningTerm),
     ),
   );
 
