@@ -15,13 +15,12 @@ import { useSurahs } from '@/hooks/quran-store';
 import { useLastRead } from '@/hooks/reading-store';
 import { searchSurahs } from '@/services/quran/surah-search';
 import { getSurahMeaning, getSurahName } from '@/services/quran/verse-text';
+import { MAXIMUM_QUERY_LENGTH } from '@/services/search/search-index';
 import type { SurahRow } from '@/types/content';
 
 import { IndexRow } from './IndexRow';
 import { LastReadCard } from './LastReadCard';
 import { openReader } from './reader-route';
-
-const MAXIMUM_QUERY_LENGTH = 200;
 
 function openVerseSearch(query: string): void {
   router.push({ pathname: '/assistant/search', params: query ? { query } : {} });
