@@ -17,6 +17,7 @@ import {
   type LimitsProblem,
   type LimitsStatus,
 } from '@/services/limits/limits-status';
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import type { LimitCategory } from '@/types/guard';
 import type { UsageLimit } from '@/types/limits';
 import { MINUTE_MS, SECOND_MS } from '@/utils/local-date';
@@ -58,7 +59,7 @@ export function useCategorizedApps(): UseQueryResult<CategorizedApp[]> {
 
 export function useLimitsStatus(): UseQueryResult<LimitsStatus> {
   return useServiceQuery([...PERMISSIONS_KEY, 'limits-status'], getLimitsStatus, {
-    dependsOn: [limitsRecord, autostartVisitedRecord],
+    dependsOn: [limitsRecord, prayerSettingsRecord, autostartVisitedRecord],
     isLive: true,
     refetchInterval: useIsFocused() && STATUS_REFRESH_INTERVAL_MS,
   });

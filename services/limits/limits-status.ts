@@ -1,4 +1,5 @@
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import type { AppServices } from '@/types/app-services';
 import { SECOND_MS } from '@/utils/local-date';
 
@@ -7,7 +8,7 @@ import { autostartVisitedRecord } from './limits-records';
 
 const MAXIMUM_POLL_AGE_MS = 10 * SECOND_MS;
 
-/** What keeps the limits from working, or from working reliably. */
+/** What keeps the limits or the prayer pause from working, or from working reliably. */
 export type LimitsProblem =
   'usageAccess' | 'overlay' | 'notRunning' | 'backgroundActivityStart' | 'autostart' | 'battery';
 
@@ -17,13 +18,16 @@ export type LimitsStatus = 'active' | 'noLimits' | LimitsProblem;
 export async function getLimitsStatus(services: AppServices): Promise<LimitsStatus> {
   const { clock, permissions, repository, screenGuard } = services;
   if (!(await permissions.isGranted('usageAccess'))) return 'usageAccess';
-  if (Object.values(await getLimits(services)).every((limit) => limit.dailyMinutes === 0)) return 'noLimits';
+  const hasLimits = Object.values(await getLimits(services)).some((limit) => limit.dailyMinutes > 0);
+  const hasPrayerPause = (await repository.read(prayerSettingsRecord)).pauseMinutes > 0;
+  if (!hasLimits && !hasPrayerPause) return 'noLimits';
   if (!(await permissions.isGranted('overlay'))) return 'overlay';
   const { lastPollAt, wasActivityStartBlocked, hasVendorAutostart } = await screenGuard.getStatus();
   if (lastPollAt === null || clock.getNowMs() - lastPollAt > MAXIMUM_POLL_AGE_MS) return 'notRunning';
   if (wasActivityStartBlocked) return 'backgroundActivityStart';
   if (hasVendorAutostart && !(await repository.read(autostartVisitedRecord))) return 'autostart';
-  return (await permissions.isGranted('battery')) ? 'active' : 'battery';
+  if (!(await permissions.isGranted('battery'))) return 'battery';
+  return hasLimits ? 'active' : 'noLimits';
 }
 
 /** Restarts the guard, or opens the setting in which the user can fix `problem`. */

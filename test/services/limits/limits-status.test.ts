@@ -1,5 +1,6 @@
 import { setDailyMinutes } from '@/services/limits/limits-service';
 import { getLimitsStatus, resolveLimitsProblem } from '@/services/limits/limits-status';
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import { createTestPhone } from '@/test/support/test-phone';
 
 async function createPhoneWithLimit() {
@@ -37,4 +38,10 @@ test('the vendor autostart setting is reported until it was opened', async () =>
   expect(await getLimitsStatus(phone)).toBe('autostart');
   await resolveLimitsProblem(phone, 'autostart');
   expect(await getLimitsStatus(phone)).toBe('active');
+});
+
+test('a missing permission is reported when only the prayer pause is on', async () => {
+  const phone = createTestPhone({ grantedPermissions: ['usageAccess'] });
+  await phone.repository.update(prayerSettingsRecord, (settings) => ({ ...settings, pauseMinutes: 10 }));
+  expect(await getLimitsStatus(phone)).toBe('overlay');
 });
