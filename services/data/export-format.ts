@@ -31,7 +31,9 @@ export interface ExportContent {
 
 const envelopeSchema = object({
   version: number().integer().min(1).required(),
-  exportedAt: string().datetime({ allowOffset: true }).required(),
+  exportedAt: string()
+    .matches(/^\d{4}-\d\d-\d\d/)
+    .required(),
   records: object().required(),
 });
 
@@ -60,7 +62,7 @@ function diagnoseUnparsableText(text: string): ImportProblem {
 }
 
 /** Validates the whole of `text`, or throws `ImportError`. The file's `backups` are ignored. */
-export function parseExport(text: string): ExportContent {
+export async function parseExport(text: string): Promise<ExportContent> {
   // trim() also removes a byte-order mark.
   const [syntaxError, document] = attempt((): unknown => JSON.parse(text.trim()));
   if (syntaxError) throw new ImportError(diagnoseUnparsableText(text));
@@ -73,7 +75,7 @@ export function parseExport(text: string): ExportContent {
   });
   if (!content || Number.isNaN(content.exportedAtMs)) throw new ImportError('damaged');
 
-  const { validEntries, invalidKeys } = validateEntries(content.records);
+  const { validEntries, invalidKeys } = await validateEntries(content.records);
   if (invalidKeys.length > 0) throw new ImportError('invalidRecord', invalidKeys[0]);
   return { ...content, records: validEntries };
 }

@@ -19,7 +19,7 @@ export async function createExportText(services: AppServices): Promise<string> {
   await collectGuardEvents(services);
   await archiveUsage(services);
   const entries = omitBy(await repository.readAll(), (_value, key) => isLocalKey(key));
-  const { validEntries, invalidKeys } = validateEntries(entries);
+  const { validEntries, invalidKeys } = await validateEntries(entries);
   const backups = {
     ...(await repository.readBackups()),
     ...Object.fromEntries(invalidKeys.map((key) => [key, JSON.stringify(entries[key])])),

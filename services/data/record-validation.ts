@@ -1,4 +1,4 @@
-import { attempt, isPlainObject, mapValues, memoize, pick } from 'es-toolkit';
+import { attempt, delay, isPlainObject, mapValues, memoize, pick } from 'es-toolkit';
 import type { Schema, SchemaFieldDescription } from 'yup';
 
 import type { RecordEntries } from '@/types/storage';
@@ -7,6 +7,9 @@ import { findExportedRecord } from './record-catalog';
 
 /** Android cannot read a database row that exceeds its 2 MB cursor window. */
 const MAXIMUM_RECORD_BYTES = 1_500_000;
+
+/** Years of records take seconds, and the reminder screen shares the JavaScript thread. */
+const ENTRIES_PER_TASK = 100;
 
 const describeSchema = memoize((schema: Schema) => schema.describe());
 
@@ -36,10 +39,13 @@ function parseEntry(key: string, value: unknown): unknown {
 }
 
 /** Export and import share this check, so that every export can be imported. */
-export function validateEntries(entries: RecordEntries): { validEntries: RecordEntries; invalidKeys: string[] } {
+export async function validateEntries(
+  entries: RecordEntries,
+): Promise<{ validEntries: RecordEntries; invalidKeys: string[] }> {
   const validEntries: RecordEntries = {};
   const invalidKeys: string[] = [];
-  for (const [key, value] of Object.entries(entries)) {
+  for (const [index, [key, value]] of Object.entries(entries).entries()) {
+    if (index > 0 && index % ENTRIES_PER_TASK === 0) await delay(0);
     const [error, validValue] = attempt(() => parseEntry(key, value));
     if (error) invalidKeys.push(key);
     else validEntries[key] = validValue;

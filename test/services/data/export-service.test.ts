@@ -59,7 +59,7 @@ test('includes the backup of a damaged record', async () => {
 test('a damaged record that was never read becomes a backup, and the export stays importable', async () => {
   const text = await createExportText(createPhoneWithData({ 'worship-day/2020-01-01': 7 }));
   expect(JSON.parse(text).backups).toEqual({ 'worship-day/2020-01-01': '7' });
-  expect(parseExport(text).records).toEqual({});
+  expect((await parseExport(text)).records).toEqual({});
 });
 
 test('keeps only the latest file on the phone', async () => {

@@ -30,8 +30,8 @@ describe('a file that was saved again', () => {
     ['CRLF line ends', `${indentedText}\n`.replaceAll('\n', '\r\n')],
     ['CR line ends', indentedText.replaceAll('\n', '\r')],
     ['another key order', JSON.stringify(Object.fromEntries(Object.entries(exportFixture).reverse()))],
-  ])('with %s imports the same', (_name, text) => {
-    expect(parseExport(text)).toEqual({ exportedAtMs: Date.parse(exportFixture.exportedAt), records });
+  ])('with %s imports the same', async (_name, text) => {
+    expect(await parseExport(text)).toEqual({ exportedAtMs: Date.parse(exportFixture.exportedAt), records });
   });
 });
 
@@ -69,24 +69,26 @@ test('a file of exactly 20 MB is accepted', async () => {
   await expect(importText(createTestPhone(), EXPORT_TEXT.padEnd(20_000_000))).resolves.toBeUndefined();
 });
 
-test('a refusal names the invalid record', () => {
-  expect(() => parseExport(changeRecords({ tasbih: null }))).toThrow(new ImportError('invalidRecord', 'tasbih'));
+test('a refusal names the invalid record', async () => {
+  await expect(parseExport(changeRecords({ tasbih: null }))).rejects.toThrow(
+    new ImportError('invalidRecord', 'tasbih'),
+  );
 });
 
-test('unknown fields are dropped', () => {
+test('unknown fields are dropped', async () => {
   const text = changeRecords({ limits: { ...records.limits, television: 5 } });
-  expect(parseExport(text).records).toEqual(records);
+  expect((await parseExport(text)).records).toEqual(records);
 });
 
-test('any edit of the text is either refused or importable again', () => {
+test('any edit of the text is either refused or importable again', async () => {
   const edits = fc.tuple(fc.nat(EXPORT_TEXT.length), fc.nat(12), fc.string({ maxLength: 3 }));
-  fc.assert(
-    fc.property(edits, ([index, removedCount, insertedText]) => {
+  await fc.assert(
+    fc.asyncProperty(edits, async ([index, removedCount, insertedText]) => {
       try {
-        const content = parseExport(
+        const content = await parseExport(
           EXPORT_TEXT.slice(0, index) + insertedText + EXPORT_TEXT.slice(index + removedCount),
         );
-        return Boolean(parseExport(serializeExport(content, { appVersion: '', backups: {} })));
+        return Boolean(await parseExport(serializeExport(content, { appVersion: '', backups: {} })));
       } catch (error) {
         return error instanceof ImportError;
       }
@@ -95,11 +97,11 @@ test('any edit of the text is either refused or importable again', () => {
   );
 });
 
-test('any question text survives an export', () => {
-  fc.assert(
-    fc.property(fc.string({ unit: 'binary' }), (text) => {
+test('any question text survives an export', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary' }), async (text) => {
       const content = { exportedAtMs: 0, records: { chat: [{ ...records.chat[0], text }] } };
-      expect(parseExport(serializeExport(content, { appVersion: '', backups: {} }))).toEqual(content);
+      expect(await parseExport(serializeExport(content, { appVersion: '', backups: {} }))).toEqual(content);
     }),
     { seed: 9 },
   );
@@ -134,7 +136,7 @@ test('the usage that this phone has counted is in the next export', async () => 
   phone.screenGuard.seedUsage('2027-01-02', { games: 60_000 });
   await createExportText(phone);
   await importText(phone, EXPORT_TEXT);
-  expect(parseExport(await createExportText(phone)).records).toHaveProperty(['activity-day/2027-01-02']);
+  expect((await parseExport(await createExportText(phone))).records).toHaveProperty(['activity-day/2027-01-02']);
 });
 
 test('the guard gets the imported limits', async () => {
