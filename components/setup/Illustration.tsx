@@ -9,18 +9,31 @@ import { createStarPath } from '@/utils/star-path';
 
 import { MOTIFS } from './Motifs';
 
+const GLOW_COLOR = '#FFB38A';
+const FAR_SKYLINE_COLOR = '#4A3489';
+const MOON_PATH = 'M-100-128a13 13 0 1 0 11 17 10.5 10.5 0 0 1-11-17Z';
+
+/** The light on the water below the skyline, from the shore outwards. */
+const RIPPLE_PATHS = [
+  'M-52 99H-30M-22 99H46',
+  'M-36 109H18M26 109H38M-128 107H-110M96 111H122',
+  'M-28 119H-18M-10 119H28',
+  'M-18 129H12M-92 127H-76M66 131H80',
+  'M-6 139H8',
+];
+
 /** x, y and radius. Those outside the view box appear when the card is taller or wider than it. */
 const SKY_STARS = [
   [-128, -52, 3.5],
   [-96, -18, 2],
-  [-140, 6, 2],
+  [-122, 12, 1.6],
   [-72, -70, 2.5],
   [84, -64, 3.5],
   [132, -40, 2],
   [104, -8, 2.5],
   [-176, -30, 3],
   [184, -58, 2.5],
-  [-108, -118, 2.5],
+  [-62, -100, 2],
   [-30, -132, 3.5],
   [48, -108, 2],
   [118, -136, 3],
@@ -69,18 +82,29 @@ export function Illustration({ step }: { step: SetupStep }): ReactElement {
         <Svg width="100%" height="100%" viewBox="-140 -78 280 170">
           <Defs>
             <RadialGradient id="glow">
-              <Stop offset={0} stopColor={DUSK_COLORS.amber} stopOpacity={0.5} />
-              <Stop offset={0.45} stopColor={DUSK_COLORS.amber} stopOpacity={0.16} />
-              <Stop offset={1} stopColor={DUSK_COLORS.amber} stopOpacity={0} />
+              <Stop offset={0} stopColor={GLOW_COLOR} stopOpacity={0.5} />
+              <Stop offset={0.45} stopColor={GLOW_COLOR} stopOpacity={0.16} />
+              <Stop offset={1} stopColor={GLOW_COLOR} stopOpacity={0} />
             </RadialGradient>
           </Defs>
           <Circle cy={10} r={130} fill="url(#glow)" />
           <Path d={SKY_PATH} fill={DUSK_COLORS.onDusk} opacity={0.75} />
+          <Path d={MOON_PATH} fill={DUSK_COLORS.onDusk} opacity={0.9} />
           <G strokeLinecap="round" strokeLinejoin="round">
             <Motif />
           </G>
-          <Path d={FAR_SKYLINE_PATH} fill="#4A3489" />
+          <Path d={FAR_SKYLINE_PATH} fill={FAR_SKYLINE_COLOR} />
           <Path d={NEAR_SKYLINE_PATH} fill={DUSK_COLORS.top} />
+          {RIPPLE_PATHS.map((path, index) => (
+            <Path
+              key={path}
+              d={path}
+              stroke={DUSK_COLORS.amber}
+              strokeOpacity={0.6 - index * 0.11}
+              strokeWidth={2}
+              strokeLinecap="round"
+            />
+          ))}
         </Svg>
       </View>
     </DuskSurface>

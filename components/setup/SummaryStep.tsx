@@ -8,10 +8,13 @@ import { usePrayerSettings } from '@/hooks/prayer-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useProtectionStatus } from '@/hooks/protection-store';
 import { getLocationName } from '@/services/prayer/location-service';
-import type { Goal } from '@/types/setup';
+import { listSetupSteps } from '@/services/setup/setup-plan';
+import type { SetupAnswers } from '@/types/setup';
 
 /** Says what will work, and what a skipped permission still holds back. */
-export function SummaryStep({ goals }: { goals: Goal[] }): ReactElement {
+export function SummaryStep({ answers }: { answers: SetupAnswers }): ReactElement {
+  const { goals } = answers;
+  const wasProtectionOffered = listSetupSteps(answers).includes('protection');
   const { t } = useTranslation();
   const location = usePrayerSettings().data?.location;
   const limitsStatus = useLimitsStatus().data;
@@ -34,14 +37,16 @@ export function SummaryStep({ goals }: { goals: Goal[] }): ReactElement {
         />
       )}
       {goals.includes('screenTime') && <Row icon="clock" title={t('setup.summary.limits')} value={describeLimits()} />}
-      {(goals.includes('protection') || isProtectionOn) && (
+      {(wasProtectionOffered || isProtectionOn) && (
         <Row
           icon="shield"
           title={t('setup.protection.content')}
           value={t(isProtectionOn ? 'common.on' : 'common.off')}
         />
       )}
-      {isPinSet && <Row icon="lock" title={t('setup.protection.pin')} value={t('common.on')} />}
+      {(wasProtectionOffered || isPinSet) && (
+        <Row icon="lock" title={t('setup.protection.pin')} value={t(isPinSet ? 'common.on' : 'common.off')} />
+      )}
     </Group>
   );
 }

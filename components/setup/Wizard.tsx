@@ -114,7 +114,7 @@ export function Wizard({ progress, onClose, onComplete }: WizardProps): ReactEle
           </QueryView>
         )}
         {step === 'protection' && <ProtectionStep audience={progress.audience} />}
-        {step === 'summary' && <SummaryStep goals={progress.goals} />}
+        {step === 'summary' && <SummaryStep answers={progress} />}
       </StepPage>
       <Button label={t('setup.next')} onPress={showNextStep} style={styles.next} {...getNextButtonProps()} />
     </View>

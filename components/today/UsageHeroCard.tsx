@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Chip } from '@/components/ui/Chip';
 import { DuskSurface } from '@/components/ui/DuskSurface';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -40,9 +41,7 @@ export function UsageHeroCard(): ReactElement {
         <Text variant="display" align="center" style={[styles.text, styles.total]}>
           {isMeasured ? formatDuration(usedMinutes, t) : '–'}
         </Text>
-        <Text variant="secondary" align="center" style={styles.text}>
-          {describeRemainder()}
-        </Text>
+        <Chip label={describeRemainder()} />
       </Touchable>
     </DuskSurface>
   );

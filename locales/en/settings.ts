@@ -106,7 +106,7 @@ export const settings = {
       },
       downloads: {
         title: 'When you ask for a download',
-        body: 'The Adhan recording comes from {{adhanHost}}, and the speech model from {{speechHost}}.',
+        body: 'The Adhan recording comes from {{adhanHost}}, and the listening pack from {{speechHost}}.',
       },
       address: {
         title: 'Your internet address',

@@ -47,7 +47,7 @@ export const setup = {
   },
   protection: {
     title: 'Keep this phone safe',
-    description: 'Two short steps. You can also do them later, under Guard.',
+    description: 'Two short steps, now or later under Guard.',
     pin: 'PIN',
     pinForGuardian: 'Only you can change the limits and protection. Keep it from your child.',
     pinForSelf: 'Makes the settings harder to undo. Someone you trust can choose it for you.',

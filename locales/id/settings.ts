@@ -109,7 +109,7 @@ export const settings: Translation<typeof source> = {
       },
       downloads: {
         title: 'Saat Anda meminta unduhan',
-        body: 'Rekaman azan diambil dari {{adhanHost}}, dan model suara dari {{speechHost}}.',
+        body: 'Rekaman azan diambil dari {{adhanHost}}, dan paket simak dari {{speechHost}}.',
       },
       address: {
         title: 'Alamat internet Anda',

@@ -49,7 +49,7 @@ export const setup: Translation<typeof source> = {
   },
   protection: {
     title: 'Amankan ponsel ini',
-    description: 'Dua langkah singkat. Bisa juga dilakukan nanti.',
+    description: 'Dua langkah singkat, sekarang atau nanti.',
     pin: 'PIN',
     pinForGuardian: 'Hanya Anda yang bisa mengubah batas dan perlindungan. Rahasiakan dari anak.',
     pinForSelf: 'Agar pengaturan tidak mudah diubah. Orang yang Anda percaya bisa memilihkannya.',
