@@ -56,13 +56,14 @@ function getFormBeforeWasl(phonemes: string): string {
   return phonemes.replace(/[āīū]$/, (vowel) => SHORT_VOWELS[vowel] ?? vowel).replace(/[^aiu]$/, '$&i');
 }
 
-/** In continued speech the pronoun "hu" or "hi" is long after a short vowel, and "anā" ends short. */
+/** In continued speech the pronoun "hu" or "hi" is long after a short vowel, and "anā" and "lākinnā" (18:38) end short. */
 function getContinuedForm(phonemes: string): string {
   if (UNLENGTHENED_ENDINGS.test(phonemes)) return phonemes;
   return phonemes
     .replace(/([aiu])hu$/, '$1hū')
     .replace(/([aiu])hi$/, '$1hī')
-    .replace(/^(wa|fa)?’anā$/, '$1’ana');
+    .replace(/^(wa|fa)?’anā$/, '$1’ana')
+    .replace(/^lākinnā$/, 'lākinna');
 }
 
 function transliterate(text: string, endsInPause: boolean): string {
@@ -96,5 +97,8 @@ export function transliterateWord(text: string): string {
  * and a word takes its pausal form at a stop sign, at punctuation and at the end of `text`.
  */
 export function transliterateText(text: string): string {
-  return transliterate(text, true).replace(/\([iu]\)/g, '');
+  // In 25:69, Hafs lengthens the pronoun although it follows a long vowel.
+  return transliterate(text, true)
+    .replace(/\([iu]\)/g, '')
+    .replace('fīhi muhānā', 'fīhī muhānā');
 }

@@ -38,6 +38,8 @@ describe('transliterateText', () => {
     ['pauses on ta marbuta with h', 'رَحْمَةً وَاسِعَةً', 'raḥmatan wāsi‘ah'],
     ['pauses on a final waw with a long vowel', 'إِلَّا هُوَ', 'illā hū'],
     ['lengthens the pronoun between vowels', 'لَهُ مَا', 'lahū mā'],
+    ['shortens lākinnā in 18:38', 'لَٰكِنَّا هُوَ اللَّهُ', 'lākinna huwallāh'],
+    ['lengthens the pronoun in 25:69', 'فِيهِ مُهَانًا', 'fīhī muhānā'],
     ['pauses at a stop sign', 'وَلَا نَوْمٌ ۚ لَهُ', 'walā nawm, lah'],
     ['continues through the sign that forbids a stop', 'قَوْمًا ۙ لَهُ', 'qawman lah'],
     ['pauses at punctuation but not at a colon', 'قَالَ: «الدِّينُ النَّصِيحَةُ».', 'qāla: “ad-dīnun-naṣīḥah”.'],
