@@ -12,15 +12,15 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DUSK_COLORS } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
-import { useToday } from '@/hooks/clock-store';
+import { MINIMUM_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { usePreferences, useTranslation } from '@/hooks/preferences-provider';
-import { useConfigureTasbih, useResetTasbih, useTasbih } from '@/hooks/tasbih-store';
-import { getCount, getDayTotal, TARGET_PRESETS } from '@/services/tasbih/tasbih-counter';
+import { useConfigureTasbih, useResetTasbih, useTasbih, useTodayTotal } from '@/hooks/tasbih-store';
+import { getCount, TARGET_PRESETS } from '@/services/tasbih/tasbih-counter';
 import { TASBIH_PHRASES } from '@/services/tasbih/tasbih-phrases';
 import { TASBIH_PHRASE_IDS, type Tasbih, type TasbihPhraseId } from '@/services/tasbih/tasbih-records';
 
 import { CounterPad } from './CounterPad';
+import { HistoryDialog } from './HistoryDialog';
 import { TargetDialog } from './TargetDialog';
 
 function PhraseCard({ phraseId }: { phraseId: TasbihPhraseId }): ReactElement {
@@ -101,14 +101,22 @@ function TargetChoice({ target }: { target: number }): ReactElement {
 
 function TotalRow({ tasbih }: { tasbih: Tasbih }): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const totalLabel = t('tasbih.dayTotal', { total: useTodayTotal(tasbih) });
   const resetTasbih = useResetTasbih();
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   return (
     <View style={styles.totalRow}>
-      <Icon name="beads" color="primary" />
-      <Text variant="row" style={styles.total}>
-        {t('tasbih.dayTotal', { total: getDayTotal(tasbih, today) })}
-      </Text>
+      <Touchable
+        aria-label={`${totalLabel}. ${t('tasbih.history.title')}`}
+        onPress={() => setIsHistoryOpen(true)}
+        style={styles.totalButton}
+      >
+        <Icon name="beads" color="primary" />
+        <Text variant="row" style={styles.total}>
+          {totalLabel}
+        </Text>
+        <Icon name="chevron-right" size={18} color="primary" />
+      </Touchable>
       <Button
         variant="text"
         icon="rotate-ccw"
@@ -116,6 +124,7 @@ function TotalRow({ tasbih }: { tasbih: Tasbih }): ReactElement {
         disabled={getCount(tasbih) === 0}
         onPress={resetTasbih}
       />
+      {isHistoryOpen && <HistoryDialog onDismiss={() => setIsHistoryOpen(false)} />}
     </View>
   );
 }
@@ -141,6 +150,14 @@ const styles = StyleSheet.create({
   phraseName: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   phraseText: { flexShrink: 1, color: DUSK_COLORS.onDusk },
   targets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.sm },
-  totalRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingStart: SPACING.xs },
-  total: { flex: 1, fontVariant: ['tabular-nums'] },
+  totalRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  totalButton: {
+    flex: 1,
+    minHeight: MINIMUM_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingStart: SPACING.xs,
+  },
+  total: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

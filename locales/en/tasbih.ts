@@ -10,6 +10,7 @@ export const tasbih = {
   changePhrase: '{{phrase}}. Change the dhikr',
   choosePhrase: 'Choose a dhikr',
   separateCounts: 'Each one keeps its own count.',
+  history: { title: 'Last 7 days', description: 'All the dhikr you counted each day.' },
   target: {
     custom: 'Custom',
     title: 'Your own target',

@@ -13,6 +13,7 @@ export const tasbih: Translation<typeof source> = {
   changePhrase: '{{phrase}}. Ganti zikir',
   choosePhrase: 'Pilih zikir',
   separateCounts: 'Setiap zikir punya hitungan sendiri.',
+  history: { title: '7 hari terakhir', description: 'Jumlah semua zikir setiap hari.' },
   target: {
     custom: 'Lainnya',
     title: 'Target sendiri',

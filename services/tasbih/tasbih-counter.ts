@@ -28,8 +28,9 @@ export function getCount(tasbih: Tasbih): number {
   return tasbih.counts[tasbih.phraseId];
 }
 
-export function getDayTotal(tasbih: Tasbih, date: LocalDate): number {
-  return tasbih.dayTotal?.date === date ? tasbih.dayTotal.count : 0;
+/** `archivedCount` is the count that `tasbihDays` holds for `date`. */
+export function getDayTotal(tasbih: Tasbih, date: LocalDate, archivedCount = 0): number {
+  return tasbih.dayTotal?.date === date ? tasbih.dayTotal.count : archivedCount;
 }
 
 export function getRound(tasbih: Tasbih): TasbihRound {

@@ -1,6 +1,6 @@
 import { number, object, string, type InferType } from 'yup';
 
-import { defineRecord, localDateSchema } from '@/services/storage/records';
+import { defineRecord, defineRecordFamily, localDateSchema } from '@/services/storage/records';
 
 export const TASBIH_PHRASE_IDS = ['tasbih', 'tahmid', 'takbir', 'tahlil', 'istighfar', 'salawat'] as const;
 export type TasbihPhraseId = (typeof TASBIH_PHRASE_IDS)[number];
@@ -22,11 +22,12 @@ const tasbihSchema = object({
     istighfar: countSchema,
     salawat: countSchema,
   }).required(),
-  /** The taps of all phrases on the latest date that had any. */
+  /** The taps of all phrases on the date of the latest change. Other dates are in `tasbihDays`. */
   dayTotal: object({ date: localDateSchema, count: countSchema }).nullable().defined(),
 }).required();
 
 export type Tasbih = InferType<typeof tasbihSchema>;
+export type DayTotal = NonNullable<Tasbih['dayTotal']>;
 
 /** The counts and the day's total share a record, so that a tap changes both in one write. */
 export const tasbihRecord = defineRecord('tasbih', tasbihSchema, {
@@ -35,3 +36,10 @@ export const tasbihRecord = defineRecord('tasbih', tasbihSchema, {
   counts: { tasbih: 0, tahmid: 0, takbir: 0, tahlil: 0, istighfar: 0, salawat: 0 },
   dayTotal: null,
 });
+
+/** One record per local date: the taps of all phrases, and the last target of that date. */
+export const tasbihDays = defineRecordFamily(
+  'tasbih-day',
+  object({ count: countSchema, target: targetSchema }).required(),
+  { count: 0, target: tasbihRecord.defaultValue.target },
+);

@@ -92,6 +92,16 @@ test('midnight restarts the total and keeps the count', async () => {
   expect(screen.getByText('Today’s total: 1')).toBeOnTheScreen();
 });
 
+test('the last seven days include the total from before midnight', async () => {
+  const phone = await renderApp('/worship/tasbih');
+  await tapCounter(5);
+  await advanceClock(phone, 10 * HOUR_MS);
+  await tapCounter(1);
+  await pressControl('button', /Last 7 days/);
+  expect(screen.getByLabelText('Today: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/15 January: 5$/)).toBeOnTheScreen();
+});
+
 test('a failed write rolls the count back and tells the user', async () => {
   const phone = await renderApp('/worship/tasbih');
   await tapCounter(2);

@@ -48,9 +48,20 @@ defineScreenshots('tasbih', async ({ page, t, capture }) => {
     counts: { ...defaultValue.counts, tasbih: 65 },
     dayTotal: { date: '2027-01-15', count: 164 },
   };
-  await openPreview(page, '/worship/tasbih', { records: { tasbih } });
+  const records = {
+    tasbih,
+    'tasbih-day/2027-01-10': { count: 99, target: 33 },
+    'tasbih-day/2027-01-11': { count: 300, target: 100 },
+    'tasbih-day/2027-01-13': { count: 33, target: 33 },
+    'tasbih-day/2027-01-14': { count: 198, target: 99 },
+  };
+  await openPreview(page, '/worship/tasbih', { records });
   await page.getByRole('radiogroup').waitFor();
   await capture('tasbih');
+  await page.getByRole('button', { name: t('tasbih.history.title') }).click();
+  await page.getByRole('list').waitFor();
+  await capture('tasbih-history');
+  await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('button', { name: t('tasbih.counter', { total: 65 }) }).click();
   await capture('tasbih-target');
   await page.getByRole('button', { name: /Subḥānallāh/ }).click();
