@@ -1,11 +1,11 @@
 /** The zip file that holds the speech model. */
-export interface SpeechModelArchive {
+interface SpeechModelArchive {
   url: string;
   /** `MD5:<hex>` or `SHA-256:<hex>`. */
   checksum: string;
 }
 
-export interface ModelInstallRequest {
+interface ModelInstallRequest {
   archiveUri: string;
   checksum: string;
   /** The directory to create. It appears only when the model in it is complete. */

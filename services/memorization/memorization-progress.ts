@@ -6,11 +6,10 @@ import type { MemorizeAttempt, SurahProgress, WordMistake } from '@/types/memori
 import type { VerseRange } from '@/types/quran';
 import { toLocalDate } from '@/utils/local-date';
 
-import { memorizeAttemptRecords, surahProgressRecords } from './memorization-records';
+import { MAX_STORED_MISTAKE_COUNT, memorizeAttemptRecords, surahProgressRecords } from './memorization-records';
 import { listRangeVerses } from './range-words';
 import { isSameRange, scheduleReview } from './review-schedule';
 
-const MAX_STORED_MISTAKE_COUNT = 100;
 const LISTED_MISTAKE_COUNT = 6;
 
 export interface MissedWord extends WordRow {

@@ -4,7 +4,14 @@ import { SURAH_COUNT } from '@/services/quran/verse-reference';
 import { defineRecordFamily } from '@/services/storage/records';
 import type { MemorizeAttempt, SurahProgress } from '@/types/memorization';
 
+export const MAX_STORED_MISTAKE_COUNT = 100;
+/** The length of Al-Baqarah, the longest range. */
+const MAX_WORD_COUNT = 6116;
+const MAX_ID_LENGTH = 64;
+const MAX_LIST_LENGTH = 5000;
+
 const positiveIntegerSchema = number().integer().min(1).required();
+const instantSchema = number().min(0).max(Date.UTC(9999, 0)).required();
 
 const rangeSchema = object({
   surah: positiveIntegerSchema.max(SURAH_COUNT),
@@ -15,12 +22,13 @@ const rangeSchema = object({
 const scoredRangeSchema = rangeSchema.shape({
   score: number().min(0).max(100).required(),
   textMode: string().oneOf(['shown', 'firstWords', 'hidden']).required(),
-  atMs: number().required(),
+  atMs: instantSchema,
 });
 
 const attemptSchema: ObjectSchema<MemorizeAttempt> = scoredRangeSchema.shape({
-  id: string().required(),
+  id: string().max(MAX_ID_LENGTH).required(),
   wordResults: string()
+    .max(MAX_WORD_COUNT)
     .matches(/^[cmw]+$/)
     .required(),
 });
@@ -28,8 +36,8 @@ const attemptSchema: ObjectSchema<MemorizeAttempt> = scoredRangeSchema.shape({
 const reviewSchema = rangeSchema.shape({
   stability: number().positive().required(),
   difficulty: number().min(1).max(10).required(),
-  reviewedAtMs: number().required(),
-  dueAtMs: number().required(),
+  reviewedAtMs: instantSchema,
+  dueAtMs: instantSchema,
 });
 
 const mistakeSchema = object({
@@ -41,12 +49,16 @@ const mistakeSchema = object({
 const surahProgressSchema: ObjectSchema<SurahProgress> = object({
   best: scoredRangeSchema.required(),
   latest: scoredRangeSchema.required(),
-  mistakes: array(mistakeSchema).required(),
-  reviews: array(reviewSchema).required(),
+  mistakes: array(mistakeSchema).max(MAX_STORED_MISTAKE_COUNT).required(),
+  reviews: array(reviewSchema).max(MAX_LIST_LENGTH).required(),
 });
 
 /** The attempts of one date. */
-export const memorizeAttemptRecords = defineRecordFamily('memorizeAttempts', array(attemptSchema).required(), []);
+export const memorizeAttemptRecords = defineRecordFamily(
+  'memorizeAttempts',
+  array(attemptSchema).max(MAX_LIST_LENGTH).required(),
+  [],
+);
 
 /** The summary of one surah's attempts, by surah number. */
 export const surahProgressRecords = defineRecordFamily('memorizeProgress', surahProgressSchema.nullable(), null);

@@ -17,7 +17,7 @@ const SPEECH_DIRECTORY = 'speech';
 const ARCHIVE_PATH = `${SPEECH_DIRECTORY}/model.zip`;
 export const MODEL_PATH = `${SPEECH_DIRECTORY}/model`;
 
-export type ModelFailureReason = Exclude<DownloadFailureReason, 'cancelled'> | 'offline' | 'storageError';
+type ModelFailureReason = Exclude<DownloadFailureReason, 'cancelled'> | 'offline' | 'storageError';
 
 export type SpeechModelState =
   | { status: 'checking' }

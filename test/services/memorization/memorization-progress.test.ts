@@ -25,6 +25,12 @@ test('stores an attempt once when saving is repeated', async () => {
   expect(await readAttempts(await createPhoneWithAttempts({ id: 'same' }, { id: 'same' }))).toHaveLength(1);
 });
 
+test('stores an attempt at all of Al-Baqarah', async () => {
+  const phone = await createPhoneWithAttempts({ surah: 2, toAyah: 286, score: 50, wordResults: 'cw'.repeat(3058) });
+
+  expect(await readAttempts(phone)).toHaveLength(1);
+});
+
 test('keeps the best and the latest score of a surah', async () => {
   const phone = await createPhoneWithAttempts({ score: 40 }, { score: 80 }, { score: 60 });
 
