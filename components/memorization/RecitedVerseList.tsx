@@ -11,6 +11,7 @@ import { RecitedVerse } from './RecitedVerse';
 
 /** The followed word is kept between these shares of the list's height, and is scrolled to the first. */
 const FOLLOW_BAND = { top: 0.3, bottom: 0.8 };
+const JUMP_COUNT = 3;
 
 interface RecitedVerseListProps {
   surah: number;
@@ -20,12 +21,24 @@ interface RecitedVerseListProps {
   header: ReactElement;
 }
 
+function isVerseNearby(list: FlashListRef<RangeVerse>, verseIndex: number): boolean {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  return verseIndex >= startIndex - 1 && verseIndex <= endIndex + 1;
+}
+
+/** The position of a distant verse is an estimate, which improves with the verses that each jump measures. */
+async function jumpToVerse(list: FlashListRef<RangeVerse>, verseIndex: number): Promise<void> {
+  for (let jumpCount = 0; jumpCount < JUMP_COUNT; jumpCount++) await list.scrollToIndex({ index: verseIndex });
+}
+
 /** Scrolls to the word at `wordIndex` of the range when it is outside the band. A verse can be taller than the screen. */
 function followWord(list: FlashListRef<RangeVerse>, verses: RangeVerse[], wordIndex: number): void {
   const verseIndex = verses.findIndex(({ wordOffset, words }) => wordIndex < wordOffset + words.length);
   const verse = verses[verseIndex];
   const layout = verse && list.getLayout(verseIndex);
   if (!verse || !layout) return;
+
+  if (!isVerseNearby(list, verseIndex)) return void jumpToVerse(list, verseIndex);
 
   const wordY =
     list.getFirstItemOffset() + layout.y + (layout.height * (wordIndex - verse.wordOffset)) / verse.words.length;

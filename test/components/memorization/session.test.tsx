@@ -211,6 +211,13 @@ describe('without the model', () => {
     expect(screen.getByText('52 MB of 104 MB')).toBeOnTheScreen();
   });
 
+  test('shows that the model is being unpacked', async () => {
+    const phone = await reciteRange(createTestPhone());
+    phone.speech.installModel = () => new Promise(() => {});
+    await pressButton('Download');
+    expect(screen.getByText('Almost ready…')).toBeOnTheScreen();
+  });
+
   test('cancelling returns to the question', async () => {
     await startDownload('stall');
     await pressButton('Cancel download');

@@ -78,6 +78,9 @@ defineScreenshots('memorization: problems', async ({ page, t, capture }) => {
   });
   await startRecording();
   await capture('memorize-microphone-denied');
+  await page.goto('/memorize?surah=115');
+  await page.getByText(t('memorization.invalidRange')).waitFor();
+  await capture('memorize-invalid-range');
 });
 
 defineScreenshots('memorization: the speech model', async ({ page, t, capture }) => {
@@ -99,7 +102,18 @@ defineScreenshots('memorization: the speech model', async ({ page, t, capture })
   await page.getByText(t('memorization.model.failed')).waitFor();
   await capture('memorize-model-failed');
   await setTransferFault('none');
+  await page.evaluate(() => {
+    const { installModel } = window.phone.speech;
+    const pendingRelease = new Promise((resolve) => window.addEventListener('unpacked', resolve));
+    window.phone.speech.installModel = (request) => pendingRelease.then(() => installModel(request));
+  });
   await pressButton(page, t('common.retry'));
+  await page.getByText(t('memorization.model.unpacking')).waitFor({ timeout: 60_000 });
+  await capture('memorize-model-unpacking');
+  await page.evaluate(() => window.dispatchEvent(new Event('unpacked')));
   await page.getByText(t('memorization.model.installed')).waitFor({ timeout: 60_000 });
   await capture('memorize-model-ready');
+  await page.goto('/settings');
+  await page.getByText(t('memorization.model.stored', { size: '301 MB' })).click();
+  await capture('memorize-model-delete');
 });
