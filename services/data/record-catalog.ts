@@ -18,7 +18,7 @@ import { SURAH_COUNT } from '@/services/quran/verse-reference';
 import { gracesRecord } from '@/services/reminder/reminder-records';
 import { setupAnswersRecord, setupProgressRecord } from '@/services/setup/setup-records';
 import { localDateSchema } from '@/services/storage/records';
-import { tasbihRecord } from '@/services/tasbih/tasbih-records';
+import { tasbihDays, tasbihRecord } from '@/services/tasbih/tasbih-records';
 import { practicesRecord, worshipDays } from '@/services/worship/worship-records';
 import type { RecordFamily, RecordType, StoredRecord } from '@/types/storage';
 
@@ -52,6 +52,7 @@ const EXPORTED_FAMILIES: { family: RecordFamily; isValidId: (id: string) => bool
   { family: blockEventsFamily, isValidId: isDateId },
   { family: memorizeAttemptRecords, isValidId: isDateId },
   { family: surahProgressRecords, isValidId: isSurahId },
+  { family: tasbihDays, isValidId: isDateId },
   { family: worshipDays, isValidId: isDateId },
 ];
 

@@ -25,7 +25,7 @@ export async function importText(phone: FakePhone, text: string) {
 
 /**
  * Returns the fixture with `dayCount` earlier days of steady use: five prayers, five practices, both readings of
- * Al-Ma'tsurat, three reminders, two blocks and three recitations a day.
+ * Al-Ma'tsurat, tasbih, three reminders, two blocks and three recitations a day.
  */
 export function createHistory(dayCount: number) {
   const values: Record<string, unknown> = { ...storageFixture };
@@ -43,6 +43,7 @@ export function createHistory(dayCount: number) {
       evening: reading,
     };
     values[`activity-day/${date}`] = { ...activityDay, reminders: repeatWithIds(activityDay.reminders[0]!, 3) };
+    values[`tasbih-day/${date}`] = storageFixture['tasbih-day/2027-01-14'];
     values[`blockEvents/${date}`] = repeatWithIds(storageFixture['blockEvents/2027-01-14'][0]!, 2);
     values[`memorizeAttempts/${date}`] = repeatWithIds(storageFixture['memorizeAttempts/2027-01-14'][0]!, 3);
   }
