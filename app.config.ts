@@ -22,7 +22,7 @@ const config: ExpoConfig = {
     package: 'id.jeda.app',
     versionCode: 1,
     allowBackup: false,
-    // The reminder ignores Back through BackHandler, which the predictive gesture would bypass.
+    // The predictive gesture would bypass BackHandler.
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/icon-foreground.png',
