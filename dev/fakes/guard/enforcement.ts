@@ -85,7 +85,7 @@ function findViolation(state: SimulationState): Violation | null {
   }
   for (const packageName of resumedPackages) {
     const category = getCategory(state, packageName);
-    if (!category || (category === 'messaging' && phone.isInCall)) continue;
+    if (!category || (category === 'messaging' && (phone.isInCall || phone.isLocked))) continue;
     if (pause) return { type: 'prayerPause', packageName, ...pause };
     if (getRemainingMs(state, category) <= 0 && getRemainingGraceMs(state, category) <= 0) {
       return { type: 'reminder', packageName, category };

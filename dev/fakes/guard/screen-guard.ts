@@ -44,6 +44,7 @@ export interface FakeScreenGuard extends ScreenGuard {
   openJeda(): void;
   goHome(): void;
   setScreenOn(isScreenOn: boolean): void;
+  setLocked(isLocked: boolean): void;
   setInCall(isInCall: boolean): void;
   /** Shows content that the classifier gives `score`, until the user leaves it. */
   showContent(score: number, options?: { survivesBack: boolean }): void;
@@ -182,6 +183,7 @@ export function createFakeScreenGuard({ clock, permissions, storage }: FakeScree
     openJeda: () => openPackages(JEDA_PACKAGE),
     goHome: () => openPackages(LAUNCHER_PACKAGE),
     setScreenOn: (isScreenOn) => (isScreenOn ? updatePhone({ isScreenOn }) : leaveScreen({ isScreenOn })),
+    setLocked: (isLocked) => updatePhone({ isLocked }),
     setInCall: (isInCall) => updatePhone({ isInCall }),
     showContent: (score, options) => updatePhone({ content: { score, survivesBack: options?.survivesBack ?? false } }),
     openRequest: () => update(() => showRequest(state)),

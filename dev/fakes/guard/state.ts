@@ -26,6 +26,7 @@ export interface PhoneState extends DeviceProfile {
   /** Two packages in split screen, the focused one last. They are paused while GuardActivity is shown. */
   openPackages: string[];
   isScreenOn: boolean;
+  isLocked: boolean;
   isInCall: boolean;
   isServiceRunning: boolean;
   content: { score: number; survivesBack: boolean } | null;
@@ -79,6 +80,7 @@ export function createPhoneState(clock: ClockReading, grantedPermissions: Permis
     apps: Object.values(SAMPLE_APPS),
     openPackages: [JEDA_PACKAGE],
     isScreenOn: true,
+    isLocked: false,
     isInCall: false,
     isServiceRunning: true,
     content: null,

@@ -79,6 +79,7 @@ async function createStepHandlers(startTime) {
     goHome: guard.goHome,
     openRequest: guard.openRequest,
     setScreenOn: guard.setScreenOn,
+    setLocked: guard.setLocked,
     setInCall: guard.setInCall,
     setServiceRunning: guard.setServiceRunning,
     setDeviceProfile: guard.setDeviceProfile,
