@@ -15,10 +15,16 @@ import { createStarPath } from '../utils/star-path';
 const SERVICE_NAME = 'app.notifee.core.ForegroundService';
 
 const MAVEN_REPOSITORY = `
-// notifee's core library ships inside its npm package.
+// notifee's core library ships inside its npm package. Its version is "+", so without exclusiveContent Gradle asks
+// every repository for it, and fails when one times out.
 allprojects {
   repositories {
-    maven { url "$rootDir/../node_modules/@notifee/react-native/android/libs" }
+    exclusiveContent {
+      forRepository {
+        maven { url = "$rootDir/../node_modules/@notifee/react-native/android/libs" }
+      }
+      filter { includeGroup 'app.notifee' }
+    }
   }
 }
 `;

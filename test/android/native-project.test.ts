@@ -69,8 +69,8 @@ test('the service that plays the Adhan has the mediaPlayback type', () => {
   );
 });
 
-test('the Maven repository of notifee is declared', () => {
-  assert.match(readText('android/build.gradle') + readText('android/gradle.properties'), /notifee.*libs/);
+test("notifee's core library resolves only from its npm package", () => {
+  assert.match(readText('android/build.gradle'), /exclusiveContent \{[^}]*notifee.*libs/);
 });
 
 test('the storage size is configured', () => {
