@@ -1,6 +1,10 @@
-import { fromAbsolute, parseDate, toCalendarDate } from '@internationalized/date';
+import { fromAbsolute, parseDate, setLocalTimeZone, toCalendarDate } from '@internationalized/date';
 
 import type { Clock } from '@/types/clock';
+
+// The library remembers the zone that the process started in, and takes that zone's offsets from `Date`, which gives
+// wrong times once the phone has changed zone. An override makes it read every zone's offsets from `Intl`.
+setLocalTimeZone('UTC');
 
 /** A calendar date as `YYYY-MM-DD`. Such strings sort chronologically. */
 export type LocalDate = string;

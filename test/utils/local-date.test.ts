@@ -2,6 +2,8 @@ import fc from 'fast-check';
 
 import { addDays, countDaysBetween, getStartOfDayMs, listDates, toLocalDate } from '@/utils/local-date';
 
+afterEach(() => jest.restoreAllMocks());
+
 test('the local date follows the time zone', () => {
   expect(toLocalDate(Date.parse('2027-01-14T17:30:00Z'), 'Asia/Jakarta')).toBe('2027-01-15');
 });
@@ -19,4 +21,15 @@ test('countDaysBetween inverts addDays', () => {
     expect(countDaysBetween('2027-01-15', addDays('2027-01-15', dayCount))).toBe(dayCount);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test('the zone in which the process started keeps its dates after the phone changes zone', () => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ timeZone: 'Asia/Jakarta' });
+  const riyadhOffsetMinutes = -180;
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(riyadhOffsetMinutes);
+  jest.resetModules();
+
+  const freshModule = jest.requireActual('@/utils/local-date');
+
+  expect(freshModule.toLocalDate(Date.parse('2027-01-14T17:30:00Z'), 'Asia/Jakarta')).toBe('2027-01-15');
 });
