@@ -1,8 +1,12 @@
+import Constants from 'expo-constants';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileStore, TransferOutcome } from '@/types/files';
+
+/** Wikimedia, which hosts the Adhan recording, refuses requests with an HTTP library's default User-Agent. */
+const USER_AGENT = `Jeda/${Constants.expoConfig?.version} (Android; ${Constants.expoConfig?.android?.package})`;
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -60,6 +64,7 @@ export function createFileStore(): FileStore {
       try {
         // OkHttp rejects a body that ends before its Content-Length.
         await File.downloadFileAsync(url, getWritableFile(path), {
+          headers: { 'User-Agent': USER_AGENT },
           idempotent: true,
           signal,
           onProgress: ({ bytesWritten, totalBytes }) =>
