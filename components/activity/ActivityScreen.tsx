@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { PermissionBanner } from '@/components/ui/PermissionBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -54,12 +55,12 @@ export function ActivityScreen(): ReactElement {
             label={t('activity.previousWeek')}
             onPress={() => setWeeksBefore(weeksBefore + 1)}
           />
-          <View aria-live="polite" style={styles.headerTexts}>
+          <LiveRegion style={styles.headerTexts}>
             <Text variant="numeral" align="center">
               {formatDuration(selectedDay.totalMinutes, t)}
             </Text>
             <Text variant="secondary" align="center">{`${dayName} · ${weekRange}`}</Text>
-          </View>
+          </LiveRegion>
           <IconButton
             icon="chevron-right"
             label={t('activity.nextWeek')}

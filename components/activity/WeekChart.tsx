@@ -74,7 +74,7 @@ export function WeekChart({ days, selectedDate, onSelect }: WeekChartProps): Rea
         <View aria-hidden style={styles.grid}>
           {range(INTERVAL_COUNT + 1).map((lineIndex) => (
             <View key={lineIndex} style={styles.gridRow}>
-              <Text variant="caption" allowFontScaling={false} style={styles.axisLabel}>
+              <Text variant="caption" maxFontSizeMultiplier={1} style={styles.axisLabel}>
                 {formatAxisLabel(lineIndex * intervalMinutes)}
               </Text>
               <View style={styles.gridLine} />

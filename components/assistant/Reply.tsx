@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -65,10 +66,10 @@ export function Reply({ exchange, isBusy, onRetry }: ReplyProps): ReactElement {
     <Card style={styles.failure}>
       <View style={styles.line}>
         <Icon name={icon} color="primary" />
-        <View aria-live="polite" style={styles.texts}>
+        <LiveRegion style={styles.texts}>
           <Text variant="row">{title}</Text>
           {body && <Text variant="secondary">{body}</Text>}
-        </View>
+        </LiveRegion>
       </View>
       <View style={styles.actions}>
         {isRetryable && <Button variant="text" label={t('common.retry')} disabled={isBusy} onPress={onRetry} />}

@@ -58,7 +58,7 @@ function CollectionCard({ collection, total }: { collection: HadithCollection; t
   return (
     <Card onPress={() => router.push(`/hadith/${collection}`)} style={[styles.row, styles.collection]}>
       <View aria-hidden style={styles.cover}>
-        <ArabicText size={18} align="center" color="onPrimaryContainer" allowFontScaling={false}>
+        <ArabicText size={18} align="center" color="onPrimaryContainer" maxFontSizeMultiplier={1}>
           {COVER_WORDS[collection]}
         </ArabicText>
       </View>

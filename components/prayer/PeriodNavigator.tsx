@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 
 interface PeriodNavigatorProps {
@@ -23,14 +24,14 @@ export function PeriodNavigator({
   return (
     <View style={styles.navigator}>
       <IconButton icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
-      <View aria-live="polite" style={styles.texts}>
+      <LiveRegion style={styles.texts}>
         <Text variant="cardTitle" role="heading" align="center">
           {title}
         </Text>
         <Text variant="secondary" align="center">
           {subtitle}
         </Text>
-      </View>
+      </LiveRegion>
       <IconButton icon="chevron-right" label={nextLabel} onPress={() => onStep(1)} />
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -27,6 +28,12 @@ export function PrayerRow({ prayer, time, notes, status, isAdhanOn }: PrayerRowP
   const updateSettings = useUpdatePrayerSettings();
   const name = t(`common.prayers.${prayer}`);
   const color = TEXT_COLORS[status];
+  const isFontLarge = useIsFontLarge();
+  const timeText = (
+    <Text variant="pageTitle" color={color} style={[styles.time, status === 'next' && styles.nextTime]}>
+      {time}
+    </Text>
+  );
   return (
     <View style={[styles.row, status === 'next' && styles.nextRow]}>
       <View accessible role="group" aria-label={[name, time, ...notes].join(', ')} style={styles.summary}>
@@ -35,15 +42,14 @@ export function PrayerRow({ prayer, time, notes, status, isAdhanOn }: PrayerRowP
           <Text variant="cardTitle" color={color} style={status !== 'next' && styles.regularName}>
             {name}
           </Text>
+          {isFontLarge && timeText}
           {notes.map((note) => (
             <Text key={note} variant="secondary" color={status === 'next' ? color : undefined}>
               {note}
             </Text>
           ))}
         </View>
-        <Text variant="pageTitle" color={color} style={[styles.time, status === 'next' && styles.nextTime]}>
-          {time}
-        </Text>
+        {!isFontLarge && timeText}
       </View>
       <IconButton
         role="switch"

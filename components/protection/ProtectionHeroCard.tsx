@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DuskSurface } from '@/components/ui/DuskSurface';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { Text } from '@/components/ui/Text';
 import { DUSK_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
@@ -27,14 +28,14 @@ export function ProtectionHeroCard({ state }: Pick<ProtectionStatus, 'state'>): 
         <View style={[styles.badge, state === 'on' && styles.activeBadge]}>
           <Icon name={STATE_ICONS[state]} size={24} tint={state === 'on' ? DUSK_COLORS.top : DUSK_COLORS.onDusk} />
         </View>
-        <View aria-live="polite" style={styles.texts}>
+        <LiveRegion style={styles.texts}>
           <Text variant="cardTitle" role="heading" style={[styles.text, styles.title]}>
             {t(`protection.states.${state}.title`)}
           </Text>
           <Text variant="secondary" style={styles.text}>
             {t(`protection.states.${state}.description`)}
           </Text>
-        </View>
+        </LiveRegion>
       </View>
       {state !== 'unsupported' && (
         <View accessible style={styles.count}>

@@ -70,6 +70,7 @@ function PermissionList({ status: { state, missingPermissions } }: { status: Pro
             key={name}
             title={t(`common.permissions.${name}.title`)}
             description={t(`common.permissions.${name}.reason`)}
+            hasWideTrailing
             trailing={
               missingPermissions.includes(name) ? (
                 <Button

@@ -1,6 +1,6 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Pattern, Rect, type RectProps, Stop } from 'react-native-svg';
 
 import { DARK_COLORS, DUSK_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
@@ -29,9 +29,17 @@ interface DuskSurfaceProps {
 export function DuskSurface({ variant = 'card', style, children }: DuskSurfaceProps): ReactElement {
   const id = useId().replace(/\W/g, '');
   const { endX, colors } = VARIANTS[variant];
+  // On Android, a Rect keeps the pixel size that its percentages had at the first draw, even after a resize.
+  const [size, setSize] = useState<Pick<RectProps, 'width' | 'height'>>({ width: '100%', height: '100%' });
   return (
     <View style={[styles.surface, styles[variant], style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setSize({ width: Math.ceil(layout.width), height: Math.ceil(layout.height) })
+        }
+      >
         <Svg width="100%" height="100%">
           <Defs>
             <Pattern id={`${id}stars`} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse">
@@ -43,8 +51,8 @@ export function DuskSurface({ variant = 'card', style, children }: DuskSurfacePr
               ))}
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${id}stars)`} />
-          <Rect width="100%" height="100%" fill={`url(#${id}dusk)`} />
+          <Rect {...size} fill={`url(#${id}stars)`} />
+          <Rect {...size} fill={`url(#${id}dusk)`} />
         </Svg>
       </View>
       <ThemeProvider isAlwaysDark>{children}</ThemeProvider>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 
+import { useIsFontLarge } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -17,6 +18,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   value?: string;
   /** Drawn at the end. A pressable row has a chevron unless this is given; null draws nothing. */
   trailing?: ReactNode;
+  /** True when `trailing` has text of its own, and so moves under the title with a large font. */
+  hasWideTrailing?: boolean;
   isDestructive?: boolean;
 }
 
@@ -27,11 +30,15 @@ export function Row({
   leading,
   value,
   trailing,
+  hasWideTrailing,
   isDestructive,
   style,
   ...props
 }: RowProps): ReactElement {
   const Container = props.onPress ? Touchable : View;
+  const isFontLarge = useIsFontLarge();
+  const isTrailingStacked = isFontLarge && hasWideTrailing;
+  const endContent = trailing === undefined && props.onPress ? <Icon name="chevron-right" size={20} /> : trailing;
   return (
     <Container style={[styles.row, style]} {...props}>
       {leading ?? (icon && <Icon name={icon} size={20} color={isDestructive ? 'error' : 'primary'} />)}
@@ -40,13 +47,15 @@ export function Row({
           {title}
         </Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
+        {value && isFontLarge ? <Text variant="secondary">{value}</Text> : null}
+        {isTrailingStacked && <View style={styles.stackedTrailing}>{endContent}</View>}
       </View>
-      {value ? (
+      {value && !isFontLarge ? (
         <Text variant="secondary" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {trailing === undefined && props.onPress ? <Icon name="chevron-right" size={20} /> : trailing}
+      {!isTrailingStacked && endContent}
     </Container>
   );
 }
@@ -61,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  stackedTrailing: { flexDirection: 'row', paddingVertical: SPACING.sm },
   value: { maxWidth: '48%', fontSize: 14 },
 });

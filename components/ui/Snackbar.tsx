@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MINIMUM_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
@@ -7,6 +7,7 @@ import { useObservableValue } from '@/hooks/observable-value';
 import { useSnackbar } from '@/hooks/snackbar-provider';
 import { createStylesHook } from '@/hooks/theme-provider';
 
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,35 +27,39 @@ export function Snackbar(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [content, snackbar]);
 
-  if (!snackbar) return null;
-  const { message, action } = snackbar;
+  // Always mounted: KeyboardAvoidingView misses a keyboard that opened earlier, and TalkBack a new live region.
   return (
-    <View role="alert" aria-live="polite" style={[styles.snackbar, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
-      <Text color="inverseOnSurface" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            content.setValue(null);
-            action.onPress();
-          }}
-        >
-          <Text variant="label" color="inversePrimary">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.anchor}>
+      <LiveRegion style={styles.region}>
+        {snackbar && (
+          <View role="alert" style={[styles.snackbar, { marginBottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
+            <Text color="inverseOnSurface" style={styles.message}>
+              {snackbar.message}
+            </Text>
+            {snackbar.action && (
+              <Touchable
+                style={styles.action}
+                onPress={() => {
+                  content.setValue(null);
+                  snackbar.action?.onPress();
+                }}
+              >
+                <Text variant="label" color="inversePrimary">
+                  {snackbar.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        )}
+      </LiveRegion>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  anchor: { position: 'absolute', start: SPACING.lg, end: SPACING.lg, bottom: 0, pointerEvents: 'box-none' },
+  region: { pointerEvents: 'box-none' },
   snackbar: {
-    position: 'absolute',
-    start: SPACING.lg,
-    end: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.card,

@@ -49,7 +49,7 @@ export function StepperRow({
       />
     </View>
   );
-  return <Row trailing={stepper} {...props} />;
+  return <Row hasWideTrailing trailing={stepper} {...props} />;
 }
 
 const styles = StyleSheet.create({

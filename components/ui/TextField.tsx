@@ -1,10 +1,13 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/layout';
 import { createStylesHook, useTheme } from '@/hooks/theme-provider';
 
 import { Text } from './Text';
+
+/** Android opens no keyboard for a field that is focused before its dialog's window has the focus. */
+const AUTO_FOCUS_DELAY_MS = 200;
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -14,17 +17,37 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, style, onFocus, onBlur, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  autoFocus,
+  ref,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeColor = isFocused ? colors.primary : colors.outline;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <View style={styles.field}>
       <Text variant="label" color="onSurfaceVariant" aria-hidden>
         {label}
       </Text>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}

@@ -79,13 +79,13 @@ export function Wheel({ label, unit, values, value, formatValue = String, onChan
               key={itemValue}
               align="center"
               color={distance === 0 ? 'onPrimaryContainer' : 'onSurfaceVariant'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1}
               onPress={() => moveToIndex(index)}
               style={[styles.item, distance === 0 && styles.selectedItem, distance > 1 && styles.distantItem]}
             >
               {formatValue(itemValue)}
               {distance === 0 && (
-                <Text variant="label" color="onPrimaryContainer" maxFontSizeMultiplier={1.2} style={styles.unit}>
+                <Text variant="label" color="onPrimaryContainer" maxFontSizeMultiplier={1} style={styles.unit}>
                   {` ${unit}`}
                 </Text>
               )}
@@ -100,6 +100,7 @@ export function Wheel({ label, unit, values, value, formatValue = String, onChan
 const styles = StyleSheet.create({
   wheel: { flex: 1, height: WHEEL_ITEM_HEIGHT + 2 * WHEEL_PADDING },
   items: { paddingVertical: WHEEL_PADDING },
+  // A fixed height keeps the items on the snap interval, so their text does not grow with the phone's font size.
   item: { height: WHEEL_ITEM_HEIGHT, lineHeight: WHEEL_ITEM_HEIGHT, fontSize: 22, fontVariant: ['tabular-nums'] },
   selectedItem: { fontSize: 28, fontWeight: '700' },
   distantItem: { fontSize: 17, opacity: 0.8 },
