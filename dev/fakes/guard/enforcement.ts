@@ -78,7 +78,7 @@ function findViolation(state: SimulationState): Violation | null {
   );
   const resumedPackages = getResumedPackages(state);
 
-  const focusedPackage = resumedPackages.at(-1);
+  const focusedPackage = resumedPackages.findLast((packageName) => packageName !== LAUNCHER_PACKAGE);
   const threshold = guard.policy?.protection?.threshold ?? Infinity;
   if (focusedPackage && (phone.content?.score ?? 0) >= threshold && isFeatureRunning(state, 'protection')) {
     return { type: 'block', packageName: focusedPackage };
