@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import type { IconName } from '@/components/ui/Icon';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { useDeleteSpeechModel } from '@/hooks/memorization-store';
 import { useIsPermissionGranted } from '@/hooks/permissions-store';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -40,7 +40,7 @@ export function ProblemBanner({ problem, onModelDeleted }: ProblemBannerProps): 
     },
   };
   return (
-    <View role="alert" aria-live="polite">
+    <LiveRegion role="alert">
       <Banner
         tone={problem === 'interrupted' ? 'primary' : 'warning'}
         icon={PROBLEM_ICONS[problem]}
@@ -48,6 +48,6 @@ export function ProblemBanner({ problem, onModelDeleted }: ProblemBannerProps): 
         description={t(`memorization.problems.${problem}.body`)}
         action={actions[problem]}
       />
-    </View>
+    </LiveRegion>
   );
 }

@@ -21,6 +21,7 @@ export function ReviewRow({ review, style }: { review: Review; style?: RowProps[
     <Row
       icon={dayCount > 0 ? 'calendar' : 'refresh-cw'}
       title={getRangeLabel(review)}
+      hasWideTrailing
       trailing={
         dayCount > 0 ? (
           <Chip tone="neutral" label={t('memorization.reviews.inDays', { count: dayCount })} />

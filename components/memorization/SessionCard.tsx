@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveRegion } from '@/components/ui/LiveRegion';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
@@ -35,10 +36,10 @@ function RangeCardLayout({
   return (
     <Card style={styles.card}>
       {ring}
-      <View aria-live="polite" style={styles.texts}>
+      <LiveRegion style={styles.texts}>
         <Text variant="cardTitle">{getRangeLabel(range)}</Text>
         {children}
-      </View>
+      </LiveRegion>
       {action}
     </Card>
   );
