@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -9,9 +9,24 @@ import { createStylesHook } from '@/hooks/theme-provider';
 
 function TopTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const [offsetByRouteKey, setOffsetByRouteKey] = useState<Record<string, number>>({});
+  const selectedOffset = offsetByRouteKey[state.routes[state.index]?.key ?? ''];
+
+  // With a large font the tabs overflow, and a link can select one that is off screen.
+  useEffect(() => {
+    if (selectedOffset) scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - MINIMUM_TARGET_SIZE) });
+  }, [selectedOffset]);
+
   return (
     <View style={styles.bar}>
-      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
         {state.routes.map((route, routeIndex) => {
           const isSelected = routeIndex === state.index;
           return (
@@ -20,6 +35,9 @@ function TopTabBar({ state, descriptors, navigation }: BottomTabBarProps): React
               role="tab"
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetByRouteKey((offsets) => ({ ...offsets, [route.key]: layout.x }))
+              }
               style={styles.tab}
             >
               <Text variant="sectionLabel" color={isSelected ? 'primary' : 'onSurfaceVariant'}>

@@ -65,6 +65,7 @@ export function GuardLogRow({ entry }: { entry: GuardLogEntry }): ReactElement {
   return (
     <Row
       accessible
+      hasWideTrailing
       {...getTexts()}
       style={styles.row}
       leading={

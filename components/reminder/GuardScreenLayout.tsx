@@ -14,28 +14,36 @@ interface GuardScreenLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of the reminder, prayer pause and block screens. */
+/** The frame of the reminder, prayer pause and block screens. Back does not leave them, so the footer never scrolls away. */
 export function GuardScreenLayout({ label, title, footer, children }: GuardScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View style={styles.header}>
-        <Text variant="sectionLabel" align="center">
-          {label}
-        </Text>
-        <Text variant="pageTitle" role="heading" align="center">
-          {title}
-        </Text>
-      </View>
-      <View style={styles.body}>{children}</View>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <Text variant="sectionLabel" align="center">
+            {label}
+          </Text>
+          <Text variant="pageTitle" role="heading" align="center">
+            {title}
+          </Text>
+        </View>
+        <View style={styles.body}>{children}</View>
+      </ScrollView>
       <View style={styles.footer}>{footer}</View>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.headerGutter },
   header: { gap: SPACING.sm, marginTop: 36 },
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: SPACING.sm },
-  footer: { gap: SPACING.sm, marginTop: SPACING.md, marginBottom: SPACING.cardGutter },
+  footer: {
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.headerGutter,
+    marginTop: SPACING.md,
+    marginBottom: SPACING.cardGutter,
+  },
 });
