@@ -32,14 +32,23 @@ export function AppRow({ app, onPress }: { app: CategorizedApp; onPress: () => v
       </View>
     </>
   );
-  return <Row title={app.label} leading={icon} trailing={categoryMark} onPress={onPress} style={styles.row} />;
+  return (
+    <Row
+      title={app.label}
+      leading={icon}
+      trailing={categoryMark}
+      hasWideTrailing
+      onPress={onPress}
+      style={styles.row}
+    />
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingHorizontal: SPACING.cardGutter },
   icon: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
   category: {
-    maxWidth: '48%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -31,10 +31,16 @@ export function TaskRow({ isDone, actionLabel, onPress, ...rowProps }: TaskRowPr
       <Icon name="check-circle" color="success" />
     </View>
   );
-  return <Row {...rowProps} trailing={isDone === undefined ? null : isDone ? tick : button} />;
+  return (
+    <Row
+      {...rowProps}
+      hasWideTrailing={isDone === false}
+      trailing={isDone === undefined ? null : isDone ? tick : button}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '40%', paddingHorizontal: SPACING.lg },
+  button: { paddingHorizontal: SPACING.lg },
   tick: { minHeight: MINIMUM_TARGET_SIZE, justifyContent: 'center' },
 });

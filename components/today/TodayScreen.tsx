@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ScreenTimeCard } from '@/components/limits/ScreenTimeCard';
 import { PrayerHeroCard } from '@/components/prayer/PrayerHeroCard';
 import { ProtectionHeroCard } from '@/components/protection/ProtectionHeroCard';
 import { ResumeCard } from '@/components/quran/ResumeCard';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,9 +21,6 @@ import { useMarkDay, useWorshipDay } from '@/hooks/worship-store';
 import { NoticeBanner } from './NoticeBanner';
 import { Shortcuts } from './Shortcuts';
 import { UsageHeroCard } from './UsageHeroCard';
-
-/** Above this, the two small cards are stacked. */
-const MAXIMUM_ROW_FONT_SCALE = 1.3;
 
 function ProtectionHero(): ReactElement {
   return (
@@ -45,7 +43,7 @@ function TodayPrayerChecklist(): ReactElement {
 const HEROES = { prayer: PrayerHeroCard, usage: UsageHeroCard, protection: ProtectionHero };
 
 export function TodayScreen(): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isFontLarge = useIsFontLarge();
   return (
     <QueryView query={useTodayLayout()}>
       {({ hero, showsScreenTime, showsPrayerChecklist }) => {
@@ -56,7 +54,7 @@ export function TodayScreen(): ReactElement {
             <NoticeBanner />
             {showsScreenTime && <ScreenTimeCard />}
             {showsPrayerChecklist && <TodayPrayerChecklist />}
-            <View style={[styles.cards, fontScale <= MAXIMUM_ROW_FONT_SCALE && styles.cardRow]}>
+            <View style={[styles.cards, !isFontLarge && styles.cardRow]}>
               <WorshipProgressCard />
               <ResumeCard />
             </View>

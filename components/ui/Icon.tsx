@@ -9,8 +9,8 @@ import { useTheme } from '@/hooks/theme-provider';
 /** Icons that Feather lacks, on its 24-unit grid. */
 const CUSTOM_PATHS = {
   beads:
-    'M12 2.6v.01M16.6 4.1v.01M19 8.2v.01M17.9 12.8v.01M7.4 4.1v.01M5 8.2v.01M6.1 12.8v.01' +
-    'M12 13.6a1.7 1.7 0 1 0 .01 0M12 17v2M12 19l-1.8 3M12 19l1.8 3',
+    'M12.0 17.4v.01M7.9 16.2v.01M5.1 13.0v.01M4.5 8.7v.01M6.3 4.8v.01M9.9 2.5v.01' +
+    'M14.1 2.5v.01M17.7 4.8v.01M19.5 8.7v.01M18.9 13.0v.01M16.1 16.2v.01M12 20.6v2',
   kaaba: 'M12 3l8 3v11.5L12 21l-8-3.5V6zM4 6l8 3 8-3M12 9v12M4 10l8 3 8-3',
 };
 
@@ -36,7 +36,7 @@ export function Icon({ name, size = 22, color = 'onSurfaceVariant', tint }: Icon
     <View aria-hidden>
       {isCustomIcon(name) ? (
         <Svg width={size} height={size} viewBox="0 0 24 24" fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Path d={CUSTOM_PATHS[name]} stroke={iconColor} strokeWidth={name === 'beads' ? 2.6 : 2} />
+          <Path d={CUSTOM_PATHS[name]} stroke={iconColor} strokeWidth={name === 'beads' ? 3.2 : 2} />
         </Svg>
       ) : (
         <Feather name={name} size={size} color={iconColor} />

@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  stackedTrailing: { flexDirection: 'row', paddingVertical: SPACING.sm },
+  stackedTrailing: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, paddingVertical: SPACING.sm },
   value: { maxWidth: '48%', fontSize: 14 },
 });
