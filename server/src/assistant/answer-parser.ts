@@ -8,7 +8,7 @@ const MAX_OUTPUT_LENGTH = 4000;
 /** "[quran:2:153]" and "[quran:2:153, hadith:arbain:19]". */
 const MARKER_PATTERN = new RegExp(String.raw`\[ ?(${REFERENCE_PATTERN}(?:[,;] ?${REFERENCE_PATTERN})*) ?\]`, 'gi');
 /** A reference outside a well-formed marker, a number that would read as a citation, or a link. */
-const UNVERIFIABLE_SOURCE_PATTERN = /\b(quran|hadith):\w|\[[\d ,]+\]|https?:\/\/|www\./i;
+const UNVERIFIABLE_SOURCE_PATTERN = /\b(quran|hadith):\w|\[[\d ,]+\]|https?:\/\/|www\.|\w\.(com|org|net|info|id)\b/i;
 
 /** Converts the model's `output` to an answer, or throws unless it cites `passages` and nothing else. */
 export function parseAnswer(output: string, passages: Passage[]): Answer {

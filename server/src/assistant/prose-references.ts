@@ -1,35 +1,51 @@
 import type { Passage } from './assistant-schemas.js';
 
 const SURAH_KEYWORD = String.raw`(?:[Ss]ura[ht]?|[Cc]hapter|Q\.?S)`;
-const ARTICLE = '[Aa][ltdrzsn][hy]?-';
+const VERSE_KEYWORD = '(?:verses?|aya[ht]?s?)';
+/** "Al-", "ash-" and "Al ". The last form must be capitalized, because "an", "as" and "at" are English words. */
+const ARTICLE = '(?:[Aa][ltdrzsn][hyz]?-|A[ltdrzsn][hyz]? (?=[A-Z]))';
+const SURAH_NAME_WITHOUT_ARTICLE = [
+  "Imran|Yunus|Hud|Yusuf|Ibrahim|Maryam|Th?a-?[Hh]a|Luqman|Saba'?|Fath?ir",
+  'Ya-?[Ss]in|Sh?ad|Gh?afir|Fus[hs]+ilat|Muhammad|Qaf|Nuh|Abasa|Qura[iy]s[hy]',
+].join('|');
 const COLLECTION_NAME = [
   // "Muslim" is also an ordinary noun, so it needs a preceding word that marks an attribution.
-  String.raw`(?<=(?:Sh?ahih|H\.?R\.?|Imam|oleh|riwayat|(?:narrated|reported) by|Bukhari (?:and|dan)) )Muslim`,
+  String.raw`(?<=(?:Sh?ahih|Imam|oleh|riwayat|(?:narrated|reported) by|Bukhari (?:and|dan)) )Muslim`,
   "Bukhari|Tirmi[dz]+h?i|Abu Daw?ud|Nasa'?i|Ibnu? Majah|Muwatth?a|Musnad|Ba[iy]haqi|Arba'?in|Qudsi|Riyad",
-].join('|');
-const NUMBER_KEYWORD = [
-  SURAH_KEYWORD,
-  COLLECTION_NAME,
-  `${ARTICLE}[a-z']+`,
-  "Muslim|Ahmad|Nawawi|Sh?alihin|Qur'?an",
-  String.raw`verses?|aya[ht]?s?|hadi(?:th|ts|s)|no(?=\.)|nomor|number`,
 ].join('|');
 const NUMBER_SEPARATOR = '[ .,:#(]+';
 
+/** Matches `keyword` with the numbers after it, as in "verse 153", "ayat ke-153" and "Bukhari (6412)". */
+function createNumberPattern(keyword: string): RegExp {
+  const numberList = String.raw`\d+(?:(?: ?[-–] ?|, ?| and | dan )\d+)*`;
+  return new RegExp(String.raw`\b(?:${keyword})${NUMBER_SEPARATOR}(?:ke-)?(${numberList})`, 'gi');
+}
+
 /** "2:153", "2: 153", "2:153-157" and "2:153, 155". */
 const VERSE_PATTERN = /(\d+) ?: ?(\d+(?:(?: ?[-–] ?|, ?)\d+(?![\d:]))*)/g;
-/** "verse 153", "ayat ke-153", "Bukhari (6412)" and "Al-Baqarah 153-157". */
-const NUMBER_PATTERN = new RegExp(
-  String.raw`\b(?:${NUMBER_KEYWORD})${NUMBER_SEPARATOR}(?:ke-)?(\d+(?:(?: ?[-–] ?|, ?| and | dan )\d+)*)`,
-  'gi',
+const SURAH_NUMBER_PATTERN = createNumberPattern(SURAH_KEYWORD);
+const AYAH_NUMBER_PATTERN = createNumberPattern(VERSE_KEYWORD);
+const HADITH_NUMBER_PATTERN = createNumberPattern(
+  String.raw`hadi(?:th|ts|s)(?: no\.| nomor| number)?|${COLLECTION_NAME}|Muslim|Ahmad|Nawawi|Sh?alihin`,
 );
-/** Captures the name in "Surah Yusuf", "surat al-baqarah" and "Al-Baqarah, verse 153". */
+/** A number whose keyword does not tell whether it is that of a surah, a verse or a hadith. */
+const AMBIGUOUS_NUMBER_PATTERN = createNumberPattern(
+  String.raw`a[ltdrzsn][hyz]?-[a-z']+|${SURAH_NAME_WITHOUT_ARTICLE}|Qur'?an|no(?=\.)|nomor|number`,
+);
+
+const VERSE_NUMBER_SUFFIX = String.raw`${NUMBER_SEPARATOR}(?:${VERSE_KEYWORD} )?(?:ke-)?\d`;
+/** Captures the name in "Surah Yusuf", "surat al-baqarah", "Al-Baqarah, verse 153" and "Yusuf: 87". */
 const SURAH_NAME_PATTERNS = [
-  new RegExp(String.raw`\b${SURAH_KEYWORD}\.? (?!${ARTICLE})([A-Z][A-Za-z'-]+)`, 'g'),
+  new RegExp(String.raw`\b${SURAH_KEYWORD}\.? (?!${ARTICLE})'?([A-Z][A-Za-z'-]+)`, 'g'),
   new RegExp(String.raw`\b${SURAH_KEYWORD}\.? ${ARTICLE}([A-Za-z']+)`, 'g'),
-  new RegExp(String.raw`\b${ARTICLE}(?!Qur'?an)([A-Za-z']+)${NUMBER_SEPARATOR}(?:verses? |aya[ht] )?\d`, 'g'),
+  new RegExp(String.raw`\b${ARTICLE}(?!Qur'?an)([A-Za-z']+)${VERSE_NUMBER_SUFFIX}`, 'g'),
+  new RegExp(String.raw`\b(${SURAH_NAME_WITHOUT_ARTICLE})${VERSE_NUMBER_SUFFIX}`, 'g'),
 ];
-const COLLECTION_NAME_PATTERN = new RegExp(String.raw`\b(${COLLECTION_NAME})`, 'g');
+/** Captures the name in "Bukhari", "HR. Ahmad" and "Sunan ad-Darimi". */
+const COLLECTION_NAME_PATTERNS = [
+  new RegExp(String.raw`\b(${COLLECTION_NAME})`, 'g'),
+  new RegExp(String.raw`\b(?:H\.?R\.?|Sunan) ${ARTICLE}?([A-Z][A-Za-z']+)`, 'g'),
+];
 const SENTENCE_BOUNDARY_PATTERN = /\n|(?<!Q\.?S|H\.?R)[.!?] (?=[A-Z])/;
 
 /** Removes diacritics and emphasis marks, and converts typographic apostrophes and Arabic-Indic digits to ASCII. */
@@ -47,8 +63,18 @@ function normalizeName(text: string): string {
     .replace(/[^a-z]/g, '');
 }
 
-function findNames(sentence: string, pattern: RegExp): string[] {
-  return [...sentence.matchAll(pattern)].map(([, name = '']) => normalizeName(name));
+function findNames(sentence: string, patterns: RegExp[]): string[] {
+  return patterns.flatMap((pattern) => [...sentence.matchAll(pattern)]).map(([, name = '']) => normalizeName(name));
+}
+
+/** Returns whether `name` is the whole `title` or one of its words. A final "h" is optional, as in "Baqara". */
+function isNameOfTitle(name: string, title: string): boolean {
+  return [title, ...title.split(/[ -]/)].some((part) => [name, `${name}h`].includes(normalizeName(part)));
+}
+
+/** Returns the surah and ayah numbers of a verse, or the one number of a hadith. */
+function getReferenceNumbers({ reference }: Passage): number[] {
+  return (reference.match(/\d+/g) ?? []).map(Number);
 }
 
 /** Expands "1-3, 7" to 1, 2, 3, 7. A range is cut after `maxCount` + 1 numbers, which already exceeds the passages. */
@@ -68,20 +94,33 @@ function areVersesSent(prose: string, passages: Passage[]): boolean {
 
 /** Requires each name in `sentence` to belong to a passage, and each number to a passage that the sentence names. */
 function areNamesAndNumbersSent(sentence: string, passages: Passage[]): boolean {
-  const passagesPerName = [
-    ...SURAH_NAME_PATTERNS.flatMap((pattern) => findNames(sentence, pattern)).map((name) =>
-      passages.filter(({ title }) => normalizeName(title).includes(name)),
-    ),
-    ...findNames(sentence, COLLECTION_NAME_PATTERN).map((name) =>
-      passages.filter(({ title, text }) => normalizeName(title + text).includes(name)),
+  function findNumbers(pattern: RegExp): number[] {
+    const matches = [...sentence.replace(VERSE_PATTERN, '').matchAll(pattern)];
+    return matches.flatMap(([, numberList = '']) => expandNumbers(numberList, passages.length));
+  }
+
+  const verses = passages.filter(({ reference }) => reference.startsWith('quran:'));
+  const hadiths = passages.filter(({ reference }) => reference.startsWith('hadith:'));
+  const versesPerSurah = [
+    ...findNames(sentence, SURAH_NAME_PATTERNS).map((name) => verses.filter(({ title }) => isNameOfTitle(name, title))),
+    ...findNumbers(SURAH_NUMBER_PATTERN).map((surah) =>
+      verses.filter((verse) => getReferenceNumbers(verse)[0] === surah),
     ),
   ];
-  if (passagesPerName.some((matches) => matches.length === 0)) return false;
+  const hadithsPerCollection = findNames(sentence, COLLECTION_NAME_PATTERNS).map((name) =>
+    hadiths.filter(({ title, text }) => normalizeName(title + text).includes(name)),
+  );
+  if ([...versesPerSurah, ...hadithsPerCollection].some((matches) => matches.length === 0)) return false;
 
-  const candidates = passagesPerName.length > 0 ? passagesPerName.flat() : passages;
-  const sentNumbers = new Set(candidates.flatMap(({ reference }) => reference.match(/\d+/g) ?? []).map(Number));
-  return [...sentence.replace(VERSE_PATTERN, '').matchAll(NUMBER_PATTERN)].every(([, numberList = '']) =>
-    expandNumbers(numberList, passages.length).every((number) => sentNumbers.has(number)),
+  const namedVerses = versesPerSurah.length > 0 ? versesPerSurah.flat() : verses;
+  const namedHadiths = hadithsPerCollection.length > 0 ? hadithsPerCollection.flat() : hadiths;
+  const ayahNumbers = namedVerses.map((verse) => getReferenceNumbers(verse)[1]);
+  const hadithNumbers = namedHadiths.flatMap(getReferenceNumbers);
+  const allNumbers = [...namedVerses, ...namedHadiths].flatMap(getReferenceNumbers);
+  return (
+    findNumbers(AYAH_NUMBER_PATTERN).every((number) => ayahNumbers.includes(number)) &&
+    findNumbers(HADITH_NUMBER_PATTERN).every((number) => hadithNumbers.includes(number)) &&
+    findNumbers(AMBIGUOUS_NUMBER_PATTERN).every((number) => allNumbers.includes(number))
   );
 }
 

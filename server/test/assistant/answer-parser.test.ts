@@ -25,6 +25,7 @@ test.each([
   'Be patient [quran:2:153-157].',
   'Be patient [quran:2:153] and grateful [2].',
   'Be patient [quran:2:153], see https://example.com.',
+  'Be patient [quran:2:153], see example.com/39/10.',
   `${'Be patient. '.repeat(400)}[quran:2:153]`,
 ])('rejects invalid output %#', (output) => {
   expect(() => parseAnswer(output, passages)).toThrow(INVALID_OUTPUT);
@@ -50,6 +51,16 @@ test.each([
   'Sabar itu cahaya (HR. Muslim)',
   'See Tirmidhi no. 2516',
   'Lihat hadits nomor 23',
+  'See Surah Al-Baqarah, verse 2',
+  'See surah 2, verse 200',
+  'See surah 19',
+  'See verse 19',
+  'See hadith 153',
+  'See Surah Al Kahf',
+  'Jangan berputus asa (Yusuf: 87)',
+  'Lihat Ali Imran ayat 153',
+  'Sabar itu cahaya (HR. Ahmad)',
+  'This is in Sunan ad-Darimi',
 ])('rejects the unsent reference in "%s"', (prose) => {
   expect(() => parseAnswer(`${prose} [quran:2:153].`, passages)).toThrow(INVALID_OUTPUT);
 });
@@ -63,8 +74,17 @@ test.each([
   'Tirmidhi reports that victory comes with patience',
   'A Muslim keeps the 5 daily prayers',
   'This surah tells us to pray',
+  'Surah 2, verse 153 and hadith 19 agree',
+  'Surah Al Baqara tells us to pray',
+  'Dalam Ali Imran ayat 200 kita diminta bersabar',
+  'Kemenangan datang bersama kesabaran (HR. At-Tirmidhi)',
 ])('accepts "%s"', (prose) => {
   expect(parseAnswer(`${prose} [quran:2:153].`, passages).citations).toEqual(['quran:2:153']);
+});
+
+test('rejects a surah whose name is a substring of the name of a sent surah', () => {
+  const passage = { reference: 'quran:110:3', title: 'An-Nasr 110:3', text: 'Ask His forgiveness.' };
+  expect(() => parseAnswer('Surah An-Nas teaches this [quran:110:3].', [passage])).toThrow(INVALID_OUTPUT);
 });
 
 test.each([
