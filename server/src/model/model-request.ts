@@ -24,7 +24,7 @@ export async function requestCompletion(
 
   const session = await findSession(context, request);
   if (session) await consumeRateLimit(context, 'modelPerAccount', session.accountId);
-  else await consumeRateLimit(context, 'modelPerAddress', getAddressSubject(request));
+  await consumeRateLimit(context, session ? 'signedInModelPerAddress' : 'modelPerAddress', getAddressSubject(request));
   await consumeRateLimit(context, 'modelTotal', 'all');
 
   return context.model.completePrompt(prompt, abortController.signal);

@@ -61,6 +61,15 @@ describe('model calls', () => {
     expect(counts).toEqual({ 200: 10, 429: 1 });
   });
 
+  test('the accounts of one address get a fifth of the daily total', async () => {
+    const server = await startServer({ environment: { MODEL_DAILY_CALL_LIMIT: '10' } });
+    const sessions = [await server.signIn(), await server.signIn('umar@example.com')];
+    const counts = await countStatusCodes(10, (index) =>
+      server.post('/assistant', SAMPLE_QUESTION, { headers: sessions[index % 2]!.headers }),
+    );
+    expect(counts).toEqual({ 200: 2, 429: 8 });
+  });
+
   test('the daily total applies across addresses', async () => {
     const server = await startServer({ environment: { MODEL_DAILY_CALL_LIMIT: '3' } });
     const counts = await countStatusCodes(5, (index) =>
