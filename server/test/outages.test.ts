@@ -1,6 +1,12 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+
+import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { startMailbox } from '../dev/mailbox.js';
+import { HOUR_MS } from '../src/durations.js';
+import { createRateLimits } from '../src/rate-limit/rate-limits.js';
 import { startTcpProxy } from './support/tcp-proxy.js';
 import { countStatusCodes, databaseUrl, EMAIL, startServer } from './support/test-server.js';
 
@@ -35,6 +41,14 @@ describe('PostgreSQL outage', () => {
     const afterOutage = await server.post('/auth/verify', { email: EMAIL, code });
     expect([duringOutage.statusCode, afterOutage.statusCode]).toEqual([503, 200]);
   });
+
+  test('a read-only server, as after a failover, gives 503', async () => {
+    const url = new URL(databaseUrl);
+    url.searchParams.set('options', '-c default_transaction_read_only=on');
+    const server = await startServer({ environment: { DATABASE_URL: url.href } });
+    const response = await server.post('/auth/code', { email: EMAIL });
+    expect([response.statusCode, response.json().code]).toEqual([503, 'database_unavailable']);
+  });
 });
 
 describe('SMTP outage', () => {
@@ -59,6 +73,34 @@ describe('SMTP outage', () => {
     await countStatusCodes(5, () => server.post('/auth/code', { email: EMAIL }));
     await proxy.resumeListening();
     expect((await server.post('/auth/code', { email: EMAIL })).statusCode).toBe(204);
+  });
+
+  test('failed requests have not used up the limit of the address', async () => {
+    const { proxy } = await startBehindProxy();
+    const rateLimits = { ...createRateLimits(5000), codePerAddress: [{ maxRequestCount: 1, durationMs: HOUR_MS }] };
+    const server = await startServer({ environment: { SMTP_URL: proxy.url }, rateLimits });
+    proxy.stopListening();
+    await server.post('/auth/code', { email: EMAIL });
+    await proxy.resumeListening();
+    expect((await server.post('/auth/code', { email: EMAIL })).statusCode).toBe(204);
+  });
+
+  test.each([
+    [530, 'Authentication required'],
+    [554, '5.7.1 Relay access denied'],
+  ])('the reply "%i %s" to RCPT TO gives 503', async (responseCode, message) => {
+    const smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onRcptTo: (_address, _session, callback) => callback(Object.assign(new Error(message), { responseCode })),
+    });
+    const listener = smtpServer.listen(0, '127.0.0.1');
+    onTestFinished(() => void listener.close());
+    await once(listener, 'listening');
+    const { port } = listener.address() as AddressInfo;
+    const server = await startServer({ environment: { SMTP_URL: `smtp://127.0.0.1:${port}` } });
+    const response = await server.post('/auth/code', { email: EMAIL });
+    expect([response.statusCode, response.json().code]).toEqual([503, 'mail_unavailable']);
   });
 
   test('a failed resend keeps the previous code valid', async () => {

@@ -7,6 +7,14 @@ import { composeCodeMail } from './code-mail.js';
 import { type CodePurpose, consumeCode, deleteCodes, generateCode, storeCode } from './email-codes.js';
 import { createSession } from './sessions.js';
 
+interface CodeRequest {
+  email: string;
+  purpose: CodePurpose;
+  language: Language;
+  /** The client's address, from `getAddressSubject`. */
+  addressSubject: string;
+}
+
 interface SignInResult {
   token: string;
   account: { id: string; email: string };
@@ -19,16 +27,19 @@ function runTransaction<Result>(context: Context, callback: (context: Context) =
 /** Mails a new code. It never reads the account table, so neither the reply nor its timing depends on an account. */
 export async function sendCode(
   context: Context,
-  email: string,
-  purpose: CodePurpose,
-  language: Language,
+  { email, purpose, language, addressSubject }: CodeRequest,
 ): Promise<void> {
+  await consumeRateLimit(context, 'codePerAddress', addressSubject);
   await consumeRateLimit(context, 'codePerEmail', email);
   const code = generateCode();
   try {
     await context.mailer.sendMail(composeCodeMail(email, code, purpose, language));
   } catch (error) {
     await refundRateLimit(context, 'codePerEmail', email);
+    // A rejected recipient still counts for the address, which bounds the probing of recipients.
+    if (error instanceof ApiError && error.code === 'mail_unavailable') {
+      await refundRateLimit(context, 'codePerAddress', addressSubject);
+    }
     throw error;
   }
   // Stored after delivery: a failed request keeps the previous code valid and grants no new attempts.

@@ -46,8 +46,7 @@ export const authRoutes: FastifyPluginAsyncTypebox<{ context: Context }> = async
     },
     async (request, reply) => {
       const { email, purpose = 'signIn', language = 'en' } = request.body;
-      await consumeRateLimit(context, 'codePerAddress', getAddressSubject(request));
-      await sendCode(context, email, purpose, language);
+      await sendCode(context, { email, purpose, language, addressSubject: getAddressSubject(request) });
       return reply.code(204).send(null);
     },
   );

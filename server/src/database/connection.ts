@@ -7,8 +7,11 @@ import type { Database, Tables } from './tables.js';
 const CONNECTION_TIMEOUT_MS = 3000;
 const QUERY_TIMEOUT_MS = 5000;
 
-/** SQLSTATE classes 08 (connection exception), 53 (insufficient resources) and 57 (operator intervention). */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;
+/**
+ * SQLSTATE classes 08 (connection exception), 53 (insufficient resources) and 57 (operator intervention), and 25006
+ * (read-only transaction), which a former primary returns after a failover.
+ */
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57|25006)/;
 
 export function createPool(databaseUrl: string, poolSize: number): pg.Pool {
   const pool = new pg.Pool({

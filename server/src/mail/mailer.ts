@@ -3,6 +3,8 @@ import { createTransport } from 'nodemailer';
 import { ApiError } from '../http/api-error.js';
 
 const SMTP_TIMEOUT_MS = 5000;
+/** Reply 530 (authentication required) and the enhanced status 5.7.x (policy) concern the sender, not the recipient. */
+const RELAY_REFUSAL_PATTERN = /^(530|5\d\d[ -]5\.7\.)/;
 
 export interface Mail {
   recipient: string;
@@ -16,8 +18,8 @@ export interface Mailer {
 }
 
 function isRecipientRejection(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 500;
+  const { command, response = '' } = error as { command?: string; response?: string };
+  return command === 'RCPT TO' && response.startsWith('5') && !RELAY_REFUSAL_PATTERN.test(response);
 }
 
 /** Opens one SMTP connection per mail, so no state has to be restored after an outage. */
