@@ -5,6 +5,7 @@ import { collectGuardEvents } from '@/services/guard/guard-events';
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import { initializeAppReview } from '@/services/limits/app-assignment-service';
 import { storeDueSteps } from '@/services/limits/current-limits';
+import { removeEndedLockout } from '@/services/pin/pin-service';
 
 import { useForegroundTask, useIsForeground } from './lifecycle-store';
 import { useTranslation } from './preferences-provider';
@@ -30,5 +31,6 @@ export function useGuardTasks(): void {
   useForegroundTask(archiveUsage);
   useForegroundTask(storeDueSteps);
   useForegroundTask(initializeAppReview);
+  useForegroundTask(removeEndedLockout);
   useWorshipTimer();
 }

@@ -1,4 +1,5 @@
 import { requireAuthorization } from '@/services/pin/authorization';
+import { readStoredPin } from '@/services/pin/pin-storage';
 import { getPreferences } from '@/services/preferences/preferences-service';
 import type { CodePurpose } from '@/types/api';
 import type { AppServices } from '@/types/app-services';
@@ -21,10 +22,13 @@ function revokeToken({ api, system }: AppServices, token: string): void {
   api.signOut(token).catch(system.logError);
 }
 
-/** Signs in with a `signIn` code. Replacing a session needs the PIN. */
+/**
+ * Signs in with a `signIn` code. Replacing a session needs the PIN, unless `email` is the PIN's recovery email: a child
+ * who signed in with another account could otherwise keep the parent from resetting a forgotten PIN.
+ */
 export async function signIn(services: AppServices, email: string, code: string): Promise<void> {
   const previousSession = await getSession(services);
-  if (previousSession) await requireAuthorization(services);
+  if (previousSession && (await readStoredPin(services))?.recoveryEmail !== email) await requireAuthorization(services);
   const session = await services.api.verifyCode({ email, code });
   await updateSession(services, () => session);
   if (previousSession) revokeToken(services, previousSession.token);

@@ -1,5 +1,5 @@
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
-import { requireAuthorization } from '@/services/pin/authorization';
+import { isAuthorized, requireAuthorization } from '@/services/pin/authorization';
 import type { AppServices } from '@/types/app-services';
 import type { LimitCategory } from '@/types/guard';
 
@@ -19,8 +19,10 @@ export async function setAppCategory(services: AppServices, newChoice: AppChoice
   await syncGuardPolicy(services);
 }
 
-export async function markAppsReviewed({ repository, clock }: AppServices): Promise<void> {
-  await repository.update(appsReviewedAtRecord, () => clock.getNowMs());
+/** Does nothing while the PIN is locked, so that a child cannot hide a new app from the parent by opening the list. */
+export async function markAppsReviewed(services: AppServices): Promise<void> {
+  if (await isAuthorized(services))
+    await services.repository.update(appsReviewedAtRecord, () => services.clock.getNowMs());
 }
 
 /** Treats the apps that are present at the first launch as reviewed. */

@@ -39,7 +39,12 @@ export function hasCurrentEntry(services: AppServices): boolean {
   return services.clock.getElapsedRealtimeMs() < getAuthorization(services).untilElapsedMs;
 }
 
+/** True when no PIN is set, or when it was entered recently. */
+export async function isAuthorized(services: AppServices): Promise<boolean> {
+  return (await readStoredPin(services)) === null || hasCurrentEntry(services);
+}
+
 /** Throws `AuthorizationRequiredError` when a PIN is set and was not entered recently. */
 export async function requireAuthorization(services: AppServices): Promise<void> {
-  if ((await readStoredPin(services)) && !hasCurrentEntry(services)) throw new AuthorizationRequiredError();
+  if (!(await isAuthorized(services))) throw new AuthorizationRequiredError();
 }

@@ -56,6 +56,16 @@ export async function removePin(services: AppServices): Promise<void> {
   endAuthorization(services);
 }
 
+/** Removes a lockout that has ended, which the next reboot would otherwise start again. */
+export async function removeEndedLockout(services: AppServices): Promise<void> {
+  const hasEndedLockout = (storedPin: StoredPin | null): storedPin is StoredPin =>
+    storedPin !== null && storedPin.lockout !== null && getLockoutRemainingMs(services.clock, storedPin) === 0;
+  if (!hasEndedLockout(await readStoredPin(services))) return;
+  await updateStoredPin(services, (storedPin) =>
+    hasEndedLockout(storedPin) ? { ...storedPin, lockout: null } : storedPin,
+  );
+}
+
 function checkEntry(
   { clock }: AppServices,
   pin: string,
