@@ -26,5 +26,5 @@ export const activityDays = defineRecordFamily(
   { durationsMs: createKeyedObject(ACTIVITY_CATEGORIES, () => 0), reminders: [] },
 );
 
-/** The date up to which the guard's totals have been copied into `activityDays`. */
+/** The date before which the guard's totals have been copied into `activityDays`. */
 export const usageArchiveDateRecord = defineRecord('usage-archive-date', localDateSchema, '2000-01-01');

@@ -3,6 +3,7 @@ import { countBy, isEqual, mapValues, pick, sum } from 'es-toolkit';
 import type { AppServices } from '@/types/app-services';
 import type { DailyUsage, GuardEvent } from '@/types/guard';
 import { LIMIT_CATEGORIES, type ActivityCategory } from '@/types/limits';
+import type { RecordEntries } from '@/types/storage';
 import { createKeyedObject } from '@/utils/keyed-object';
 import {
   addDays,
@@ -59,14 +60,28 @@ export async function getActivityWeek(
   );
 }
 
-/** Copies the guard's totals into storage, where they outlive the guard's 400 days and are part of an export. */
-export async function archiveUsage({ clock, repository, screenGuard }: AppServices): Promise<void> {
-  const today = getToday(clock);
+/**
+ * Copies the guard's totals into storage, where they outlive the guard's 400 days. The current usage day is left out,
+ * because a change of the clock or time zone moves it to another date and the copy would count it twice.
+ */
+export async function archiveUsage({ repository, screenGuard }: AppServices): Promise<void> {
+  const { date: currentDate } = await screenGuard.getUsageDay();
   const archiveDate = await repository.read(usageArchiveDateRecord);
-  for (const usage of await screenGuard.getDailyUsage(archiveDate < today ? archiveDate : today, today)) {
+  // An `archiveDate` in the future was stored under a wrong clock, and says nothing about the dates before it.
+  const startDate = archiveDate <= currentDate ? archiveDate : usageArchiveDateRecord.defaultValue;
+  for (const usage of await screenGuard.getDailyUsage(startDate, currentDate)) {
+    if (usage.date === currentDate) continue;
     await repository.update(activityDays.getRecord(usage.date), (day) => mergeUsage(day, usage));
   }
-  await repository.update(usageArchiveDateRecord, () => today);
+  await repository.update(usageArchiveDateRecord, () => currentDate);
+}
+
+/** Returns the record of the current usage day with the guard's totals, or no entry while the guard has none. */
+export async function readCurrentUsageEntries({ repository, screenGuard }: AppServices): Promise<RecordEntries> {
+  const { date } = await screenGuard.getUsageDay();
+  const [usage] = await screenGuard.getDailyUsage(date, date);
+  const record = activityDays.getRecord(date);
+  return usage ? { [record.key]: mergeUsage(await repository.read(record), usage) } : {};
 }
 
 /** Adds the `durationMs` that end now to the worship time, split at local midnight. */

@@ -1,6 +1,6 @@
-import { omitBy } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
-import { archiveUsage } from '@/services/activity/activity-service';
+import { archiveUsage, readCurrentUsageEntries } from '@/services/activity/activity-service';
 import { collectGuardEvents } from '@/services/guard/guard-events';
 import { getTranslator } from '@/services/localization/translator';
 import { getPreferences } from '@/services/preferences/preferences-service';
@@ -18,7 +18,10 @@ export async function createExportText(services: AppServices): Promise<string> {
   const { clock, repository, system } = services;
   await collectGuardEvents(services);
   await archiveUsage(services);
-  const entries = omitBy(await repository.readAll(), (_value, key) => isLocalKey(key));
+  const allEntries = { ...(await repository.readAll()), ...(await readCurrentUsageEntries(services)) };
+  // Sorted, so that equal data gives an equal file.
+  const exportedKeys = Object.keys(allEntries).filter((key) => !isLocalKey(key));
+  const entries = pick(allEntries, exportedKeys.sort());
   const { validEntries, invalidKeys } = await validateEntries(entries);
   const backups = {
     ...(await repository.readBackups()),

@@ -25,10 +25,10 @@ test('archived usage outlives the data of the guard', async () => {
 
 test('archiving twice does not count usage twice', async () => {
   const phone = createTestPhone();
-  phone.screenGuard.seedUsage('2027-01-15', { games: 30 * MINUTE_MS });
+  phone.screenGuard.seedUsage('2027-01-14', { games: 30 * MINUTE_MS });
   await archiveUsage(phone);
   await archiveUsage(phone);
-  expect((await getDay(phone)).minutes.games).toBe(30);
+  expect((await getDay(phone, '2027-01-14')).minutes.games).toBe(30);
 });
 
 test('leaving the reminder through Home is recorded as abandoned', async () => {
