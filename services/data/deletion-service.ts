@@ -2,9 +2,10 @@ import { signOut } from '@/services/account/account-service';
 import { stopAdhan } from '@/services/adhan/adhan-playback';
 import { getRecordingDownload } from '@/services/adhan/recording-download';
 import { deleteAllAudio } from '@/services/audio/audio-reset';
+import { clearGuard } from '@/services/guard/guard-policy';
 import { deleteSpeechModel } from '@/services/memorization/speech-model';
-import { requireAuthorization } from '@/services/pin/authorization';
-import { removePin } from '@/services/pin/pin-service';
+import { endAuthorization, requireAuthorization } from '@/services/pin/authorization';
+import { updateStoredPin } from '@/services/pin/pin-storage';
 import type { AppServices } from '@/types/app-services';
 
 import { EXPORT_DIRECTORY } from './export-service';
@@ -29,9 +30,10 @@ export async function deleteAllData(services: AppServices): Promise<void> {
   await requireAuthorization(services);
   await signOut(services);
   await deleteFiles(services);
-  await screenGuard.clearData();
+  await clearGuard(services, repository.clear);
   await screenGuard.removeDeviceAdmin();
-  await repository.clear();
   await notifications.cancelAll();
-  await removePin(services);
+  // Not `removePin`: the authorization ends if the user leaves the app while the files are being deleted.
+  await updateStoredPin(services, () => null);
+  endAuthorization(services);
 }

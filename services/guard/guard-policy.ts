@@ -43,6 +43,22 @@ async function buildGuardPolicy(services: AppServices): Promise<GuardPolicy> {
   };
 }
 
+/**
+ * Clears the guard and then runs `deleteRecords`, with no sync in between that would restore the old policy. When
+ * `deleteRecords` fails, the guard enforces the remaining records again.
+ */
+export function clearGuard(services: AppServices, deleteRecords: () => Promise<void>): Promise<void> {
+  return getPolicyMutex(services).runExclusive(async () => {
+    await services.screenGuard.clearData();
+    try {
+      await deleteRecords();
+    } catch (error) {
+      await services.screenGuard.setPolicy(await buildGuardPolicy(services));
+      throw error;
+    }
+  });
+}
+
 /** Sends the current settings to the guard. Calls are serialized, so an older policy never replaces a newer one. */
 export function syncGuardPolicy(services: AppServices): Promise<void> {
   return getPolicyMutex(services).runExclusive(async () =>

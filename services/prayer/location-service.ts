@@ -61,10 +61,11 @@ export async function refreshGpsLocation(services: AppServices): Promise<void> {
   if (result.status !== 'found') return;
 
   const updatedSettings = await services.repository.update(prayerSettingsRecord, (settings) => {
-    // The user may have chosen a city while the fix was pending.
+    // The user may have chosen a city, or deleted all data, while the fix was pending.
     const { location } = settings;
-    const isOutdated =
-      !location || (location.source === 'gps' && calculateDistanceKm(location, result.location) > MOVE_THRESHOLD_KM);
+    const isOutdated = location
+      ? location.source === 'gps' && calculateDistanceKm(location, result.location) > MOVE_THRESHOLD_KM
+      : !storedLocation;
     return isOutdated ? { ...settings, location: result.location } : settings;
   });
   if (updatedSettings.pauseMinutes > 0) await syncGuardPolicy(services);
