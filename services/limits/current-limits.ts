@@ -15,6 +15,10 @@ export async function getLimits({ repository, clock }: AppServices): Promise<Usa
   return getLimitsOnDate(await repository.read(limitsRecord), getToday(clock));
 }
 
+export async function hasAnyLimit(services: AppServices): Promise<boolean> {
+  return Object.values(await getLimits(services)).some((limit) => limit.dailyMinutes > 0);
+}
+
 /** Stores the therapy steps that are due, so that setting the clock back cannot undo them. */
 export async function storeDueSteps({ repository, clock }: AppServices): Promise<void> {
   await repository.update(limitsRecord, (storedLimits) => {

@@ -3,7 +3,7 @@ import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import type { AppServices } from '@/types/app-services';
 import { SECOND_MS } from '@/utils/local-date';
 
-import { getLimits } from './current-limits';
+import { hasAnyLimit } from './current-limits';
 import { autostartVisitedRecord } from './limits-records';
 
 const MAXIMUM_POLL_AGE_MS = 10 * SECOND_MS;
@@ -14,20 +14,24 @@ export type LimitsProblem =
 
 export type LimitsStatus = 'active' | 'noLimits' | LimitsProblem;
 
+/** True when a limit or the prayer pause is on. */
+export async function isEnforcementNeeded(services: AppServices): Promise<boolean> {
+  return (await hasAnyLimit(services)) || (await services.repository.read(prayerSettingsRecord)).pauseMinutes > 0;
+}
+
 /** Reports the most serious problem first. `active` requires a recent poll by the guard, not only the permissions. */
 export async function getLimitsStatus(services: AppServices): Promise<LimitsStatus> {
   const { clock, permissions, repository, screenGuard } = services;
   if (!(await permissions.isGranted('usageAccess'))) return 'usageAccess';
-  const hasLimits = Object.values(await getLimits(services)).some((limit) => limit.dailyMinutes > 0);
-  const hasPrayerPause = (await repository.read(prayerSettingsRecord)).pauseMinutes > 0;
-  if (!hasLimits && !hasPrayerPause) return 'noLimits';
+  if (!(await isEnforcementNeeded(services))) return 'noLimits';
   if (!(await permissions.isGranted('overlay'))) return 'overlay';
   const { lastPollAt, wasActivityStartBlocked, hasVendorAutostart } = await screenGuard.getStatus();
-  if (lastPollAt === null || clock.getNowMs() - lastPollAt > MAXIMUM_POLL_AGE_MS) return 'notRunning';
+  // After the clock is set back, an old poll lies in the future.
+  if (lastPollAt === null || Math.abs(clock.getNowMs() - lastPollAt) > MAXIMUM_POLL_AGE_MS) return 'notRunning';
   if (wasActivityStartBlocked) return 'backgroundActivityStart';
   if (hasVendorAutostart && !(await repository.read(autostartVisitedRecord))) return 'autostart';
   if (!(await permissions.isGranted('battery'))) return 'battery';
-  return hasLimits ? 'active' : 'noLimits';
+  return (await hasAnyLimit(services)) ? 'active' : 'noLimits';
 }
 
 /** Restarts the guard, or opens the setting in which the user can fix `problem`. */

@@ -1,4 +1,4 @@
-import { getLimits } from '@/services/limits/current-limits';
+import { hasAnyLimit } from '@/services/limits/current-limits';
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import { protectionSettingsRecord } from '@/services/protection/protection-records';
 import { DEFAULT_ANSWERS, setupAnswersRecord } from '@/services/setup/setup-records';
@@ -15,8 +15,7 @@ export async function getTodayLayout(services: AppServices): Promise<TodayLayout
   const { goals } = (await services.repository.read(setupAnswersRecord)) ?? DEFAULT_ANSWERS;
   const { location } = await services.repository.read(prayerSettingsRecord);
   const { isEnabled: isProtectionEnabled } = await services.repository.read(protectionSettingsRecord);
-  const hasLimits = Object.values(await getLimits(services)).some((limit) => limit.dailyMinutes > 0);
-  const showsScreenTime = goals.includes('screenTime') || hasLimits;
+  const showsScreenTime = goals.includes('screenTime') || (await hasAnyLimit(services));
 
   function chooseHero(): TodayLayout['hero'] {
     if (goals.includes('worship') || location) return 'prayer';

@@ -1,5 +1,4 @@
-import { getLimits } from '@/services/limits/current-limits';
-import { getLimitsStatus, type LimitsProblem } from '@/services/limits/limits-status';
+import { getLimitsStatus, isEnforcementNeeded, type LimitsProblem } from '@/services/limits/limits-status';
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import { getProtectionStatus } from '@/services/protection/protection-status';
 import { setupProgressRecord } from '@/services/setup/setup-records';
@@ -12,7 +11,7 @@ export type TodayNotice =
 const MINOR_PROBLEMS: LimitsProblem[] = ['autostart', 'battery'];
 
 async function findLimitsProblem(services: AppServices): Promise<LimitsProblem | null> {
-  if (Object.values(await getLimits(services)).every((limit) => limit.dailyMinutes === 0)) return null;
+  if (!(await isEnforcementNeeded(services))) return null;
   const status = await getLimitsStatus(services);
   return status === 'active' || status === 'noLimits' ? null : status;
 }
