@@ -52,8 +52,8 @@ export const getQueryCache = defineSingleton((services: AppServices): AppQueryCa
 
   services.lifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground));
   services.repository.subscribe((event) => {
-    if (event.type === 'replaced') void queryClient.invalidateQueries();
     if (event.type === 'changed') void Promise.all([refetchRecord(event.key), refetchDependents(event.name)]);
+    else void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
   });
 
   return {

@@ -18,6 +18,7 @@ import { SURAH_COUNT } from '@/services/quran/verse-reference';
 import { gracesRecord } from '@/services/reminder/reminder-records';
 import { setupAnswersRecord, setupProgressRecord } from '@/services/setup/setup-records';
 import { localDateSchema } from '@/services/storage/records';
+import { unreportedDamageRecord } from '@/services/storage/damage-records';
 import { tasbihDays, tasbihRecord } from '@/services/tasbih/tasbih-records';
 import { practicesRecord, worshipDays } from '@/services/worship/worship-records';
 import type { RecordFamily, RecordType, StoredRecord } from '@/types/storage';
@@ -64,6 +65,7 @@ export const PHONE_RECORDS: StoredRecord[] = [
   autostartVisitedRecord,
   endedPauseRecord,
   gracesRecord,
+  unreportedDamageRecord,
 ];
 
 /** Positions in work on the stored data: never exported, and reset by an import, which replaces that data. */

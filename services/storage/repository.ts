@@ -4,6 +4,7 @@ import { attempt } from 'es-toolkit';
 import type { KeyValueStore, RecordEntries, Repository, RepositoryEvent, StoredRecord } from '@/types/storage';
 import { createEmitter } from '@/utils/emitter';
 
+import { unreportedDamageRecord } from './damage-records';
 import { getSchemaVersion, migrateEntries, MIGRATIONS } from './migrations';
 
 const VERSION_KEY = 'schemaVersion';
@@ -33,6 +34,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
     await store.setEntries([
       [backupKey, text],
       [key, TOMBSTONE],
+      [unreportedDamageRecord.key, JSON.stringify(true)],
     ]);
     emitter.emit({ type: 'damaged', key, backupKey });
   }
