@@ -1,5 +1,6 @@
 import { debounce } from 'es-toolkit';
 
+import { getAdhanPlayback, stopAdhan } from '@/services/adhan/adhan-playback';
 import type { AppServices } from '@/types/app-services';
 import type { MemorizeAttempt, RecitationProgress, TextMode } from '@/types/memorization';
 import type { VerseRange } from '@/types/quran';
@@ -93,6 +94,9 @@ export function createRecitationSession(
       if (isFinal && progress.nextWordIndex === expectedWords.length) stop();
     }
 
+    // The microphone would hear the Adhan and score it.
+    stopAdhan(services);
+    const unsubscribeFromAdhan = getAdhanPlayback(services).subscribe((playback) => playback && interrupt());
     const releaseWakeLock = system.keepScreenAwake();
     const unsubscribe = lifecycle.subscribe((isForeground) => isForeground || interrupt());
     try {
@@ -105,6 +109,7 @@ export function createRecitationSession(
       restartInactivityTimer.cancel();
       level.setValue(0);
       unsubscribe();
+      unsubscribeFromAdhan();
       releaseWakeLock();
     }
   }
