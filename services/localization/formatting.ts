@@ -31,7 +31,8 @@ export function formatTime(epochMs: number, timeZone: string, uses24HourFormat: 
   const format = uses24HourFormat
     ? getDateTimeFormat(['en-GB', { hour: '2-digit', minute: '2-digit', timeZone }])
     : getDateTimeFormat(['en-US', { hour: 'numeric', minute: '2-digit', timeZone }]);
-  return format.format(epochMs);
+  // Hermes on older phones numbers the hours from 1 to 24.
+  return format.format(epochMs).replace(/^24/, '00');
 }
 
 /** Formats whole minutes as `42 min`, `1 h` or `1 h 12 min`. */

@@ -1,4 +1,4 @@
-import { zipObject } from 'es-toolkit';
+import { memoize, zipObject } from 'es-toolkit';
 import { boolean, type InferType, number, object, string } from 'yup';
 
 import { defineRecord } from '@/services/storage/records';
@@ -15,14 +15,15 @@ function fillByPrayer<Value>(value: Value): Record<Prayer, Value> {
   return zipObject(PRAYERS, Array<Value>(PRAYERS.length).fill(value));
 }
 
-function isKnownTimeZone(timeZone: string): boolean {
+/** Memoized, because every read of the record validates it and Hermes scans all zone ids for each format. */
+const isKnownTimeZone = memoize((timeZone: string): boolean => {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
   } catch (error) {
     if (error instanceof RangeError) return false;
     throw error;
   }
-}
+});
 
 const locationSchema = object({
   latitude: number().min(-90).max(90).required(),
