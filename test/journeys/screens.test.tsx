@@ -1,0 +1,119 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { readdirSync } from 'node:fs';
+
+import type { FakePhone } from '@/dev/fakes/fake-phone';
+import { deleteAllData } from '@/services/data/deletion-service';
+import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { setDailyMinutes } from '@/services/limits/limits-service';
+import { enterPin, getPinStatus } from '@/services/pin/pin-service';
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
+import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
+import { setProtectionEnabled } from '@/services/protection/protection-service';
+import { completeSetup, updateSetupProgress } from '@/services/setup/setup-service';
+import { typePin } from '@/test/components/pin/keypad-helpers';
+import { enterWrongPins, setUpLockedPin, TEST_PIN } from '@/test/services/pin/pin-fixtures';
+import { JAKARTA_LOCATION } from '@/test/support/prayer-locations';
+import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { createTestPhone } from '@/test/support/test-phone';
+import { HOUR_MS } from '@/utils/local-date';
+
+const ROUTE_URLS = (readdirSync('app', { recursive: true }) as string[])
+  .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
+  .map((path) => `/${path.replace(/\(tabs\)\/|\/?index\.tsx$|\.tsx$|[[\]+]/g, '')}`);
+const INVALID_PARAMETERS = '?surah=999&ayah=-1&fromAyah=x&toAyah=1e9&period=noon&query=%22*&step=summary';
+
+let phone: FakePhone;
+
+beforeEach(() => {
+  phone = createTestPhone();
+});
+
+async function leaveAndReturn() {
+  act(() => phone.lifecycle.setForeground(false));
+  await flushUpdates();
+  act(() => phone.lifecycle.setForeground(true));
+  await flushUpdates();
+}
+
+describe('a child’s phone', () => {
+  beforeEach(async () => {
+    await setDailyMinutes(phone, { games: 30 });
+    await setProtectionEnabled(phone, true);
+    await updatePrayerSettings(phone, { location: JAKARTA_LOCATION, pauseMinutes: 10 });
+    await setUpLockedPin(phone);
+  });
+
+  test.each(ROUTE_URLS)('a link to %s with invalid parameters opens a page and changes no rule', async (url) => {
+    const policy = phone.screenGuard.getPolicy();
+    await renderApp(url + INVALID_PARAMETERS, phone);
+
+    expect([phone.system.loggedErrors, phone.screenGuard.getPolicy()]).toEqual([[], policy]);
+  });
+
+  test('a PIN prompt that the child left open does not run the child’s action for the parent', async () => {
+    await renderApp('/pin/setup', phone);
+    await typePin('730194');
+    await typePin('730194');
+    await leaveAndReturn();
+    // The parent opens the wizard, which asks for the PIN.
+    act(() => router.push('/setup'));
+    await flushUpdates();
+    await typePin(TEST_PIN);
+
+    expect(await enterPin(phone, '730194')).toBe('wrong');
+  });
+
+  test('a lockout that has ended does not return after a reboot', async () => {
+    await enterWrongPins(phone, 5);
+    phone.clock.advance(HOUR_MS);
+    await renderApp('/', phone);
+    act(() => phone.clock.reboot());
+
+    expect((await getPinStatus(phone)).lockoutRemainingMs).toBe(0);
+  });
+
+  test('Today stops showing a limit whose record was damaged', async () => {
+    await renderApp('/', phone);
+    expect(screen.getByText(/30 min/)).toBeOnTheScreen();
+    phone.storage.setItem('app/limits', '{');
+    await act(() => syncGuardPolicy(phone));
+    await flushUpdates();
+
+    expect(screen.queryByText(/30 min/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('after all data is deleted, while Android still grants the location', () => {
+  const getLocation = async () => (await phone.repository.read(prayerSettingsRecord)).location;
+
+  async function runAction(action: () => Promise<void>) {
+    await act(action);
+    await flushUpdates();
+  }
+
+  beforeEach(async () => {
+    await renderApp('/', phone);
+    await runAction(() => deleteAllData(phone));
+  });
+
+  test('returning to the app stores no location', async () => {
+    await leaveAndReturn();
+
+    expect(await getLocation()).toBeNull();
+  });
+
+  test('the permissions step of the wizard finds the location', async () => {
+    await runAction(() => updateSetupProgress(phone, { step: 'permissions' }));
+
+    expect(await getLocation()).not.toBeNull();
+  });
+
+  test('a user who chooses only screen time gets no Adhan', async () => {
+    await runAction(() => updateSetupProgress(phone, { goals: ['screenTime'], step: 'summary' }));
+    await runAction(() => completeSetup(phone));
+    await leaveAndReturn();
+
+    expect(phone.notifications.listAlarms()).toEqual([]);
+  });
+});
