@@ -1,7 +1,7 @@
 import { array, number, object, type ObjectSchema, string } from 'yup';
 
 import { SURAH_COUNT } from '@/services/quran/verse-reference';
-import { defineRecordFamily } from '@/services/storage/records';
+import { defineRecordFamily, instantSchema } from '@/services/storage/records';
 import type { MemorizeAttempt, SurahProgress } from '@/types/memorization';
 
 export const MAX_STORED_MISTAKE_COUNT = 100;
@@ -11,7 +11,6 @@ const MAX_ID_LENGTH = 64;
 const MAX_LIST_LENGTH = 5000;
 
 const positiveIntegerSchema = number().integer().min(1).required();
-const instantSchema = number().min(0).max(Date.UTC(9999, 0)).required();
 
 const rangeSchema = object({
   surah: positiveIntegerSchema.max(SURAH_COUNT),

@@ -1,6 +1,6 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 
-import { defineRecord, defineRecordFamily } from '@/services/storage/records';
+import { defineRecord, defineRecordFamily, instantSchema } from '@/services/storage/records';
 import type { GuardPermission } from '@/types/guard';
 
 /** From the weakest to the strongest. */
@@ -13,8 +13,6 @@ export const MAXIMUM_BLOCK_EVENTS_PER_DAY = 2000;
 export const MAXIMUM_LOG_ENTRY_COUNT = 500;
 
 const idSchema = string().max(100).required();
-/** At most the largest value that `Date` accepts. */
-const instantSchema = number().min(0).max(8.64e15);
 
 export const protectionSettingsRecord = defineRecord(
   'protectionSettings',
@@ -24,7 +22,7 @@ export const protectionSettingsRecord = defineRecord(
 
 const blockEventSchema = object({
   id: idSchema,
-  at: instantSchema.required(),
+  at: instantSchema,
   packageName: string().max(255).defined(),
 });
 
@@ -37,7 +35,7 @@ export const blockEventsFamily = defineRecordFamily(
 
 const guardLogEntrySchema = object({
   id: idSchema,
-  at: instantSchema.required(),
+  at: instantSchema,
   type: string()
     .oneOf([
       'notRunning',
@@ -50,7 +48,7 @@ const guardLogEntrySchema = object({
     .required(),
   // Each of these is present when the `GuardEvent` of the same `type` has it.
   feature: string().oneOf(['limits', 'protection'] as const),
-  startedAt: instantSchema,
+  startedAt: instantSchema.optional(),
   permission: string().oneOf(PROTECTION_PERMISSIONS),
   shiftMs: number(),
 });

@@ -1,6 +1,6 @@
 import { array, type InferType, number, object } from 'yup';
 
-import { defineRecord } from '@/services/storage/records';
+import { defineRecord, instantSchema } from '@/services/storage/records';
 
 import { isSameVerse, isValidVerse, type VerseReference } from './verse-reference';
 
@@ -12,8 +12,8 @@ const verseSchema = object({ surah: number().required(), ayah: number().required
   (verse) => verse === null || isValidVerse(verse),
 );
 
-const lastReadSchema = verseSchema.shape({ updatedAt: number().required() }).nullable().defined();
-const bookmarkSchema = verseSchema.shape({ createdAt: number().required() });
+const lastReadSchema = verseSchema.shape({ updatedAt: instantSchema }).nullable().defined();
+const bookmarkSchema = verseSchema.shape({ createdAt: instantSchema });
 
 export type LastRead = NonNullable<InferType<typeof lastReadSchema>>;
 export type Bookmark = InferType<typeof bookmarkSchema>;

@@ -1,9 +1,12 @@
 import { parseDate } from '@internationalized/date';
 import { attempt } from 'es-toolkit';
-import { string, type InferType, type Schema } from 'yup';
+import { number, string, type InferType, type Schema } from 'yup';
 
 import type { RecordFamily, StoredRecord } from '@/types/storage';
 import { LOCAL_DATE_PATTERN } from '@/utils/local-date';
+
+/** Epoch milliseconds that can be shown as a date. */
+export const instantSchema = number().min(0).max(Date.UTC(9999, 0)).required();
 
 export const localDateSchema = string()
   .matches(LOCAL_DATE_PATTERN)

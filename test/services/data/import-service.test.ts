@@ -48,6 +48,7 @@ describe.each([
   ['a newer version', changeExport({ version: 2, records: [] }), 'newerVersion'],
   ['a file above 20 MB', EXPORT_TEXT.padEnd(20_000_001), 'tooLarge'],
   ['a verse that does not exist', changeRecords({ lastRead: { surah: 1, ayah: 8, updatedAt: 0 } }), 'invalidRecord'],
+  ['an instant that is no date', changeRecords({ lastRead: { surah: 1, ayah: 1, updatedAt: 1e300 } }), 'invalidRecord'],
   ['an unknown record', changeRecords({ schemaVersion: 9 }), 'invalidRecord'],
   ['a record of one phone', changeRecords({ graces: {} }), 'invalidRecord'],
   ['a date that does not exist', changeRecords({ 'memorizeAttempts/2027-02-31': [] }), 'invalidRecord'],
