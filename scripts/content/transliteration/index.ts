@@ -66,7 +66,7 @@ function getContinuedForm(phonemes: string): string {
     .replace(/^lākinnā$/, 'lākinna');
 }
 
-function transliterate(text: string, endsInPause: boolean): string {
+function transliterateWords(text: string, endsInPause: boolean): string {
   const words = [...text.matchAll(WORD_AND_SEPARATOR)].map(([, word = '', separator = '']) => ({
     pronunciation: pronounceWord(word),
     separator: convertSeparator(separator),
@@ -89,7 +89,7 @@ function transliterate(text: string, endsInPause: boolean): string {
 
 /** Transliterates a vocalized imla'i word as it stands alone, with its case ending: "ar-raḥmāni", "wa(i)ttaqū". */
 export function transliterateWord(text: string): string {
-  return transliterate(text, false);
+  return transliterateWords(text, false);
 }
 
 /**
@@ -98,7 +98,7 @@ export function transliterateWord(text: string): string {
  */
 export function transliterateText(text: string): string {
   // In 25:69, Hafs lengthens the pronoun although it follows a long vowel.
-  return transliterate(text, true)
+  return transliterateWords(text, true)
     .replace(/\([iu]\)/g, '')
     .replace('fīhi muhānā', 'fīhī muhānā');
 }
