@@ -20,7 +20,7 @@ export const account = {
     incomplete: 'Enter all 6 digits',
     confirm: 'Confirm',
     resend: 'Send a new code',
-    resendIn: 'New code in {{seconds}} s',
+    resendIn: 'Resend in {{seconds}} s',
     resent: 'A new code is on its way. The old one no longer works.',
   },
   signedIn: 'Signed in',
@@ -28,7 +28,7 @@ export const account = {
     title: 'With your account',
     pin: 'Reset a forgotten PIN',
     pinBody: 'Link this address as the recovery email in Protection first.',
-    notice: 'Know about new sign-ins',
+    notice: 'Hear about new sign-ins',
     noticeBody: 'Jeda tells you when another phone signs in.',
   },
   signOut: {

@@ -20,7 +20,7 @@ export const assistant = {
   offline: 'You are offline. Verse search still works.',
   searchVerses: 'Search verses',
   unavailable: 'Assistant needs internet; try verse search',
-  rateLimited: 'The assistant has had many questions. Please ask again later.',
+  rateLimited: 'The assistant is busy right now. Please ask again later.',
   noPassages: {
     title: 'No verse or hadith matches this question',
     body: 'Try other words, or name one topic, such as patience or charity.',

@@ -66,8 +66,11 @@ export const common = {
     accessibility: { title: 'Accessibility', reason: 'Lets Jeda check images on the screen. No text is read.' },
     deviceAdmin: { title: 'Device admin', reason: 'Adds a step before Jeda can be uninstalled.' },
     battery: { title: 'Run in the background', reason: 'Stops the battery saver from switching Jeda off.' },
-    notifications: { title: 'Notifications', reason: 'For the Adhan, and a notice 5 minutes before a limit.' },
-    exactAlarms: { title: 'Alarms and reminders', reason: 'Lets the Adhan sound on the exact minute.' },
+    notifications: {
+      title: 'Notifications',
+      reason: 'Lets Jeda sound the Adhan and tell you 5 minutes before a limit.',
+    },
+    exactAlarms: { title: 'Alarms and reminders', reason: 'Lets the Adhan sound on time.' },
     location: { title: 'Location', reason: 'For prayer times and the Qibla. It stays on this phone.' },
     microphone: { title: 'Microphone', reason: 'To listen to your recitation. The sound is never saved or sent.' },
   },

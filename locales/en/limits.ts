@@ -28,7 +28,7 @@ export const limits = {
     overlay: { title: 'The reminder cannot appear yet', description: 'Allow Jeda to display over other apps.' },
     notRunning: { title: 'Limits are not running', description: 'The phone stopped Jeda in the background.' },
     backgroundActivityStart: {
-      title: 'This phone holds the reminder back',
+      title: 'This phone blocks the reminder',
       description: 'Under other permissions, allow Jeda to open windows while it runs in the background.',
     },
     autostart: {

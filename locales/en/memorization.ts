@@ -9,7 +9,7 @@ export const memorization = {
   hero: {
     first: { label: 'Start here', body: 'Recite, and watch each word light up.', action: 'Start' },
     next: { label: 'Up next', body: 'Well done. Ready for new verses?', action: 'Start' },
-    again: { label: 'Keep going', body: 'A little practice every day makes it stay.', action: 'Practise' },
+    again: { label: 'Keep going', body: 'A little practice every day makes it stick.', action: 'Practise' },
     review: { label: 'Time to review', body: 'Can you still recite it by heart?', action: 'Review' },
   },
   steps: {
@@ -88,7 +88,7 @@ export const memorization = {
   model: {
     name: 'Listening pack',
     consentTitle: 'Download the listening pack?',
-    consentBody: 'Jeda needs it once to check your recitation. After that, it works without internet.',
+    consentBody: 'Download it once, and Jeda can check your recitation without internet.',
     downloadSize: '{{size}} download',
     downloadHint: 'Wi-Fi is best.',
     storageSize: '{{size}} on this phone',

@@ -10,7 +10,7 @@ export const pin = {
   errors: {
     format: 'A PIN has exactly 6 digits.',
     repeated: 'The same digit six times is too easy to guess.',
-    ascending: 'Digits in a row are too easy to guess.',
+    ascending: 'Digits in order are too easy to guess.',
     mismatch: 'That is not the same PIN. Try again, or start over.',
     wrong_one: 'Wrong PIN. One more try before a 5-minute wait.',
     wrong_other: 'Wrong PIN. {{count}} tries left.',
@@ -29,7 +29,7 @@ export const pin = {
   recovery: {
     title: 'Recovery email',
     notLinked: 'Not linked, so a forgotten PIN cannot be reset',
-    offerTitle: 'Your PIN is set. What if you forget it?',
+    offerTitle: 'Your PIN is set.\nWhat if you forget it?',
     offerDescription:
       'Link your email, and Jeda can send you a code to reset the PIN. Without it, the only way out is to clear Jeda’s data.',
     linkedTitle: 'Your email is linked',
@@ -38,13 +38,13 @@ export const pin = {
     warningDetail: 'Whoever can read the code can reset the PIN.',
     link: 'Link {{email}}',
     signIn: 'Sign in and link',
-    otherEmail: 'Use another email',
+    otherEmail: 'Use a different email',
     unlink: 'Unlink',
     skip: 'Not now',
   },
   forgot: {
     action: 'Forgot PIN',
-    sendCode: 'Send the code',
+    sendCode: 'Send code',
     signIn: 'Sign in',
     available: {
       title: 'Reset by email',
@@ -56,11 +56,11 @@ export const pin = {
     },
     otherAccount: {
       title: 'This account cannot reset the PIN',
-      description: 'Only {{email}}, which was linked while the PIN was known, can reset it.',
+      description: 'Only its recovery email, {{email}}, can reset it.',
     },
     unlinked: {
       title: 'No email is linked',
-      description: 'No account was linked while the PIN was known, so it cannot be reset.',
+      description: 'This PIN has no recovery email, so it cannot be reset.',
     },
     clearData: {
       title: 'The only way out is to clear Jeda’s data',

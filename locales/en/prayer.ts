@@ -44,7 +44,7 @@ export const prayer = {
     locating: 'Finding your location…',
     alternative: 'You can also search for your city.',
     failures: {
-      denied: 'Jeda may not use your location',
+      denied: 'Jeda needs location permission',
       disabled: 'Location is turned off on this phone',
       timeout: 'Your location could not be found',
     },
@@ -53,7 +53,7 @@ export const prayer = {
     noCityDescription: 'Check the spelling, try a larger town nearby, or enter your coordinates.',
     enterCoordinates: 'Enter coordinates',
     enterCoordinatesDescription: 'For a place that is not in the list',
-    coordinatesHelp: 'Press and hold your place in a map app to copy them.',
+    coordinatesHelp: 'In a map app, press and hold a place to copy its coordinates.',
     latitude: {
       label: 'Latitude',
       hint: 'South is negative, such as -6.17',
@@ -147,7 +147,7 @@ export const prayer = {
     sources: { tone: 'Notification tone', recording: 'Adhan recording', file: 'Your own file' },
     toneDescription: 'The phone’s usual short sound',
     recordingDescription: 'By Adam-synagda · 2:34',
-    recordingFajrDescription: 'Without the extra phrase of Fajr',
+    recordingFajrDescription: 'Without the phrase added at Fajr',
     tapToDownload: 'Tap to download it once',
     offline: 'Audio needs internet',
     downloading: 'Downloading the recording',
@@ -161,8 +161,8 @@ export const prayer = {
   },
   pause: {
     title: 'Prayer pause',
-    description: 'Pauses limited apps at each prayer time',
-    help: 'From each prayer time, social media, messaging and games wait until you have prayed or the pause ends.',
+    description: 'Pauses apps at prayer time',
+    help: 'At each prayer time, social media, messaging and games are paused until you have prayed or the time is up.',
     needsLocation: 'Set your location to start it',
     verseReference: 'Ta-Ha 20:14',
     verseTranslation: 'And establish prayer for My remembrance.',

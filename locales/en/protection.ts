@@ -19,7 +19,7 @@ export const protection = {
     title: 'Sensitivity',
     low: { title: 'Low', description: 'Only clearly explicit images' },
     medium: { title: 'Medium', description: 'A balance for most families' },
-    high: { title: 'High', description: 'Revealing images too, with more mistakes' },
+    high: { title: 'High', description: 'Also hides revealing images, but makes more mistakes' },
   },
   forParents: 'For parents',
   uninstallGuard: {
@@ -27,13 +27,13 @@ export const protection = {
     description: 'Slows removal of Jeda, but cannot prevent it',
   },
   limitations:
-    'Jeda cannot see private browser tabs or apps that forbid screenshots, and does not recognise violence. An image may show for about a second, a small one for longer, and an ordinary picture is sometimes hidden by mistake.',
+    'Jeda cannot see private browser tabs or apps that forbid screenshots, and does not recognize violence. An image may show for about a second, a small one for longer, and an ordinary picture is sometimes hidden by mistake.',
   setup: {
     title: 'Protection',
     disclosure: {
       title: 'Before you turn it on',
       description:
-        'Jeda uses Android’s accessibility service to take a picture of the screen every second, also while Jeda is closed, to find and hide explicit images.',
+        'Jeda uses Android’s accessibility service to take a picture of the screen every second, even while Jeda is closed, to find and hide explicit images.',
       memory: { title: 'Checked in memory', description: 'Each picture is checked on this phone, then discarded.' },
       text: { title: 'No text is read', description: 'Jeda does not read messages, passwords or what you type.' },
       storage: {
@@ -66,7 +66,8 @@ export const protection = {
     summary: 'Interruptions, clock changes and PIN lockouts',
     empty: {
       title: 'Nothing to report',
-      description: 'If protection or limits stop, the clock is changed or the PIN is guessed at, you will see it here.',
+      description:
+        'If protection or limits stop, the clock is changed or someone tries to guess the PIN, you will see it here.',
     },
     notRunning: { limits: 'Limits were not running', protection: 'Protection was not running' },
     since: 'From {{date}}, {{time}}',

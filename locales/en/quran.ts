@@ -31,7 +31,7 @@ export const quran = {
   },
   reader: {
     position: 'Juz {{juz}} · Page {{page}}',
-    sajda: 'Sajda verse',
+    sajda: 'Sajdah verse',
     previous: 'Previous surah',
     next: 'Next surah',
     notFound: 'There is no verse with that number',

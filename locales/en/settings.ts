@@ -17,7 +17,7 @@ export const settings = {
   },
   import: {
     title: 'Import data',
-    description: 'Restore an export, also from another phone',
+    description: 'Restore an export from any phone',
     question: 'Import this file?',
     exportedOn: 'Exported on {{date}}. It holds your settings and:',
     counts: {
@@ -74,7 +74,7 @@ export const settings = {
       },
       screen: {
         title: 'The screen',
-        body: 'While protection is on, the screen is checked in memory once a second and then discarded. Only the time and the app of a block are noted.',
+        body: 'While protection is on, the screen is checked in memory once a second and then discarded. When something is hidden, only the time and the app are noted.',
       },
       voice: {
         title: 'Your voice',
@@ -82,7 +82,7 @@ export const settings = {
       },
       location: {
         title: 'Location',
-        body: 'Android finds your position, following the phone’s location settings. Jeda calculates prayer times and the Qibla here, and sends it to no one.',
+        body: 'Android finds your position, following the phone’s location settings. Jeda calculates prayer times and the Qibla here, and sends your position to no one.',
       },
       suggestion: {
         title: 'During setup',
@@ -118,7 +118,7 @@ export const settings = {
       },
       deletion: {
         title: 'Deleting',
-        body: 'Delete all data clears this phone. To remove your email address from the server too, first delete your account under Account.',
+        body: '“Delete all data” clears this phone. To remove your email address from the server too, first delete your account under Account.',
       },
     },
   },

@@ -11,7 +11,7 @@ export const setup = {
     title: 'How can Jeda help?',
     description: 'Choose one or more.',
     screenTime: { title: 'Less screen time', description: 'Daily limits, with a pause for dhikr' },
-    protection: { title: 'A safer screen', description: 'Covers adult images as they appear' },
+    protection: { title: 'A safer screen', description: 'Hides explicit images as they appear' },
     worship: { title: 'Steady worship', description: 'Prayer times, the Qur’an and dhikr' },
   },
   audience: {
@@ -20,8 +20,7 @@ export const setup = {
     self: { title: 'Me', description: 'I am setting my own limits' },
     child: { title: 'My child', description: 'I keep the settings behind a PIN' },
     shared: { title: 'The whole family', description: 'Adults and children share it' },
-    sharingNotice:
-      'When you are online, these answers alone go to Jeda’s server and its AI provider to suggest limits.',
+    sharingNotice: 'When you are online, only these answers go to Jeda’s server and its AI provider to suggest limits.',
   },
   permissions: {
     title: 'Only what Jeda needs',
@@ -37,13 +36,13 @@ export const setup = {
   },
   limits: {
     title: 'Your daily limits',
-    description: 'When the time is up, Jeda invites you to nine dhikr.',
+    description: 'When time is up, Jeda invites you to say a dhikr nine times.',
     waiting: 'Finding limits that suit you…',
     modelTitle: 'Suggested by AI',
     defaultTitle: 'A gentle start',
     defaultReason: 'No personal suggestion is available right now, so Jeda offers its usual limits.',
     apply: 'Use {{durations}}',
-    reviewApps: 'Review app categories',
+    reviewApps: 'Assign apps',
   },
   protection: {
     title: 'Keep this phone safe',

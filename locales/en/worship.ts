@@ -7,7 +7,7 @@ export const worship = {
   excused: {
     label: 'Excused',
     mark: 'Mark as excused',
-    hint: 'For menstruation, childbirth or another excuse',
+    hint: 'For menstruation, after childbirth or another valid reason',
     note: 'This day is excused, so nothing counts as missed. You can still tick what you do.',
   },
   practices: {

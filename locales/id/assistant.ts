@@ -20,7 +20,7 @@ export const assistant: Translation<typeof source> = {
   pending: 'Membaca ayat dan hadis…',
   notFatwa: 'Jawaban AI, bukan fatwa',
   openCitation: 'Sumber {{number}}: {{title}}. {{translation}}',
-  offline: 'Anda sedang offline. Pencarian ayat tetap bisa dipakai.',
+  offline: 'Sedang offline. Anda tetap bisa mencari ayat.',
   searchVerses: 'Cari ayat',
   unavailable: 'Asisten perlu internet; coba pencarian ayat',
   rateLimited: 'Asisten sedang menerima banyak pertanyaan. Silakan tanya lagi nanti.',
@@ -34,7 +34,7 @@ export const assistant: Translation<typeof source> = {
   },
   scholarRequired: {
     title: 'Silakan tanyakan kepada ulama',
-    body: 'Pertanyaan ini memerlukan ketetapan hukum, yang hanya bisa diberikan oleh ahlinya.',
+    body: 'Pertanyaan ini memerlukan fatwa, yang hanya bisa diberikan oleh ahlinya.',
   },
   notice: {
     title: 'Sebelum mulai bertanya',

@@ -2,10 +2,10 @@ import type { audio as source } from '@/locales/en/audio';
 import type { Translation } from '@/locales/translation';
 
 export const audio: Translation<typeof source> = {
-  needsInternet: 'Audio memerlukan internet',
+  needsInternet: 'Audio perlu internet',
   playbackFailed: 'Ayat ini gagal diputar',
   wordUnavailable: 'Audio kata ini sedang tidak tersedia',
-  player: 'Pemutar murottal',
+  player: 'Pemutar murotal',
   play: 'Putar',
   pause: 'Jeda',
   stop: 'Tutup pemutar',
@@ -19,7 +19,7 @@ export const audio: Translation<typeof source> = {
     alafasy: 'Kuwait · merdu',
     husary: 'Mesir · tartil dan jelas',
     husaryMuallim: 'Mesir · pelan, untuk belajar',
-    abdulBasit: 'Mesir · murottal klasik',
+    abdulBasit: 'Mesir · murotal klasik',
     sudais: 'Makkah · agak cepat',
   },
   repeat: {
@@ -28,7 +28,7 @@ export const audio: Translation<typeof source> = {
     to: 'Sampai ayat',
     eachVerse: 'Tiap ayat',
     wholeRange: 'Seluruhnya',
-    verseProgress: 'Ulangan {{progress}}',
+    verseProgress: 'Bacaan {{progress}}',
     rangeProgress: 'Putaran {{progress}}',
   },
   download: {
@@ -41,7 +41,7 @@ export const audio: Translation<typeof source> = {
     running: 'Mengunduh · {{percent}}%',
     complete: 'Terunduh · {{size}}',
     partial: '{{percent}}% terunduh · {{size}}',
-    failed: 'Unduhan gagal. Audio memerlukan internet.',
+    failed: 'Unduhan gagal. Audio perlu internet.',
     diskFull: 'Penyimpanan penuh. Kosongkan sebagian, lalu coba lagi.',
     unfinished: 'Unduhan belum selesai.',
     deleteTitle: 'Hapus audio {{surah}}?',
@@ -49,7 +49,7 @@ export const audio: Translation<typeof source> = {
   },
   downloads: {
     title: 'Unduhan audio',
-    space: 'Dipakai audio\nSisa ruang {{free}}',
+    space: 'Terpakai untuk audio\nSisa ruang {{free}}',
     all: 'Semua surah',
     stored: 'Di ponsel ini',
     deleteAll: 'Hapus semua',

@@ -31,7 +31,7 @@ export const hadith: Translation<typeof source> = {
   notFound: { title: 'Hadis ini belum ada di Jeda', action: 'Lihat koleksi' },
   translationNotice: 'Terjemahan ditulis oleh model AI dan belum ditinjau oleh ulama.',
   translation: 'Terjemahan',
-  transliteration: 'Transliterasi',
+  transliteration: 'Teks Latin',
   narrator: 'Perawi',
   source: 'Sumber',
   citation: 'Dari {{narrator}}. HR. {{source}}. {{collection}}, no. {{number}}.',

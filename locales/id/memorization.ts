@@ -61,7 +61,7 @@ export const memorization: Translation<typeof source> = {
     finish: 'Selesai',
     starting: 'Bersiap…',
     recording: 'Menyimak…',
-    disclaimer: 'Memeriksa kata, bukan tajwid. Bisa salah dengar.',
+    disclaimer: 'Jeda menilai kata, bukan tajwid, dan bisa keliru.',
     hiddenWord: 'Kata tertutup',
   },
   result: {

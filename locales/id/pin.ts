@@ -7,7 +7,7 @@ export const pin: Translation<typeof source> = {
   digitsEntered: '{{digitCount}} dari {{length}} angka terisi',
   startOver: 'Ulangi dari awal',
   enter: { title: 'Masukkan PIN', description: 'Perubahan ini dikunci dengan PIN.' },
-  lockout: { title: 'Terlalu sering salah', description: 'Anda bisa mencoba lagi dalam' },
+  lockout: { title: 'Terlalu banyak percobaan', description: 'Anda bisa mencoba lagi dalam' },
   choose: { title: 'Buat PIN baru', description: 'Enam angka yang sulit ditebak keluarga. Hindari tanggal lahir.' },
   confirm: { title: 'Masukkan sekali lagi', description: 'Ketik enam angka yang sama untuk memastikan tidak keliru.' },
   errors: {
@@ -31,7 +31,7 @@ export const pin: Translation<typeof source> = {
   recovery: {
     title: 'Email pemulihan',
     notLinked: 'Belum ditautkan, jadi PIN tidak bisa dipulihkan jika lupa',
-    offerTitle: 'PIN sudah aktif. Bagaimana jika lupa?',
+    offerTitle: 'PIN sudah aktif.\nBagaimana jika lupa?',
     offerDescription:
       'Tautkan email agar Jeda bisa mengirim kode untuk mengatur ulang PIN. Tanpa itu, satu-satunya jalan adalah menghapus data Jeda.',
     linkedTitle: 'Email sudah ditautkan',
@@ -40,7 +40,7 @@ export const pin: Translation<typeof source> = {
     warningDetail: 'Siapa pun yang membaca kodenya bisa mengatur ulang PIN.',
     link: 'Tautkan {{email}}',
     signIn: 'Masuk dan tautkan',
-    otherEmail: 'Pakai email lain',
+    otherEmail: 'Gunakan email lain',
     unlink: 'Lepas tautan',
     skip: 'Nanti saja',
   },
@@ -58,17 +58,17 @@ export const pin: Translation<typeof source> = {
     },
     otherAccount: {
       title: 'Akun ini tidak bisa mengatur ulang PIN',
-      description: 'Hanya {{email}}, yang ditautkan saat PIN masih diingat, yang bisa mengatur ulangnya.',
+      description: 'PIN hanya bisa diatur ulang lewat email pemulihannya, {{email}}.',
     },
     unlinked: {
       title: 'Tidak ada email yang ditautkan',
-      description: 'Tidak ada akun yang ditautkan saat PIN masih diingat, jadi PIN tidak bisa diatur ulang.',
+      description: 'PIN ini tidak punya email pemulihan, jadi tidak bisa diatur ulang.',
     },
     clearData: {
       title: 'Satu-satunya jalan adalah menghapus data Jeda',
       withoutAccess: 'Tanpa email itu, satu-satunya jalan adalah menghapus data Jeda',
       description:
-        'PIN akan terhapus bersama semua batas waktu, markah, dan catatan. Lakukan dari halaman Jeda di Setelan ponsel.',
+        'PIN akan terhapus bersama semua batas waktu, ayat tersimpan, dan catatan. Lakukan dari halaman Jeda di Setelan ponsel.',
     },
   },
 };

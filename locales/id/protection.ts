@@ -6,7 +6,7 @@ export const protection: Translation<typeof source> = {
   blockedToday: 'diblokir hari ini',
   states: {
     on: { title: 'Perlindungan aktif', description: 'Tidak ada yang disimpan atau dikirim.' },
-    off: { title: 'Perlindungan mati', description: 'Aktifkan untuk menutup gambar dewasa.' },
+    off: { title: 'Perlindungan nonaktif', description: 'Aktifkan untuk menutupi gambar dewasa.' },
     waiting: { title: 'Menunggu pemeriksaan layar', description: 'Dimulai dalam beberapa detik.' },
     paused: { title: 'Perlu perhatian Anda', description: 'Gambar sedang tidak diperiksa.' },
     unsupported: { title: 'Perlindungan tidak tersedia', description: 'Perlu Android 11 atau yang lebih baru.' },
@@ -22,12 +22,12 @@ export const protection: Translation<typeof source> = {
     title: 'Kepekaan',
     low: { title: 'Rendah', description: 'Hanya gambar yang jelas vulgar' },
     medium: { title: 'Sedang', description: 'Seimbang untuk kebanyakan keluarga' },
-    high: { title: 'Tinggi', description: 'Termasuk pakaian terbuka, lebih sering keliru' },
+    high: { title: 'Tinggi', description: 'Termasuk pakaian terbuka, tetapi lebih sering salah blokir' },
   },
   forParents: 'Untuk orang tua',
   uninstallGuard: {
     title: 'Pengaman hapus aplikasi',
-    description: 'Memperlambat penghapusan Jeda, tetapi tidak bisa mencegahnya',
+    description: 'Mempersulit penghapusan Jeda, tetapi tidak mencegahnya',
   },
   limitations:
     'Jeda tidak bisa melihat tab samaran atau aplikasi yang melarang tangkapan layar, dan tidak mengenali kekerasan. Gambar bisa tampak sekitar satu detik, gambar kecil lebih lama, dan gambar biasa kadang ikut tertutup.',
@@ -36,12 +36,12 @@ export const protection: Translation<typeof source> = {
     disclosure: {
       title: 'Sebelum mengaktifkan',
       description:
-        'Jeda memakai layanan aksesibilitas Android untuk mengambil gambar layar setiap detik, juga saat Jeda ditutup, guna menemukan dan menutup gambar dewasa.',
+        'Jeda memakai layanan aksesibilitas Android untuk mengambil gambar layar setiap detik, juga saat Jeda ditutup, guna menemukan dan menutupi gambar dewasa.',
       memory: { title: 'Diperiksa di memori', description: 'Setiap gambar diperiksa di ponsel ini, lalu dibuang.' },
       text: { title: 'Tidak ada teks yang dibaca', description: 'Jeda tidak membaca pesan, sandi, atau ketikan Anda.' },
       storage: {
         title: 'Tidak disimpan, tidak dikirim',
-        description: 'Saat ada yang ditutup, hanya waktu dan aplikasinya yang dicatat di ponsel ini.',
+        description: 'Saat ada yang ditutupi, hanya waktu dan aplikasinya yang dicatat di ponsel ini.',
       },
       agree: 'Setuju dan lanjutkan',
       decline: 'Nanti saja',
@@ -57,9 +57,9 @@ export const protection: Translation<typeof source> = {
     },
   },
   block: {
-    label: 'Konten ditutup',
+    label: 'Konten disembunyikan',
     title: 'Mari jaga pandangan',
-    transliteration: 'A‘ūżu billāhi minasy-syaiṭānir-rajīm',
+    transliteration: 'A‘ūdhu billāhi minash-shayṭānir-rajīm',
     meaning: 'Aku berlindung kepada Allah dari setan yang terkutuk',
     note: 'Konten ini mungkin tidak pantas. Tidak ada gambar yang disimpan atau dikirim.',
     failed: 'Belum berhasil. Coba lagi, atau kembali ke layar utama.',

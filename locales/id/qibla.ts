@@ -15,7 +15,7 @@ export const qibla: Translation<typeof source> = {
   },
   noCompass: {
     title: 'Kompas tidak tersedia di perangkat ini',
-    description: 'Arahkan bagian atas ponsel ke utara, maka panah menunjuk ke kiblat.',
+    description: 'Arahkan bagian atas ponsel ke utara. Panah akan menunjuk ke kiblat.',
   },
   nearKaaba: {
     title: 'Anda berada dekat Ka‘bah',

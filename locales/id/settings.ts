@@ -20,7 +20,7 @@ export const settings: Translation<typeof source> = {
   },
   import: {
     title: 'Impor data',
-    description: 'Pulihkan ekspor, juga dari ponsel lain',
+    description: 'Pulihkan data dari berkas ekspor',
     question: 'Impor berkas ini?',
     exportedOn: 'Diekspor pada {{date}}. Berisi pengaturan Anda serta:',
     counts: {
@@ -28,10 +28,10 @@ export const settings: Translation<typeof source> = {
       worshipDays: 'Hari ibadah',
       activityDays: 'Hari aktivitas',
       practices: 'Amalan',
-      bookmarks: 'Penanda ayat',
+      bookmarks: 'Ayat tersimpan',
       recitations: 'Setoran hafalan',
     },
-    warning: 'Riwayat dan pengaturan Anda akan diganti. PIN dan unduhan tetap.',
+    warning: 'Riwayat dan pengaturan Anda akan diganti. PIN dan unduhan tidak berubah.',
     action: 'Impor',
     done: 'Data Anda sudah diimpor.',
     failed: 'Impor tidak selesai. Pastikan ruang penyimpanan cukup, lalu coba lagi.',
@@ -59,7 +59,7 @@ export const settings: Translation<typeof source> = {
   privacy: {
     title: 'Privasi',
     heading: 'Data Anda tetap milik Anda',
-    summary: 'Jeda tanpa iklan dan tanpa pelacak. Halaman ini merinci semua yang keluar dari ponsel Anda, dan kapan.',
+    summary: 'Jeda bebas iklan dan pelacak. Berikut semua data yang keluar dari ponsel Anda, dan kapan dikirimnya.',
     sections: {
       phone: 'Tetap di ponsel ini',
       server: 'Dikirim ke server Jeda',
@@ -69,7 +69,7 @@ export const settings: Translation<typeof source> = {
     topics: {
       records: {
         title: 'Riwayat, pengaturan, dan PIN',
-        body: 'Ibadah, bacaan, pencarian, dan PIN Anda tidak dikirim ke mana pun, dan tidak ikut dalam cadangan awan Android.',
+        body: 'Ibadah, bacaan, pencarian, dan PIN Anda tidak dikirim ke mana pun, dan tidak ikut dalam cadangan cloud Android.',
       },
       usage: {
         title: 'Aplikasi dan waktu layar',
@@ -89,7 +89,7 @@ export const settings: Translation<typeof source> = {
       },
       suggestion: {
         title: 'Saat penyiapan',
-        body: 'Jika Anda memilih mengurangi waktu layar dan sedang daring: bahasa, tujuan, dan untuk siapa ponsel ini. Server meneruskannya ke penyedia AI untuk menyarankan batas.',
+        body: 'Jika Anda memilih mengurangi waktu layar dan sedang online: bahasa, tujuan, dan untuk siapa ponsel ini. Server meneruskannya ke penyedia AI untuk menyarankan batas.',
       },
       assistant: {
         title: 'Saat bertanya kepada asisten',
@@ -101,7 +101,7 @@ export const settings: Translation<typeof source> = {
       },
       signedIn: {
         title: 'Selama Anda masuk',
-        body: 'Setiap kali dibuka, Jeda menyebut akun Anda untuk menanyakan apakah ada ponsel lain yang masuk. Permintaan keluar dan hapus akun juga dikirim.',
+        body: 'Setiap kali dibuka, Jeda mengirim identitas akun Anda untuk memeriksa apakah ada ponsel lain yang masuk. Permintaan keluar dan hapus akun juga dikirim.',
       },
       audio: {
         title: 'Saat memutar atau mengunduh audio',
@@ -121,7 +121,7 @@ export const settings: Translation<typeof source> = {
       },
       deletion: {
         title: 'Menghapus',
-        body: 'Hapus semua data membersihkan ponsel ini. Agar alamat email Anda juga terhapus dari server, hapus dulu akun Anda di menu Akun.',
+        body: '“Hapus semua data” membersihkan ponsel ini. Agar alamat email Anda juga terhapus dari server, hapus dulu akun Anda di menu Akun.',
       },
     },
   },
@@ -131,7 +131,7 @@ export const settings: Translation<typeof source> = {
     nativeLibraries: 'Pustaka Android',
     packages: 'Paket sumber terbuka',
     withoutText: 'Paket ini diterbitkan dengan lisensi {{license}}.',
-    linkFailed: 'Tidak ada peramban yang bisa membuka tautan itu.',
+    linkFailed: 'Tidak ada browser yang bisa membuka tautan itu.',
     credits: {
       quranText: { title: 'Teks Al-Qur’an', description: 'Tanzil Project, tanzil.net. CC BY 3.0' },
       translations: {

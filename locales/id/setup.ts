@@ -14,7 +14,7 @@ export const setup: Translation<typeof source> = {
     title: 'Apa tujuan Anda?',
     description: 'Pilih satu atau lebih.',
     screenTime: { title: 'Kurangi waktu layar', description: 'Batas harian, dengan jeda zikir' },
-    protection: { title: 'Layar lebih aman', description: 'Menutup gambar dewasa' },
+    protection: { title: 'Layar lebih aman', description: 'Menutupi gambar dewasa' },
     worship: { title: 'Ibadah lebih istikamah', description: 'Jadwal salat, Al-Qur’an, zikir' },
   },
   audience: {
@@ -23,7 +23,7 @@ export const setup: Translation<typeof source> = {
     self: { title: 'Saya sendiri', description: 'Saya mengatur batas sendiri' },
     child: { title: 'Anak saya', description: 'Pengaturan dikunci dengan PIN' },
     shared: { title: 'Sekeluarga', description: 'Dipakai orang tua dan anak' },
-    sharingNotice: 'Saat daring, hanya jawaban ini yang dikirim ke server Jeda dan penyedia AI-nya untuk saran batas.',
+    sharingNotice: 'Saat online, hanya jawaban ini yang dikirim ke server Jeda dan penyedia AI-nya untuk saran batas.',
   },
   permissions: {
     title: 'Izin seperlunya',
@@ -45,7 +45,7 @@ export const setup: Translation<typeof source> = {
     defaultTitle: 'Awal yang ringan',
     defaultReason: 'Saran pribadi belum tersedia, jadi Jeda menawarkan batas yang umum.',
     apply: 'Pakai {{durations}}',
-    reviewApps: 'Tinjau kategori aplikasi',
+    reviewApps: 'Kelompokkan aplikasi',
   },
   protection: {
     title: 'Amankan ponsel ini',

@@ -8,7 +8,7 @@ export const tasbih: Translation<typeof source> = {
   round: 'Putaran {{roundNumber}}',
   roundComplete: 'Putaran {{roundNumber}} selesai',
   dayTotal: 'Total hari ini: {{total}}',
-  reset: 'Ulangi',
+  reset: 'Reset',
   wasReset: 'Hitungan {{total}} dikembalikan ke 0',
   changePhrase: '{{phrase}}. Ganti zikir',
   choosePhrase: 'Pilih zikir',

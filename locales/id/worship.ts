@@ -11,7 +11,7 @@ export const worship: Translation<typeof source> = {
     label: 'Berhalangan',
     mark: 'Tandai berhalangan',
     hint: 'Untuk haid, nifas, atau uzur lainnya',
-    note: 'Anda berhalangan, jadi tidak ada yang dihitung terlewat. Yang dikerjakan tetap bisa dicentang.',
+    note: 'Anda berhalangan, jadi tidak ada yang dianggap terlewat. Yang dikerjakan tetap bisa dicentang.',
   },
   practices: {
     title: 'Amalan saya',

@@ -50,7 +50,7 @@ test('a forgotten PIN is reset with a code from the real server', async ({ page 
 
   await page.getByRole('switch', { name: 'Block explicit images' }).click();
   await pressButton(page, 'Forgot PIN');
-  await pressButton(page, 'Send the code');
+  await pressButton(page, 'Send code');
   await choosePin(page, '730194');
   await page.getByLabel('6-digit code').fill(await readMailedCode(page, email));
 

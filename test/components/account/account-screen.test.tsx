@@ -79,7 +79,7 @@ describe('sign-in', () => {
 
   test('a new code can be requested after 30 s', async () => {
     const phone = await submitEmail();
-    expect(screen.getByText('New code in 30 s')).toBeOnTheScreen();
+    expect(screen.getByText('Resend in 30 s')).toBeOnTheScreen();
     act(() => phone.clock.advance(30_000));
     await flushUpdates(1000);
     await pressButton('Send a new code');

@@ -34,7 +34,7 @@ describe('setting a PIN', () => {
   test('an easy PIN is refused with its reason', async () => {
     await typePin('123456');
 
-    expect(screen.getByText('Digits in a row are too easy to guess.')).toBeOnTheScreen();
+    expect(screen.getByText('Digits in order are too easy to guess.')).toBeOnTheScreen();
   });
 
   test('another PIN at the confirmation saves nothing', async () => {
@@ -126,7 +126,7 @@ describe('the prompt', () => {
     phone.network.setOnline(false);
     await openPrompt();
     await pressButton('Forgot PIN');
-    await pressButton('Send the code');
+    await pressButton('Send code');
 
     expect(screen.getByText(getTranslator('en')('account.errors.unreachable'))).toBeOnTheScreen();
   });

@@ -38,7 +38,7 @@ test('a refused permission offers the settings and the search', async () => {
   const phone = await openLocationPage();
   phone.permissions.setRefusingRequests(true);
   await pressButton(/Use my location/);
-  await pressButton(/Jeda may not use your location/);
+  await pressButton(/Jeda needs location permission/);
   expect(phone.permissions.openedSettings).toEqual(['location']);
 });
 

@@ -58,7 +58,7 @@ test('shows the chosen translation, whatever the app’s language', async () => 
 
 test('marks a sajda verse', async () => {
   await renderApp('/reader?surah=96&ayah=19');
-  expect(getVerse('96:19').getByText('Sajda verse')).toBeOnTheScreen();
+  expect(getVerse('96:19').getByText('Sajdah verse')).toBeOnTheScreen();
 });
 
 test('the next surah replaces the current one', async () => {
