@@ -15,7 +15,12 @@ const sharedOptions = {
   roots: ['<rootDir>/test'],
   testPathIgnorePatterns: ['<rootDir>/test/android/', '<rootDir>/test/e2e/'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Metro takes this entry from its "react-native" field. In the CommonJS build, its callbacks do not become worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
 };
 
 module.exports = {

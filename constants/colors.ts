@@ -35,9 +35,9 @@ export const LIGHT_COLORS = {
 };
 
 export type ColorRole = keyof typeof LIGHT_COLORS;
-export type ThemeColors = Record<ColorRole, string>;
+export type ColorPalette = Record<ColorRole, string>;
 
-export const DARK_COLORS: ThemeColors = {
+export const DARK_COLORS: ColorPalette = {
   primary: '#D0BCFF',
   onPrimary: '#381E72',
   primaryContainer: '#4F378B',
@@ -79,6 +79,7 @@ export const DUSK_COLORS = {
   bottom: '#A5668F',
   amber: '#FFD58A',
   onDusk: '#FFFFFF',
+  track: 'rgba(255, 255, 255, 0.24)',
 };
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'error';

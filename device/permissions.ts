@@ -37,7 +37,7 @@ async function showDialog(name: PermissionName): Promise<boolean | null> {
   return result === 'never_ask_again' ? null : result === 'granted';
 }
 
-async function request(name: PermissionName): Promise<boolean> {
+async function requestPermission(name: PermissionName): Promise<boolean> {
   if (await isGranted(name)) return true;
   const answer = await showDialog(name);
   if (answer === null) await openSettings(name);
@@ -45,5 +45,5 @@ async function request(name: PermissionName): Promise<boolean> {
 }
 
 export function createPermissions(): Permissions {
-  return { isGranted, request, openSettings };
+  return { isGranted, request: requestPermission, openSettings };
 }

@@ -1,13 +1,13 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from '@/constants/colors';
+import { DARK_COLORS, LIGHT_COLORS, type ColorPalette } from '@/constants/colors';
 import { defineSingleton } from '@/utils/singleton';
 
 import { usePreferences } from './preferences-provider';
 
 interface Theme {
-  colors: ThemeColors;
+  colors: ColorPalette;
   isDark: boolean;
 }
 
@@ -35,9 +35,9 @@ export function useTheme(): Theme {
 
 /** Returns a hook for the style sheet that `createStyles` builds, once per theme. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
-  createStyles: (colors: ThemeColors) => Styles,
+  createStyles: (colors: ColorPalette) => Styles,
 ): () => Styles {
-  const getStyles = defineSingleton((colors: ThemeColors) => StyleSheet.create(createStyles(colors)));
+  const getStyles = defineSingleton((colors: ColorPalette) => StyleSheet.create(createStyles(colors)));
   return function useStyles() {
     return getStyles(useTheme().colors);
   };

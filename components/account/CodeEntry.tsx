@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { StarEmblem } from '@/components/ui/StarEmblem';
 import { Text } from '@/components/ui/Text';
 import { MINIMUM_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useApiErrorMessage, useRequestCode } from '@/hooks/account-store';
 import { useNowMs } from '@/hooks/clock-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useServices } from '@/hooks/services-provider';
-import { createStylesHook } from '@/hooks/theme-provider';
 import { CODE_LENGTH } from '@/services/account/account-input';
 import { hasApiErrorCode } from '@/services/api/api-error';
 import type { CodePurpose } from '@/types/api';
@@ -26,7 +25,6 @@ interface ResendButtonProps {
 
 /** Shows a countdown instead of the button for the first `RESEND_DELAY_MS` after it mounts. */
 function ResendButton({ isBusy, onPress }: ResendButtonProps): ReactElement {
-  const styles = useStyles();
   const { clock } = useServices();
   const { t } = useTranslation();
   const [deadlineMs] = useState(() => clock.getElapsedRealtimeMs() + RESEND_DELAY_MS);
@@ -50,7 +48,6 @@ interface CodeEntryProps {
 
 /** Asks for the code that has just been sent to `email`, and can request another. */
 export function CodeEntry({ email, purpose, onSubmit }: CodeEntryProps): ReactElement {
-  const styles = useStyles();
   const { system } = useServices();
   const { t } = useTranslation();
   const getErrorMessage = useApiErrorMessage();
@@ -93,9 +90,7 @@ export function CodeEntry({ email, purpose, onSubmit }: CodeEntryProps): ReactEl
 
   return (
     <View style={styles.entry}>
-      <View style={styles.badge}>
-        <Icon name="mail" size={26} color="onPrimaryContainer" />
-      </View>
+      <StarEmblem icon="mail" size={64} />
       <Text variant="pageTitle" role="heading" align="center">
         {t('account.code.heading')}
       </Text>
@@ -112,8 +107,7 @@ export function CodeEntry({ email, purpose, onSubmit }: CodeEntryProps): ReactEl
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   countdown: { minHeight: MINIMUM_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   entry: { gap: SPACING.md },
-  badge: { alignSelf: 'center', padding: SPACING.lg, borderRadius: 32, backgroundColor: colors.primaryContainer },
-}));
+});

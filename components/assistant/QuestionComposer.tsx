@@ -79,6 +79,7 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     minHeight: MINIMUM_TARGET_SIZE,
     maxHeight: MAXIMUM_FIELD_HEIGHT,
+    textAlignVertical: 'center',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: MINIMUM_TARGET_SIZE / 2,

@@ -33,7 +33,7 @@ export function DurationDialog({ initialMinutes, getError, onSet, ...dialogProps
   const totalMinutes = Math.min(MAXIMUM_LIMIT_MINUTES, hours * 60 + minutes);
   const error = getError?.(totalMinutes);
 
-  function confirm(): void {
+  function confirmDuration(): void {
     dialogProps.onDismiss();
     onSet(totalMinutes);
   }
@@ -42,7 +42,7 @@ export function DurationDialog({ initialMinutes, getError, onSet, ...dialogProps
     <Dialog
       {...dialogProps}
       isDismissedByBackdrop={false}
-      action={{ label: t('limits.wheel.set'), disabled: Boolean(error), onPress: confirm }}
+      action={{ label: t('limits.wheel.set'), disabled: Boolean(error), onPress: confirmDuration }}
     >
       <View style={styles.wheels}>
         <View style={styles.selection} />

@@ -39,7 +39,7 @@ export function SessionControls({ range, session, state, onRecord }: SessionCont
     if (recitation && isRecitationActive(recitation.status)) {
       return <SessionButton icon="square" label={t('memorization.listen.stop')} onPress={player.stop} />;
     }
-    const label = t(canPlay ? 'memorization.listen.start' : 'audio.needsInternet');
+    const label = t('memorization.listen.start');
     return (
       <SessionButton icon="headphones" label={label} disabled={!canPlay} onPress={() => player.playRange(range)} />
     );

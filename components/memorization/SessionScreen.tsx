@@ -12,6 +12,7 @@ import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { useCanPlaySurah } from '@/hooks/audio-store';
 import { useRangeVerses, useSpeechModel } from '@/hooks/memorization-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useRecitationSession } from '@/hooks/recitation-session-store';
@@ -41,6 +42,7 @@ function Session({ range, initialTextMode, verses }: SessionProps & { verses: Ra
   const { t } = useTranslation();
   const { session, state, startRecording, retrySave } = useRecitationSession(range, verses);
   const { modelState } = useSpeechModel();
+  const canPlay = useCanPlaySurah(range.surah);
   const [textMode, setTextMode] = useState(initialTextMode);
   const [openDialog, setOpenDialog] = useState<'range' | 'model' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
@@ -75,6 +77,7 @@ function Session({ range, initialTextMode, verses }: SessionProps & { verses: Ra
           action={{ label: t('common.retry'), onPress: retrySave }}
         />
       )}
+      {!canPlay && <Banner tone="neutral" icon="wifi-off" title={t('audio.needsInternet')} />}
       {attempt ? (
         <ResultCard attempt={attempt} statuses={statuses} />
       ) : (

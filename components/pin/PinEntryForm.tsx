@@ -12,7 +12,7 @@ import { SECOND_MS } from '@/utils/local-date';
 
 import { PinForm } from './PinForm';
 
-function formatCountdown(remainingMs: number): string {
+function formatLockoutTime(remainingMs: number): string {
   const totalSeconds = Math.ceil(remainingMs / SECOND_MS);
   return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }
@@ -48,7 +48,7 @@ export function PinEntryForm({ onAccepted, onForgotPin }: PinEntryFormProps): Re
             lockNotice={
               isLockedOut && (
                 <Text variant="display" color="primary" role="timer">
-                  {formatCountdown(lockoutRemainingMs)}
+                  {formatLockoutTime(lockoutRemainingMs)}
                 </Text>
               )
             }

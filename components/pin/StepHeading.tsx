@@ -5,7 +5,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 
-import { StarEmblem } from './StarEmblem';
+import { StarEmblem } from '@/components/ui/StarEmblem';
 
 export interface StepHeadingProps {
   icon: IconName;

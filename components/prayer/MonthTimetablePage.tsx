@@ -1,5 +1,5 @@
 import { endOfMonth, parseDate, startOfMonth } from '@internationalized/date';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Page } from '@/components/ui/Page';
@@ -20,6 +20,8 @@ import { type LocatedSettings, LocationGate } from './LocationGate';
 import { PeriodNavigator } from './PeriodNavigator';
 
 const COLUMNS = ['imsak', ...PRAYERS] as const;
+const ROW_HEIGHT = 38;
+const ROW_COUNT_ABOVE_TODAY = 3;
 
 /** Seven columns leave no room for larger text. The Times tab shows each day at any font size. */
 function Cell({ text, color, isHeading }: { text: string; color?: ColorRole; isHeading?: boolean }): ReactElement {
@@ -51,6 +53,12 @@ function MonthTimetable({ location, calculation }: LocatedSettings): ReactElemen
   );
   const columnTitles = COLUMNS.map((column) => t(column === 'imsak' ? 'prayer.imsak' : `common.prayers.${column}`));
   const estimateLabel = days.some((day) => day.isEstimated) && t('prayer.estimated.label');
+  const scrollView = useRef<ScrollView>(null);
+
+  function scrollToToday(): void {
+    const firstRowIndex = days.findIndex((day) => day.date === today) - ROW_COUNT_ABOVE_TODAY;
+    scrollView.current?.scrollTo({ y: Math.max(0, firstRowIndex) * ROW_HEIGHT, animated: false });
+  }
 
   function renderDay(day: PrayerDay, dayIndex: number): ReactElement {
     const color = day.date === today ? 'onPrimaryContainer' : 'onSurface';
@@ -98,7 +106,14 @@ function MonthTimetable({ location, calculation }: LocatedSettings): ReactElemen
           ))}
         </View>
       </View>
-      <ScrollView contentContainerStyle={[styles.table, styles.body]}>{days.map(renderDay)}</ScrollView>
+      <ScrollView
+        key={firstDate}
+        ref={scrollView}
+        onContentSizeChange={scrollToToday}
+        contentContainerStyle={[styles.table, styles.body]}
+      >
+        {days.map(renderDay)}
+      </ScrollView>
     </>
   );
 }
@@ -115,7 +130,7 @@ export function MonthTimetablePage(): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   table: { paddingHorizontal: SPACING.sm },
   body: { paddingBottom: SPACING.lg },
-  row: { minHeight: 38, flexDirection: 'row', alignItems: 'center', borderRadius: RADII.input },
+  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', borderRadius: RADII.input },
   stripe: { backgroundColor: colors.surfaceContainerLow },
   today: { backgroundColor: colors.primaryContainer },
   cell: { flex: 1, fontVariant: ['tabular-nums'] },

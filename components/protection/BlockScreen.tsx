@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StarEmblem } from '@/components/pin/StarEmblem';
+import { StarEmblem } from '@/components/ui/StarEmblem';
 import { GuardScreenLayout } from '@/components/reminder/GuardScreenLayout';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Button } from '@/components/ui/Button';

@@ -23,7 +23,7 @@ export function IndexRow({ number, title, description, arabicTitle, onPress }: I
       title={title}
       description={description}
       trailing={
-        <ArabicText size={23} color="primary" style={styles.arabicTitle}>
+        <ArabicText size={20} color="primary" style={styles.arabicTitle}>
           {arabicTitle}
         </ArabicText>
       }

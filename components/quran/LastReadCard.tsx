@@ -24,7 +24,7 @@ export function LastReadCard({ verse }: { verse: VerseReference }): ReactElement
       <DuskSurface style={styles.card}>
         <View style={styles.summary}>
           <View style={styles.texts}>
-            <Text variant="label" style={styles.label}>
+            <Text variant="sectionLabel" style={styles.label}>
               {t('quran.lastRead.title')}
             </Text>
             <Text variant="pageTitle" style={styles.onDusk}>
@@ -36,7 +36,7 @@ export function LastReadCard({ verse }: { verse: VerseReference }): ReactElement
           </View>
           <Icon name="arrow-right-circle" size={32} tint={DUSK_COLORS.onDusk} />
         </View>
-        <ProgressBar fraction={verse.ayah / ayahCount} />
+        <ProgressBar fraction={verse.ayah / ayahCount} trackTint={DUSK_COLORS.track} />
       </DuskSurface>
     </Touchable>
   );

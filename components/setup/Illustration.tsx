@@ -11,7 +11,7 @@ import { MOTIFS } from './Motifs';
 
 const GLOW_COLOR = '#FFB38A';
 const FAR_SKYLINE_COLOR = '#4A3489';
-const MOON_PATH = 'M-100-128a13 13 0 1 0 11 17 10.5 10.5 0 0 1-11-17Z';
+const MOON_PATH = 'M-100-98a13 13 0 1 0 11 17 10.5 10.5 0 0 1-11-17Z';
 
 /** The light on the water below the skyline, from the shore outwards. */
 const RIPPLE_PATHS = [

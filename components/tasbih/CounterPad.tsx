@@ -33,7 +33,7 @@ export function CounterPad({ tasbih }: { tasbih: Tasbih }): ReactElement {
       aria-label={t('tasbih.counter', { total: count })}
       onPress={countTap}
       onLayout={({ nativeEvent: { layout } }) =>
-        setRingSize(clamp(Math.min(layout.width, layout.height), MINIMUM_RING_SIZE, MAXIMUM_RING_SIZE))
+        setRingSize(clamp(Math.min(layout.width, layout.height - 16), MINIMUM_RING_SIZE, MAXIMUM_RING_SIZE))
       }
       style={styles.pad}
     >

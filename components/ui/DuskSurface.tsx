@@ -13,8 +13,8 @@ const TILE_PATH =
 
 /** The first stop is transparent, so the pattern beneath it fades out as the gradient becomes opaque. */
 const VARIANTS = {
-  card: { endX: 0.35, colors: [DUSK_COLORS.top, DUSK_COLORS.middle, DUSK_COLORS.bottom] },
-  screen: { endX: 0, colors: [DUSK_COLORS.top, '#161430', DARK_COLORS.surface] },
+  card: { endX: 0.42, endY: 1.2, colors: [DUSK_COLORS.top, DUSK_COLORS.middle, DUSK_COLORS.bottom] },
+  screen: { endX: 0, endY: 1, colors: [DUSK_COLORS.top, '#161430', DARK_COLORS.surface] },
 };
 const STOP_OFFSETS = [0, 0.62, 1];
 
@@ -28,7 +28,7 @@ interface DuskSurfaceProps {
 /** The dusk gradient with its star pattern. Children use the dark theme in both modes. */
 export function DuskSurface({ variant = 'card', style, children }: DuskSurfaceProps): ReactElement {
   const id = useId().replace(/\W/g, '');
-  const { endX, colors } = VARIANTS[variant];
+  const { endX, endY, colors } = VARIANTS[variant];
   // On Android, a Rect keeps the pixel size that its percentages had at the first draw, even after a resize.
   const [size, setSize] = useState<Pick<RectProps, 'width' | 'height'>>({ width: '100%', height: '100%' });
   return (
@@ -45,7 +45,7 @@ export function DuskSurface({ variant = 'card', style, children }: DuskSurfacePr
             <Pattern id={`${id}stars`} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse">
               <Path d={TILE_PATH} fill="none" stroke={DUSK_COLORS.onDusk} strokeOpacity={0.09} />
             </Pattern>
-            <LinearGradient id={`${id}dusk`} x1={0} y1={0} x2={endX} y2={1}>
+            <LinearGradient id={`${id}dusk`} x1={0} y1={0} x2={endX} y2={endY}>
               {colors.map((color, index) => (
                 <Stop key={color} offset={STOP_OFFSETS[index]} stopColor={color} stopOpacity={index === 0 ? 0 : 1} />
               ))}

@@ -7,6 +7,12 @@ export async function pressControl(role, name) {
   await flushUpdates();
 }
 
+/** Presses the last button named `name`, which is the one in the topmost dialog, then runs `durationMs` of timers. */
+export async function pressButton(name, durationMs = 0) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await flushUpdates(durationMs);
+}
+
 export function getCheckbox(name) {
   return screen.getByRole('checkbox', { name });
 }

@@ -6,12 +6,8 @@ import { ApiError } from '@/services/api/api-error';
 import { signInAs, TEST_EMAIL } from '@/test/support/account';
 import { getTestApi } from '@/test/support/api';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await flushUpdates();
-}
 
 async function submitEmail(email = TEST_EMAIL, phone = createTestPhone()) {
   await renderApp('/settings/account', phone);

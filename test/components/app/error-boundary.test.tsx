@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { createTestPhone } from '@/test/support/test-phone';
 
 test('a crashed screen can be tried again', async () => {
+  jest.useFakeTimers();
   jest.spyOn(console, 'error').mockImplementation(() => {});
   let isBroken = true;
   function UnstableScreen() {

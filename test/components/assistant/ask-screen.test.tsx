@@ -2,17 +2,13 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
 import { FIXED_ANSWER } from '@/test/support/api';
-import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 
 const QUESTION = 'How can I be patient in hardship?';
 const NOTICE_TITLE = 'Before your first question';
 const ANSWER_PATTERN = new RegExp(FIXED_ANSWER);
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
 
 async function sendQuestion(question = QUESTION) {
   fireEvent.changeText(screen.getByLabelText('Your question'), question);

@@ -4,13 +4,9 @@ import { loadSampleWeek } from '@/dev/sample-week';
 import { getLimits } from '@/services/limits/current-limits';
 import { setDailyMinutes, setTherapy } from '@/services/limits/limits-service';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressControl } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 import { DAY_MS } from '@/utils/local-date';
-
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushUpdates();
-}
 
 function adjustWheel(name: string, actionName: string, stepCount = 1) {
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
@@ -34,26 +30,26 @@ test('acceptance check 4: after 7 days of therapy from 60 towards 30 in steps of
 
 test('the wheel is operable with TalkBack in 5-minute steps', async () => {
   await renderApp('/guard');
-  await press('button', 'Games limit');
+  await pressControl('button', 'Games limit');
   adjustWheel('Hours', 'increment');
   adjustWheel('Minutes', 'increment', 3);
-  await press('button', 'Set');
+  await pressControl('button', 'Set');
   expect(screen.getByText('1h15')).toBeOnTheScreen();
 });
 
 test('the wheel stops at 12h00', async () => {
   const phone = await renderApp('/guard', await createPhoneWithSocialLimit(11 * 60 + 30));
-  await press('button', 'Social media limit');
+  await pressControl('button', 'Social media limit');
   adjustWheel('Hours', 'increment', 2);
-  await press('button', 'Set');
+  await pressControl('button', 'Set');
   expect((await getLimits(phone)).social.dailyMinutes).toBe(720);
 });
 
 test('0h00 turns a limit off', async () => {
   await renderApp('/guard', await createPhoneWithSocialLimit(5));
-  await press('button', 'Social media limit');
+  await pressControl('button', 'Social media limit');
   adjustWheel('Minutes', 'decrement');
-  await press('button', 'Set');
+  await pressControl('button', 'Set');
   expect(screen.getByText('Set a daily limit to get started')).toBeOnTheScreen();
 });
 
@@ -61,20 +57,20 @@ test('the status row leads to the missing permission', async () => {
   const phone = await createPhoneWithSocialLimit(60);
   phone.permissions.setGranted('overlay', false);
   await renderApp('/guard', phone);
-  await press('button', /The reminder cannot appear yet/);
+  await pressControl('button', /The reminder cannot appear yet/);
   expect(screen.getByText('Limits are active')).toBeOnTheScreen();
 });
 
 test('turning therapy on shows the date on which it reaches the goal', async () => {
   await renderApp('/limits/therapy', await createPhoneWithSocialLimit(60));
-  await press('switch', /Social media/);
-  await press('button', 'Set');
+  await pressControl('switch', /Social media/);
+  await pressControl('button', 'Set');
   expect(screen.getByText('You reach your goal on 5 Feb 2027')).toBeOnTheScreen();
 });
 
 test('a therapy goal of 0h00 is explained and cannot be set', async () => {
   await renderApp('/limits/therapy', await createPhoneWithSocialLimit(10));
-  await press('switch', /Social media/);
+  await pressControl('switch', /Social media/);
   adjustWheel('Minutes', 'decrement');
   expect(screen.getByText(/0h00 would turn the limit off/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Set' })).toBeDisabled();
@@ -82,7 +78,7 @@ test('a therapy goal of 0h00 is explained and cannot be set', async () => {
 
 test('a reassigned app shows its new category', async () => {
   await renderApp('/limits/apps');
-  await press('button', /Chrome/);
+  await pressControl('button', /Chrome/);
   fireEvent.press(screen.getAllByRole('radio', { name: 'Games' }).at(-1));
   await flushUpdates();
   expect(screen.getByRole('button', { name: /Chrome/ })).toHaveTextContent(/Games/);

@@ -5,13 +5,9 @@ import { SpeechModelRow } from '@/components/memorization/SpeechModelRow';
 import { saveAttempt } from '@/services/memorization/memorization-progress';
 import { createAttempt, createListeningPhone } from '@/test/support/memorization';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 import { DAY_MS } from '@/utils/local-date';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
 
 async function createPhoneWithProgress() {
   const phone = createTestPhone();

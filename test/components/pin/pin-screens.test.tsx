@@ -10,9 +10,10 @@ import { setProtectionEnabled } from '@/services/protection/protection-service';
 import { enterWrongPins, setUpLockedPin, TEST_PIN, WRONG_PIN } from '@/test/services/pin/pin-fixtures';
 import { signInAs, TEST_EMAIL } from '@/test/support/account';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 
-import { pressButton, typePin } from './keypad-helpers';
+import { typePin } from './keypad-helpers';
 
 let phone: FakePhone;
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { storeProtectionEvents } from '@/services/protection/protection-events';
 import { setProtectionEnabled } from '@/services/protection/protection-service';
-import { pressButton } from '@/test/components/pin/keypad-helpers';
+import { pressButton } from '@/test/support/screen-actions';
 import { flushUpdates, renderApp, renderGuard } from '@/test/support/render-app';
 import { createTestPhone } from '@/test/support/test-phone';
 import { DAY_MS } from '@/utils/local-date';

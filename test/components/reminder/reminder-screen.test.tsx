@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 
-import { flushUpdates, renderGuard } from '@/test/support/render-app';
+import { renderGuard } from '@/test/support/render-app';
+import { advanceClock, pressButton } from '@/test/support/screen-actions';
 import { createPhoneAtLimit } from '@/test/support/usage';
 import { MINUTE_MS } from '@/utils/local-date';
 
@@ -13,16 +14,6 @@ async function renderReminder() {
 
 function tapDhikr(tapCount: number) {
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) fireEvent.press(screen.getByLabelText(/^Count a dhikr/));
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
-}
-
-async function advanceClock(phone, durationMs: number) {
-  act(() => phone.clock.advance(durationMs));
-  await flushUpdates();
 }
 
 test('acceptance check 2: after 6 minutes under a 5-minute limit the reminder appears and Back does nothing', async () => {

@@ -11,6 +11,7 @@ const VARIANTS = [
 /** Rules about web documents and keyboards, which have no counterpart on the phone. */
 const WEB_ONLY_RULES = ['scrollable-region-focusable', 'document-title', 'html-has-lang', 'aria-hidden-focus'];
 
+const SURFACE_COLORS = { dark: 'rgb(16, 19, 28)', light: 'rgb(255, 251, 254)' };
 const HIDE_FOCUS_RING = '* { outline: none !important }';
 
 interface ScreenshotFixtures {
@@ -18,6 +19,13 @@ interface ScreenshotFixtures {
   t: Translator;
   /** Writes screenshots/<variant>/<name>-light.png and -dark.png, and fails on a WCAG A or AA violation. */
   capture(name: string): Promise<void>;
+}
+
+/** Waits for the theme to follow `colorScheme`, for loading to end, and for transitions. */
+async function waitUntilSettled(page: Page, colorScheme: 'dark' | 'light') {
+  await expect(page.locator('body')).toHaveCSS('background-color', SURFACE_COLORS[colorScheme]);
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Memuat)$/ })).toHaveCount(0);
+  await page.waitForTimeout(400);
 }
 
 async function listViolations(page: Page) {
@@ -37,9 +45,10 @@ export function defineScreenshots(title: string, runSteps: (fixtures: Screenshot
       test(title, async ({ page }) => {
         test.slow();
         const capture = async (name: string) => {
+          await expect(page.locator('body')).toHaveCSS('background-color', SURFACE_COLORS.light);
           for (const colorScheme of ['dark', 'light'] as const) {
             await page.emulateMedia({ colorScheme });
-            await page.waitForTimeout(400);
+            await waitUntilSettled(page, colorScheme);
             await page.screenshot({
               path: `screenshots/${variant.name}/${name}-${colorScheme}.png`,
               style: HIDE_FOCUS_RING,

@@ -12,7 +12,7 @@ const createManifest = (content) => ({ contentHash: calculateMd5(content), byteC
 const getPath = (fileName) => path.join(directoryPath, fileName);
 const readAllFiles = () => fs.readdirSync(directoryPath).map((fileName) => fs.readFileSync(getPath(fileName), 'utf8'));
 
-function install(content, copyFile = async (filePath) => fs.writeFileSync(filePath, content)) {
+function installTestContent(content, copyFile = async (filePath) => fs.writeFileSync(filePath, content)) {
   const directory = {
     listFileNames: () => fs.readdirSync(directoryPath),
     getByteCount: (fileName) => fs.statSync(getPath(fileName)).size,
@@ -31,26 +31,26 @@ beforeEach(() => {
 afterEach(() => fs.rmSync(directoryPath, { recursive: true }));
 
 test('the first launch installs the bundled file', async () => {
-  const fileName = await install('version 1');
+  const fileName = await installTestContent('version 1');
   expect(fs.readFileSync(getPath(fileName), 'utf8')).toBe('version 1');
 });
 
 test('a later launch copies nothing', async () => {
-  await install('version 1');
+  await installTestContent('version 1');
   const copyFile = jest.fn();
-  await install('version 1', copyFile);
+  await installTestContent('version 1', copyFile);
   expect(copyFile).not.toHaveBeenCalled();
 });
 
 test('an update of the same size replaces the old file', async () => {
-  await install('version 1');
-  await install('version 2');
+  await installTestContent('version 1');
+  await installTestContent('version 2');
   expect(readAllFiles()).toEqual(['version 2']);
 });
 
 test('a launch after the process died during the copy installs the whole file', async () => {
-  void install('version 1', (filePath) => new Promise(() => fs.writeFileSync(filePath, 'vers')));
-  await install('version 1');
+  void installTestContent('version 1', (filePath) => new Promise(() => fs.writeFileSync(filePath, 'vers')));
+  await installTestContent('version 1');
   expect(readAllFiles()).toEqual(['version 1']);
 });
 
@@ -59,19 +59,19 @@ test('a copy that fills the disk fails and leaves no file', async () => {
     fs.writeFileSync(filePath, 'vers');
     throw new Error('ENOSPC');
   };
-  await expect(install('version 1', copyPartially)).rejects.toThrow('ENOSPC');
+  await expect(installTestContent('version 1', copyPartially)).rejects.toThrow('ENOSPC');
   expect(readAllFiles()).toEqual([]);
 });
 
 test('a copy from a stale cache is refused', async () => {
-  await expect(install('version 2', async (filePath) => fs.writeFileSync(filePath, 'version 1'))).rejects.toThrow(
-    'MD5',
-  );
+  await expect(
+    installTestContent('version 2', async (filePath) => fs.writeFileSync(filePath, 'version 1')),
+  ).rejects.toThrow('MD5');
   expect(readAllFiles()).toEqual([]);
 });
 
 test('an installed file that was truncated is replaced', async () => {
-  fs.truncateSync(getPath(await install('version 1')), 4);
-  await install('version 1');
+  fs.truncateSync(getPath(await installTestContent('version 1')), 4);
+  await installTestContent('version 1');
   expect(readAllFiles()).toEqual(['version 1']);
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon, type IconName } from './Icon';
 import { TONE_ROLES, type Tone } from '@/constants/colors';
 import { useTheme } from '@/hooks/theme-provider';
 import { createStarPath } from '@/utils/star-path';
