@@ -52,7 +52,8 @@ function RecoverySteps({
   const [isSigningIn, setIsSigningIn] = useState(false);
 
   if (codeRequest.isSuccess) return <ResetSteps email={email} onReset={onReset} />;
-  if (state === 'signedOut' && isSigningIn) {
+  const canSignIn = state === 'signedOut' || state === 'otherAccount';
+  if (canSignIn && isSigningIn) {
     return (
       <ScrollContent>
         <SignInFlow />
@@ -84,7 +85,7 @@ function RecoverySteps({
           onPress={() => codeRequest.mutate(email)}
         />
       )}
-      {state === 'signedOut' && <Button label={t('pin.forgot.signIn')} onPress={() => setIsSigningIn(true)} />}
+      {canSignIn && <Button label={t('pin.forgot.signIn')} onPress={() => setIsSigningIn(true)} />}
     </ScrollContent>
   );
 }

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import { Page } from '@/components/ui/Page';
+import { useIsForeground } from '@/hooks/lifecycle-store';
 import { useObservableValue } from '@/hooks/observable-value';
 import { usePinPrompt } from '@/hooks/pin-prompt-provider';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -13,6 +14,11 @@ function OpenPinPrompt(): ReactElement {
   const { closePrompt } = usePinPrompt();
   const { t } = useTranslation();
   const [isRecovering, setIsRecovering] = useState(false);
+  const isForeground = useIsForeground();
+  // Recovery stays open, because the user leaves the app to read the code.
+  useEffect(() => {
+    if (!isForeground && !isRecovering) closePrompt(false);
+  }, [closePrompt, isForeground, isRecovering]);
   const title = isRecovering ? t('pin.forgot.action') : t('pin.title');
   const goBack = (): void => (isRecovering ? setIsRecovering(false) : closePrompt(false));
   return (

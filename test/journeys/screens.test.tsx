@@ -7,15 +7,17 @@ import { deleteAllData } from '@/services/data/deletion-service';
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import { setDailyMinutes } from '@/services/limits/limits-service';
 import { enterPin, getPinStatus } from '@/services/pin/pin-service';
+import { updateStoredPin } from '@/services/pin/pin-storage';
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
 import { setProtectionEnabled } from '@/services/protection/protection-service';
 import { completeSetup, updateSetupProgress } from '@/services/setup/setup-service';
-import { typePin } from '@/test/components/pin/keypad-helpers';
+import { pressButton, typePin } from '@/test/components/pin/keypad-helpers';
 import { enterWrongPins, setUpLockedPin, TEST_PIN } from '@/test/services/pin/pin-fixtures';
+import { signInAs } from '@/test/support/account';
 import { JAKARTA_LOCATION } from '@/test/support/prayer-locations';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
-import { createTestPhone } from '@/test/support/test-phone';
+import { createTestPhone, restartPhone } from '@/test/support/test-phone';
 import { HOUR_MS } from '@/utils/local-date';
 
 const ROUTE_URLS = (readdirSync('app', { recursive: true }) as string[])
@@ -64,6 +66,31 @@ describe('a child’s phone', () => {
     expect(await enterPin(phone, '730194')).toBe('wrong');
   });
 
+  test('the keypad closes when the app is left', async () => {
+    await renderApp('/setup', phone);
+    await leaveAndReturn();
+
+    expect(screen.queryByText('Enter your PIN')).not.toBeOnTheScreen();
+  });
+
+  test('Forgot PIN stays open while the parent reads the mail', async () => {
+    await renderApp('/setup', phone);
+    await pressButton('Forgot PIN');
+    await leaveAndReturn();
+
+    expect(screen.getByText('No email is linked')).toBeOnTheScreen();
+  });
+
+  test('Forgot PIN offers a sign-in while the child’s account is signed in', async () => {
+    await updateStoredPin(phone, (storedPin) => ({ ...storedPin, recoveryEmail: 'parent@example.com' }));
+    await signInAs(phone, 'child@example.com');
+    await renderApp('/setup', phone);
+    await pressButton('Forgot PIN');
+    await pressButton('Sign in');
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
+
   test('a lockout that has ended does not return after a reboot', async () => {
     await enterWrongPins(phone, 5);
     phone.clock.advance(HOUR_MS);
@@ -71,6 +98,14 @@ describe('a child’s phone', () => {
     act(() => phone.clock.reboot());
 
     expect((await getPinStatus(phone)).lockoutRemainingMs).toBe(0);
+  });
+
+  test('damage that was found while the app was closed is reported at the next launch', async () => {
+    phone.storage.setItem('app/limits', '{');
+    await syncGuardPolicy(phone);
+    await renderApp('/', restartPhone(phone));
+
+    expect(screen.getByText(/Some saved data was damaged/)).toBeOnTheScreen();
   });
 
   test('Today stops showing a limit whose record was damaged', async () => {
