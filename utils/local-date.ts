@@ -40,11 +40,6 @@ export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex));
 }
 
-/** Returns the month of `date` as `YYYY-MM`. */
-export function getMonth(date: LocalDate): string {
-  return date.slice(0, 7);
-}
-
 /** Returns the phone's current date. */
 export function getToday(clock: Clock): LocalDate {
   return toLocalDate(clock.getNowMs(), clock.getTimeZone());

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 
+import { correctInitialScroll, getVerseItemType } from '@/components/quran/initial-scroll';
 import { usePlayingWord, useRecitation } from '@/hooks/audio-store';
 import { getRecitedVerse } from '@/services/audio/recitation-player';
 import type { RangeVerse } from '@/services/memorization/range-words';
@@ -11,7 +12,6 @@ import { RecitedVerse } from './RecitedVerse';
 
 /** The followed word is kept between these shares of the list's height, and is scrolled to the first. */
 const FOLLOW_BAND = { top: 0.3, bottom: 0.8 };
-const JUMP_COUNT = 3;
 
 interface RecitedVerseListProps {
   surah: number;
@@ -26,19 +26,19 @@ function isVerseNearby(list: FlashListRef<RangeVerse>, verseIndex: number): bool
   return verseIndex >= startIndex - 1 && verseIndex <= endIndex + 1;
 }
 
-/** The position of a distant verse is an estimate, which improves with the verses that each jump measures. */
-async function jumpToVerse(list: FlashListRef<RangeVerse>, verseIndex: number): Promise<void> {
-  for (let jumpCount = 0; jumpCount < JUMP_COUNT; jumpCount++) await list.scrollToIndex({ index: verseIndex });
-}
-
 /** Scrolls to the word at `wordIndex` of the range when it is outside the band. A verse can be taller than the screen. */
-function followWord(list: FlashListRef<RangeVerse>, verses: RangeVerse[], wordIndex: number): void {
+function followWord(
+  list: FlashListRef<RangeVerse>,
+  verses: RangeVerse[],
+  wordIndex: number,
+  jumpToVerse: (verseIndex: number) => void,
+): void {
   const verseIndex = verses.findIndex(({ wordOffset, words }) => wordIndex < wordOffset + words.length);
   const verse = verses[verseIndex];
   const layout = verse && list.getLayout(verseIndex);
   if (!verse || !layout) return;
 
-  if (!isVerseNearby(list, verseIndex)) return void jumpToVerse(list, verseIndex);
+  if (!isVerseNearby(list, verseIndex)) return jumpToVerse(verseIndex);
 
   const wordY =
     list.getFirstItemOffset() + layout.y + (layout.height * (wordIndex - verse.wordOffset)) / verse.words.length;
@@ -48,8 +48,15 @@ function followWord(list: FlashListRef<RangeVerse>, verses: RangeVerse[], wordIn
   list.scrollToOffset({ offset: Math.max(0, wordY - height * FOLLOW_BAND.top), animated: true });
 }
 
+function showHeader(list: FlashListRef<RangeVerse>, jumpToVerse: (verseIndex: number) => void): void {
+  if (isVerseNearby(list, 0)) list.scrollToOffset({ offset: 0, animated: true });
+  else jumpToVerse(0);
+}
+
 export function RecitedVerseList({ surah, verses, state, textMode, header }: RecitedVerseListProps): ReactElement {
   const listRef = useRef<FlashListRef<RangeVerse>>(null);
+  // The list is mounted again at `anchor.index` when the followed word is in a distant verse.
+  const [anchor, setAnchor] = useState<{ index?: number; jumpCount: number }>({ jumpCount: 0 });
   const recitation = useRecitation();
   const playingWord = usePlayingWord();
   const { phase, problem, statuses, nextWordIndex } = state;
@@ -59,14 +66,20 @@ export function RecitedVerseList({ surah, verses, state, textMode, header }: Rec
     ? nextWordIndex
     : verses.find((verse) => verse.ayah === playingAyah)?.wordOffset;
 
+  const jumpToVerse = useCallback(
+    (index: number) => setAnchor(({ jumpCount }) => ({ index: index || undefined, jumpCount: jumpCount + 1 })),
+    [],
+  );
+
   useEffect(() => {
-    if (listRef.current && followedWordIndex !== undefined) followWord(listRef.current, verses, followedWordIndex);
-  }, [followedWordIndex, verses]);
+    if (listRef.current && followedWordIndex !== undefined)
+      followWord(listRef.current, verses, followedWordIndex, jumpToVerse);
+  }, [followedWordIndex, jumpToVerse, verses]);
 
   // The score and the problems are in the header.
   useEffect(() => {
-    if (phase === 'finished' || problem) listRef.current?.scrollToOffset({ offset: 0, animated: true });
-  }, [phase, problem]);
+    if (listRef.current && (phase === 'finished' || problem)) showHeader(listRef.current, jumpToVerse);
+  }, [jumpToVerse, phase, problem]);
 
   function getActiveWordOffset({ ayah, wordOffset, words }: RangeVerse): number {
     if (playingWord?.surah === surah && playingWord.ayah === ayah) return playingWord.wordIndex - 1;
@@ -77,10 +90,15 @@ export function RecitedVerseList({ surah, verses, state, textMode, header }: Rec
 
   return (
     <FlashList
+      key={anchor.jumpCount}
       ref={listRef}
+      initialScrollIndex={anchor.index}
+      getItemType={(_verse, index) => getVerseItemType(index, anchor.index)}
+      onLoad={() => correctInitialScroll(listRef.current, anchor.index)}
       data={verses}
       keyExtractor={(verse) => String(verse.ayah)}
-      maintainVisibleContentPosition={{ disabled: true }}
+      // Keeps a banner that appears in the header in view. After a jump, it holds the verse in place instead.
+      maintainVisibleContentPosition={{ disabled: anchor.index === undefined }}
       ListHeaderComponent={header}
       renderItem={({ item: verse }) => (
         <RecitedVerse

@@ -9,6 +9,7 @@ import type { ReaderVerse } from '@/services/quran/quran-content';
 import type { ReaderSettings } from '@/services/quran/reader-settings';
 import { isSameVerse } from '@/services/quran/verse-reference';
 
+import { correctInitialScroll, getVerseItemType } from './initial-scroll';
 import { SurahFooter } from './SurahFooter';
 import { SurahHeader } from './SurahHeader';
 import { VerseRow } from './VerseRow';
@@ -41,13 +42,6 @@ export function VerseList({ listRef, content, settings, initialAyah, ...rowProps
   const items = useMemo((): VerseListItem[] => ['header', ...content.verses], [content]);
   const [initialIndex] = useState(initialAyah > 1 ? initialAyah : undefined);
 
-  // FlashList estimates heights per item type. If its estimate for the items before initialScrollIndex changes during
-  // the first layout, it leaves stale offsets after that index and those verses stay blank. A separate type prevents it.
-  function getItemType(item: VerseListItem): string {
-    if (item === 'header') return item;
-    return item.ayah < (initialIndex ?? 0) ? 'earlierVerse' : 'verse';
-  }
-
   function renderItem({ item }: { item: VerseListItem }): ReactElement {
     if (item === 'header') return <SurahHeader content={content} arabicSize={settings.arabicSize} />;
     const isRecited = recitation !== null && isSameVerse(getRecitedVerse(recitation), item);
@@ -68,11 +62,10 @@ export function VerseList({ listRef, content, settings, initialAyah, ...rowProps
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => (item === 'header' ? item : String(item.id))}
-      getItemType={getItemType}
+      getItemType={(item, index) => (item === 'header' ? item : getVerseItemType(index, initialIndex))}
       ListFooterComponent={<SurahFooter surah={content.surah.number} />}
       initialScrollIndex={initialIndex}
-      // The initial offset comes from estimated heights, so it is corrected once the nearby verses are measured.
-      onLoad={() => initialIndex && void listRef.current?.scrollToIndex({ index: initialIndex })}
+      onLoad={() => correctInitialScroll(listRef.current, initialIndex)}
     />
   );
 }

@@ -5,7 +5,8 @@ import { defineRecord } from '@/services/storage/records';
 import type { AppServices } from '@/types/app-services';
 import type { Prayer } from '@/types/prayer';
 
-export const RECORDING_PATH = 'adhan/recording.ogg';
+export const ADHAN_DIRECTORY = 'adhan';
+export const RECORDING_PATH = `${ADHAN_DIRECTORY}/recording.ogg`;
 export const MAXIMUM_SOUND_FILE_BYTES = 30_000_000;
 
 /** Fajr has its own sound, because its Adhan has an extra phrase. */
@@ -35,7 +36,7 @@ export const adhanSoundsRecord = defineRecord('adhan-sounds', adhanSoundsSchema,
 });
 
 function getFilePath(slot: SoundSlot): string {
-  return `adhan/${slot}-file`;
+  return `${ADHAN_DIRECTORY}/${slot}-file`;
 }
 
 /** Reads the choices as they apply now: a source whose file is missing, as after an import, falls back. */

@@ -1,6 +1,7 @@
 import { signOut } from '@/services/account/account-service';
 import { stopAdhan } from '@/services/adhan/adhan-playback';
 import { getRecordingDownload } from '@/services/adhan/recording-download';
+import { ADHAN_DIRECTORY } from '@/services/adhan/adhan-sound';
 import { deleteAllAudio } from '@/services/audio/audio-reset';
 import { clearGuard } from '@/services/guard/guard-policy';
 import { deleteSpeechModel } from '@/services/memorization/speech-model';
@@ -9,8 +10,6 @@ import { updateStoredPin } from '@/services/pin/pin-storage';
 import type { AppServices } from '@/types/app-services';
 
 import { EXPORT_DIRECTORY } from './export-service';
-
-const ADHAN_DIRECTORY = 'adhan';
 
 async function deleteFiles(services: AppServices): Promise<void> {
   stopAdhan(services, { needsFollowUp: false });

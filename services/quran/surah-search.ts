@@ -100,7 +100,7 @@ function rankSurahs(surahs: readonly SurahRow[], name: string): { surah: SurahRo
 }
 
 /** Returns `query` in lower case, without a leading "surah", "surat" or "QS". */
-export function stripSurahWord(query: string): string {
+function stripSurahWord(query: string): string {
   return normalizeText(query).replace(SURAH_WORD, '');
 }
 

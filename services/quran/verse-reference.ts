@@ -26,11 +26,6 @@ export function isSameVerse(first: VerseReference, second: VerseReference): bool
   return first.surah === second.surah && first.ayah === second.ayah;
 }
 
-/** Orders verses as the Qur'an does; for use with `sort`. */
-export function compareVerses(first: VerseReference, second: VerseReference): number {
-  return first.surah - second.surah || first.ayah - second.ayah;
-}
-
 /** Returns the following verse, across surah boundaries, or null after 114:6. */
 export function getNextVerse({ surah, ayah }: VerseReference): VerseReference | null {
   if (ayah < getAyahCount(surah)) return { surah, ayah: ayah + 1 };

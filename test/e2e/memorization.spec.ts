@@ -17,7 +17,7 @@ test('a first recitation goes from the download to a score that survives a resta
   await expect(page.getByText('Best 87% · Latest 87%')).toBeVisible();
 });
 
-test('the list follows the reciter through all of Al-Baqarah', async ({ page }) => {
+async function reciteFromDistantVerse(page) {
   await openWithModel(page, '/memorize?surah=2&fromAyah=1&toAyah=286&text=hidden');
   await page.getByRole('button', { name: 'Recite' }).click();
   await page.getByText('Listening…').waitFor();
@@ -25,6 +25,19 @@ test('the list follows the reciter through all of Al-Baqarah', async ({ page }) 
   await page.evaluate(() => {
     window.phone.speech.activeRequest?.onEvent({ type: 'final', text: 'لا تأخذه سنة ولا نوم له ما في السماوات' });
   });
+}
+
+test('the list follows the reciter through all of Al-Baqarah', async ({ page }) => {
+  await reciteFromDistantVerse(page);
 
   await expect(page.getByRole('img', { name: /^nawm.*, correct$/ })).toBeInViewport();
+});
+
+test('the score comes into view after a jump to a distant verse', async ({ page }) => {
+  await reciteFromDistantVerse(page);
+  await page.getByRole('img', { name: /^nawm.*, correct$/ }).waitFor();
+
+  await page.getByRole('button', { name: 'Finish' }).click();
+
+  await expect(page.getByText(/words correct/)).toBeInViewport();
 });
