@@ -94,8 +94,11 @@ function areVersesSent(prose: string, passages: Passage[]): boolean {
 
 /** Requires each name in `sentence` to belong to a passage, and each number to a passage that the sentence names. */
 function areNamesAndNumbersSent(sentence: string, passages: Passage[]): boolean {
+  const textWithoutVerses = sentence.replace(VERSE_PATTERN, '');
+  const hasNumbers = /\d/.test(textWithoutVerses);
+
   function findNumbers(pattern: RegExp): number[] {
-    const matches = [...sentence.replace(VERSE_PATTERN, '').matchAll(pattern)];
+    const matches = hasNumbers ? [...textWithoutVerses.matchAll(pattern)] : [];
     return matches.flatMap(([, numberList = '']) => expandNumbers(numberList, passages.length));
   }
 

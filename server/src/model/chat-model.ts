@@ -55,16 +55,18 @@ export function createChatCompletionsModel(config: ModelConfig, timeoutMs = MODE
   return {
     async completePrompt({ instructions, data }, signal) {
       // The SDK's timeout option stops at the response headers; this signal also covers the body.
-      const timeoutSignal = AbortSignal.timeout(timeoutMs);
+      const timeout = new AbortController();
+      const timer = setTimeout(() => timeout.abort(), timeoutMs);
       const messages: OpenAI.ChatCompletionMessageParam[] = [
         { role: 'system', content: instructions },
         { role: 'user', content: JSON.stringify(data) },
       ];
       const completion = await client.chat.completions
-        .create({ model: config.MODEL_NAME, messages }, { signal: AbortSignal.any([signal, timeoutSignal]) })
+        .create({ model: config.MODEL_NAME, messages }, { signal: AbortSignal.any([signal, timeout.signal]) })
         .catch((cause: unknown) => {
-          throw new ApiError(timeoutSignal.aborted ? 'model_timeout' : 'model_failed', { cause });
-        });
+          throw new ApiError(timeout.signal.aborted ? 'model_timeout' : 'model_failed', { cause });
+        })
+        .finally(() => clearTimeout(timer));
       return extractText(completion);
     },
   };
