@@ -8,6 +8,8 @@ interface HighlandRegion extends Coordinates {
 }
 
 const HIGHLAND_RADIUS_KM = 14;
+/** A degree of latitude is over 110 km, so the distance to a region beyond this is not calculated. */
+const MAXIMUM_LATITUDE_DIFFERENCE = HIGHLAND_RADIUS_KM / 110;
 
 /** Regions whose Kemenag timetable allows for elevation. The angles were fitted to the 2027 timetable. */
 const HIGHLAND_REGIONS: HighlandRegion[] = [
@@ -70,5 +72,9 @@ const HIGHLAND_REGIONS: HighlandRegion[] = [
 ];
 
 export function findHighlandRegion(coordinates: Coordinates): HighlandRegion | undefined {
-  return HIGHLAND_REGIONS.find((region) => calculateDistanceKm(region, coordinates) <= HIGHLAND_RADIUS_KM);
+  return HIGHLAND_REGIONS.find(
+    (region) =>
+      Math.abs(region.latitude - coordinates.latitude) <= MAXIMUM_LATITUDE_DIFFERENCE &&
+      calculateDistanceKm(region, coordinates) <= HIGHLAND_RADIUS_KM,
+  );
 }
