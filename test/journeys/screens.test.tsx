@@ -12,11 +12,12 @@ import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
 import { setProtectionEnabled } from '@/services/protection/protection-service';
 import { completeSetup, updateSetupProgress } from '@/services/setup/setup-service';
-import { pressButton, typePin } from '@/test/components/pin/keypad-helpers';
+import { typePin } from '@/test/components/pin/keypad-helpers';
 import { enterWrongPins, setUpLockedPin, TEST_PIN } from '@/test/services/pin/pin-fixtures';
 import { signInAs } from '@/test/support/account';
 import { JAKARTA_LOCATION } from '@/test/support/prayer-locations';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { createTestPhone, restartPhone } from '@/test/support/test-phone';
 import { HOUR_MS } from '@/utils/local-date';
 
