@@ -21,10 +21,20 @@ interface ScreenshotFixtures {
   capture(name: string): Promise<void>;
 }
 
-/** Waits for the theme to follow `colorScheme`, for loading to end, and for transitions. */
-async function waitUntilSettled(page: Page, colorScheme: 'dark' | 'light') {
-  await expect(page.locator('body')).toHaveCSS('background-color', SURFACE_COLORS[colorScheme]);
-  await expect(page.getByRole('progressbar', { name: /^(Loading|Memuat)$/ })).toHaveCount(0);
+/** react-native-web can miss a change of the colour scheme during a render, so the change is repeated until it shows. */
+async function switchColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.waitForTimeout(100);
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('body')).toHaveCSS('background-color', SURFACE_COLORS[colorScheme], { timeout: 1500 });
+  }).toPass({ timeout: 20_000 });
+}
+
+/** Waits for loading to end, though not for long, because some captured states show the indicator. */
+async function waitUntilSettled(page: Page) {
+  const indicators = page.getByRole('progressbar', { name: /^(Loading|Memuat)$/ });
+  for (let pollCount = 0; pollCount < 10 && (await indicators.count()) > 0; pollCount++) await page.waitForTimeout(200);
   await page.waitForTimeout(400);
 }
 
@@ -45,10 +55,9 @@ export function defineScreenshots(title: string, runSteps: (fixtures: Screenshot
       test(title, async ({ page }) => {
         test.slow();
         const capture = async (name: string) => {
-          await expect(page.locator('body')).toHaveCSS('background-color', SURFACE_COLORS.light);
           for (const colorScheme of ['dark', 'light'] as const) {
-            await page.emulateMedia({ colorScheme });
-            await waitUntilSettled(page, colorScheme);
+            await switchColorScheme(page, colorScheme);
+            await waitUntilSettled(page);
             await page.screenshot({
               path: `screenshots/${variant.name}/${name}-${colorScheme}.png`,
               style: HIDE_FOCUS_RING,
