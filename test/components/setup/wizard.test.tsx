@@ -44,18 +44,15 @@ describe('before setup', () => {
     expect(screen.getByText('How can Jeda help?')).toBeOnTheScreen();
   });
 
-  test.each([
-    '/limits/apps',
-    '/pin/setup',
-    '/prayer-settings/location',
-    '/protection/setup',
-    '/settings/privacy',
-  ])('the wizard can open %s', async (url) => {
-    await openFreshInstall();
-    act(() => router.push(url));
-    await flushUpdates();
-    expect(screen).toHavePathname(url);
-  });
+  test.each(['/limits/apps', '/pin/setup', '/prayer-settings/location', '/protection/setup', '/settings/privacy'])(
+    'the wizard can open %s',
+    async (url) => {
+      await openFreshInstall();
+      act(() => router.push(url));
+      await flushUpdates();
+      expect(screen).toHavePathname(url);
+    },
+  );
 });
 
 test('accepting every default reaches Today with the suggested limits', async () => {
