@@ -2,6 +2,7 @@ import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@
 import { mapValues } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 
+import { GUARD_STATUS_INTERVAL_MS } from '@/constants/refresh';
 import { toWholeMinutes } from '@/services/activity/activity-service';
 import { listCategorizedApps, type CategorizedApp } from '@/services/limits/app-categories';
 import { getLimits } from '@/services/limits/current-limits';
@@ -20,15 +21,13 @@ import {
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import type { LimitCategory } from '@/types/guard';
 import type { UsageLimit } from '@/types/limits';
-import { MINUTE_MS, SECOND_MS } from '@/utils/local-date';
+import { MINUTE_MS } from '@/utils/local-date';
 
 import { useToday } from './clock-store';
 import { PERMISSIONS_KEY } from './permissions-store';
 import { useTranslation } from './preferences-provider';
 import { useServiceMutation } from './service-mutation';
 import { useServiceQuery } from './service-query';
-
-const STATUS_REFRESH_INTERVAL_MS = 2 * SECOND_MS;
 
 export interface LimitUsage extends UsageLimit {
   usedMinutes: number;
@@ -61,7 +60,7 @@ export function useLimitsStatus(): UseQueryResult<LimitsStatus> {
   return useServiceQuery([...PERMISSIONS_KEY, 'limits-status'], getLimitsStatus, {
     dependsOn: [limitsRecord, prayerSettingsRecord, autostartVisitedRecord],
     isLive: true,
-    refetchInterval: useIsFocused() && STATUS_REFRESH_INTERVAL_MS,
+    refetchInterval: useIsFocused() && GUARD_STATUS_INTERVAL_MS,
   });
 }
 

@@ -1,9 +1,9 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { GUARD_STATUS_INTERVAL_MS } from '@/constants/refresh';
 import { blockEventsFamily, protectionSettingsRecord } from '@/services/protection/protection-records';
 import { setUninstallGuardEnabled } from '@/services/protection/protection-service';
 import { getProtectionStatus, type ProtectionStatus } from '@/services/protection/protection-status';
-import { SECOND_MS } from '@/utils/local-date';
 
 import { useToday } from './clock-store';
 import { PERMISSIONS_KEY } from './permissions-store';
@@ -11,13 +11,12 @@ import { useTranslation } from './preferences-provider';
 import { useServiceMutation } from './service-mutation';
 import { useRecord, useServiceQuery } from './service-query';
 
-const STATUS_INTERVAL_MS = 2 * SECOND_MS;
-
 export function useProtectionStatus(): UseQueryResult<ProtectionStatus> {
   return useServiceQuery([...PERMISSIONS_KEY, 'protectionStatus'], getProtectionStatus, {
     dependsOn: [protectionSettingsRecord],
     isLive: true,
-    refetchInterval: ({ state: { data } }) => (data?.state === 'on' || data?.state === 'waiting') && STATUS_INTERVAL_MS,
+    refetchInterval: ({ state: { data } }) =>
+      (data?.state === 'on' || data?.state === 'waiting') && GUARD_STATUS_INTERVAL_MS,
   });
 }
 

@@ -5,6 +5,7 @@ import { searchHadith } from '@/services/search/hadith-search';
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
 import { HADITH_COLLECTIONS, type HadithCollection, type HadithRow } from '@/types/hadith';
 import { normalizeArabic, normalizeDigits } from '@/utils/arabic';
+import { removeLatinDiacritics } from '@/utils/diacritics';
 import { countDaysBetween, type LocalDate } from '@/utils/local-date';
 
 /** More than the hadith of all collections, because the ranking is filtered by collection afterwards. */
@@ -37,10 +38,7 @@ export async function getDailyHadith(database: ContentDatabase, date: LocalDate)
 
 /** Splits `text` into lowercase words without diacritics, apostrophes or punctuation. */
 function splitWords(text: string): string[] {
-  const letters = normalizeArabic(normalizeDigits(text))
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'‘’]/g, '');
+  const letters = removeLatinDiacritics(normalizeArabic(normalizeDigits(text)).toLowerCase()).replace(/['‘’]/g, '');
   return letters.match(/[a-z\d\u0621-\u064a]+/g) ?? [];
 }
 

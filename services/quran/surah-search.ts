@@ -2,6 +2,7 @@ import { memoize, sortBy } from 'es-toolkit';
 
 import type { ContentDatabase, SurahRow } from '@/types/content';
 import { hasArabicLetter, normalizeDigits, splitArabicWords } from '@/utils/arabic';
+import { removeLatinDiacritics } from '@/utils/diacritics';
 import { isWithinOneEdit } from '@/utils/edit-distance';
 import { toRomanizationKey } from '@/utils/romanization';
 
@@ -35,11 +36,7 @@ const MEANING_ARTICLE = /^(?:the|para|nabi)\s+/;
 const MatchRank = { name: 0, meaning: 1, namePrefix: 2, meaningWord: 3, misspelledName: 4, namePart: 5 } as const;
 
 function normalizeText(text: string): string {
-  return normalizeDigits(text)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim();
+  return removeLatinDiacritics(normalizeDigits(text).toLowerCase()).trim();
 }
 
 /** Returns the spelling-independent forms of `name`, with and without its article. */
