@@ -40,7 +40,7 @@ function normalizeText(text: string): string {
 }
 
 /** Returns the spelling-independent forms of `name`, with and without its article. */
-function listNameKeys(name: string): string[] {
+export function listNameKeys(name: string): string[] {
   if (hasArabicLetter(name)) {
     const key = splitArabicWords(name).join('');
     return [key, key.replace(/^ال(?=.)/, '')];
@@ -58,13 +58,15 @@ function normalizeMeaning(meaning: string): string {
     .replace(MEANING_ARTICLE, '');
 }
 
+/** Returns the keys of every name of `surah`: English, Indonesian, Arabic and the aliases. */
+export function listSurahNameKeys(surah: SurahRow): string[] {
+  const names = [surah.name_en, surah.name_id, surah.name_ar, ...(ALIASES_BY_SURAH[surah.number] ?? [])];
+  return [...new Set(names.flatMap(listNameKeys))];
+}
+
 const getSurahKeys = memoize(
   (surah: SurahRow) => ({
-    nameKeys: [
-      ...new Set(
-        [surah.name_en, surah.name_id, surah.name_ar, ...(ALIASES_BY_SURAH[surah.number] ?? [])].flatMap(listNameKeys),
-      ),
-    ],
+    nameKeys: listSurahNameKeys(surah),
     meanings: [surah.meaning_en, surah.meaning_id].map(normalizeMeaning),
   }),
   { getCacheKey: (surah) => surah.number },
