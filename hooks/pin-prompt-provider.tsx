@@ -1,36 +1,40 @@
 import createContextHook from '@nkzw/create-context-hook';
 import { useEffect, useState } from 'react';
 
+import type { ProtectedAction } from '@/services/pin/authorization';
 import { createObservable, type Observable } from '@/utils/observable';
 
 import { useServices } from './services-provider';
 
 interface PinPromptController {
-  isOpen: Observable<boolean>;
-  /** Shows the keypad. Resolves with true after a correct entry, and false when the user cancels or leaves the app. */
-  requestPinEntry(): Promise<boolean>;
-  /** Settles every pending request and leaves the prompt open. */
-  settleRequests(isAuthorized: boolean): void;
-  /** Closes the keypad and settles every pending request. */
+  /** Null while the prompt is closed. */
+  requestedAction: Observable<ProtectedAction | null>;
+  /**
+   * Shows the keypad for `action`. Resolves with true after a correct entry, and with false when the user cancels or
+   * leaves the app, or when another request replaces this one.
+   */
+  requestPinEntry(action?: ProtectedAction): Promise<boolean>;
+  /** Resolves the pending request with false and leaves the prompt open. */
+  cancelRequest(): void;
   closePrompt(isAuthorized: boolean): void;
 }
 
 function createController(): PinPromptController {
-  const isOpen = createObservable(false);
-  const resolvers: ((isAuthorized: boolean) => void)[] = [];
-  const settleRequests = (isAuthorized: boolean): void =>
-    resolvers.splice(0).forEach((resolve) => resolve(isAuthorized));
+  const requestedAction = createObservable<ProtectedAction | null>(null);
+  let resolveRequest: ((isAuthorized: boolean) => void) | undefined;
+  const cancelRequest = (): void => resolveRequest?.(false);
   return {
-    isOpen,
-    settleRequests,
-    requestPinEntry: () =>
+    requestedAction,
+    cancelRequest,
+    requestPinEntry: (action = 'other') =>
       new Promise((resolve) => {
-        resolvers.push(resolve);
-        isOpen.setValue(true);
+        cancelRequest();
+        resolveRequest = resolve;
+        requestedAction.setValue(action);
       }),
     closePrompt: (isAuthorized) => {
-      isOpen.setValue(false);
-      settleRequests(isAuthorized);
+      requestedAction.setValue(null);
+      resolveRequest?.(isAuthorized);
     },
   };
 }
@@ -38,11 +42,11 @@ function createController(): PinPromptController {
 export const [PinPromptProvider, usePinPrompt] = createContextHook((): PinPromptController => {
   const { lifecycle } = useServices();
   const [controller] = useState(createController);
-  // The keypad does not name the action, so a parent who finds it open must not approve what a child started.
+  // The user who returns to the app may not be the one who started the action.
   useEffect(
     () =>
       lifecycle.subscribe((isForeground) => {
-        if (!isForeground) controller.settleRequests(false);
+        if (!isForeground) controller.cancelRequest();
       }),
     [controller, lifecycle],
   );

@@ -1,7 +1,7 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { endAuthorization } from '@/services/pin/authorization';
+import { endAuthorization, type ProtectedAction } from '@/services/pin/authorization';
 import { getPinStatus, type PinStatus } from '@/services/pin/pin-service';
 import { getPinChanges } from '@/services/pin/pin-storage';
 import { SECOND_MS } from '@/utils/local-date';
@@ -34,11 +34,11 @@ export function useIsPinSet(): boolean {
  * Returns a function that asks for the PIN even when an entry is current, and then calls `onAccepted`. Changes to the
  * PIN itself use it, so that a phone handed over just after an entry cannot be taken over.
  */
-export function useFreshPinEntry(): (onAccepted: () => void) => Promise<void> {
+export function useFreshPinEntry(): (action: ProtectedAction, onAccepted: () => void) => Promise<void> {
   const services = useServices();
   const { requestPinEntry } = usePinPrompt();
-  return async (onAccepted) => {
+  return async (action, onAccepted) => {
     endAuthorization(services);
-    if (await requestPinEntry()) onAccepted();
+    if (await requestPinEntry(action)) onAccepted();
   };
 }

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { usePinStatus } from '@/hooks/pin-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useServices } from '@/hooks/services-provider';
+import type { ProtectedAction } from '@/services/pin/authorization';
 import { pinSchema } from '@/services/pin/pin-rules';
 import { enterPin, getPinStatus } from '@/services/pin/pin-service';
 import { SECOND_MS } from '@/utils/local-date';
@@ -18,11 +19,12 @@ function formatLockoutTime(remainingMs: number): string {
 }
 
 interface PinEntryFormProps {
+  action: ProtectedAction;
   onAccepted: () => void;
   onForgotPin: () => void;
 }
 
-export function PinEntryForm({ onAccepted, onForgotPin }: PinEntryFormProps): ReactElement {
+export function PinEntryForm({ action, onAccepted, onForgotPin }: PinEntryFormProps): ReactElement {
   const services = useServices();
   const { t } = useTranslation();
 
@@ -37,12 +39,11 @@ export function PinEntryForm({ onAccepted, onForgotPin }: PinEntryFormProps): Re
     <QueryView query={usePinStatus()}>
       {({ lockoutRemainingMs }) => {
         const isLockedOut = lockoutRemainingMs > 0;
-        const step = isLockedOut ? 'lockout' : 'enter';
         return (
           <PinForm
             icon={isLockedOut ? 'clock' : 'lock'}
-            title={t(`pin.${step}.title`)}
-            description={t(`pin.${step}.description`)}
+            title={t(isLockedOut ? 'pin.lockout.title' : 'pin.enterTitle')}
+            description={t(isLockedOut ? 'pin.lockout.description' : `pin.actions.${action}`)}
             schema={pinSchema}
             onSubmit={submitPin}
             lockNotice={

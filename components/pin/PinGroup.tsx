@@ -39,12 +39,12 @@ function PinRows({ status: { isSet, isUnlocked, recoveryEmail } }: { status: Pin
   return (
     <>
       <Group title={t('pin.title')}>
-        <Row icon="key" title={t('pin.change')} onPress={() => requestFreshEntry(openSetup)} />
+        <Row icon="key" title={t('pin.change')} onPress={() => requestFreshEntry('changePin', openSetup)} />
         <Row
           icon="mail"
           title={t('pin.recovery.title')}
           description={recoveryEmail ? maskEmail(recoveryEmail) : t('pin.recovery.notLinked')}
-          onPress={() => requestFreshEntry(() => router.push('/pin/recovery'))}
+          onPress={() => requestFreshEntry('changeRecoveryEmail', () => router.push('/pin/recovery'))}
         />
         <Row
           icon="trash-2"

@@ -6,11 +6,12 @@ import { useIsForeground } from '@/hooks/lifecycle-store';
 import { useObservableValue } from '@/hooks/observable-value';
 import { usePinPrompt } from '@/hooks/pin-prompt-provider';
 import { useTranslation } from '@/hooks/preferences-provider';
+import type { ProtectedAction } from '@/services/pin/authorization';
 
 import { ForgotPin } from './ForgotPin';
 import { PinEntryForm } from './PinEntryForm';
 
-function OpenPinPrompt(): ReactElement {
+function OpenPinPrompt({ action }: { action: ProtectedAction }): ReactElement {
   const { closePrompt } = usePinPrompt();
   const { t } = useTranslation();
   const [isRecovering, setIsRecovering] = useState(false);
@@ -33,7 +34,11 @@ function OpenPinPrompt(): ReactElement {
         {isRecovering ? (
           <ForgotPin onReset={() => closePrompt(true)} />
         ) : (
-          <PinEntryForm onAccepted={() => closePrompt(true)} onForgotPin={() => setIsRecovering(true)} />
+          <PinEntryForm
+            action={action}
+            onAccepted={() => closePrompt(true)}
+            onForgotPin={() => setIsRecovering(true)}
+          />
         )}
       </Page>
     </Modal>
@@ -42,5 +47,6 @@ function OpenPinPrompt(): ReactElement {
 
 /** Shows the keypad for `requestPinEntry`. It is a modal and not a route, so that it covers an open dialog. */
 export function PinPrompt(): ReactElement | null {
-  return useObservableValue(usePinPrompt().isOpen) ? <OpenPinPrompt /> : null;
+  const action = useObservableValue(usePinPrompt().requestedAction);
+  return action && <OpenPinPrompt action={action} />;
 }

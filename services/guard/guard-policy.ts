@@ -59,6 +59,11 @@ export function clearGuard(services: AppServices, deleteRecords: () => Promise<v
   });
 }
 
+/** Runs `replaceRecords` with no sync in between. Call `syncGuardPolicy` afterwards. */
+export function replaceGuardSettings(services: AppServices, replaceRecords: () => Promise<void>): Promise<void> {
+  return getPolicyMutex(services).runExclusive(replaceRecords);
+}
+
 /** Sends the current settings to the guard. Calls are serialized, so an older policy never replaces a newer one. */
 export function syncGuardPolicy(services: AppServices): Promise<void> {
   return getPolicyMutex(services).runExclusive(async () =>

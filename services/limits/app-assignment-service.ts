@@ -11,7 +11,7 @@ export interface AppChoice {
 }
 
 export async function setAppCategory(services: AppServices, newChoice: AppChoice): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'changeAppCategory');
   await services.repository.update(appChoicesRecord, (choices) => [
     ...choices.filter((choice) => choice.packageName !== newChoice.packageName),
     newChoice,

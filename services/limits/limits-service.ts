@@ -23,7 +23,6 @@ async function updateLimits(
   services: AppServices,
   updateLimit: (limit: UsageLimit, category: LimitCategory) => UsageLimit,
 ): Promise<void> {
-  await requireAuthorization(services);
   await services.repository.update(limitsRecord, (storedLimits) =>
     mapValues(getLimitsOnDate(storedLimits, getToday(services.clock)), updateLimit),
   );
@@ -31,11 +30,12 @@ async function updateLimits(
 }
 
 /** A changed limit restarts its therapy week, or ends the therapy when the limit is no longer above the target. */
-export function setDailyMinutes(
+export async function setDailyMinutes(
   services: AppServices,
   minutesByCategory: Partial<Record<LimitCategory, number>>,
 ): Promise<void> {
-  return updateLimits(services, (limit, category) => {
+  await requireAuthorization(services, 'changeLimit');
+  await updateLimits(services, (limit, category) => {
     const dailyMinutes = minutesByCategory[category] ?? limit.dailyMinutes;
     if (dailyMinutes === limit.dailyMinutes) return limit;
     const { therapy } = limit;
@@ -46,8 +46,9 @@ export function setDailyMinutes(
 }
 
 /** Changing a running therapy keeps the date of its next step. */
-export function setTherapy(services: AppServices, { category, plan }: TherapyChange): Promise<void> {
-  return updateLimits(services, (limit, limitCategory) => {
+export async function setTherapy(services: AppServices, { category, plan }: TherapyChange): Promise<void> {
+  await requireAuthorization(services, 'changeTherapy');
+  await updateLimits(services, (limit, limitCategory) => {
     if (limitCategory !== category) return limit;
     const { dailyMinutes, therapy } = limit;
     if (!plan) return { dailyMinutes, therapy: null };

@@ -6,9 +6,29 @@ import { getPinChanges, readStoredPin } from './pin-storage';
 
 export const AUTHORIZATION_DURATION_MS = 2 * MINUTE_MS;
 
+/** What a PIN entry approves. The keypad names it, so that a parent cannot be misled about what a child has started. */
+export type ProtectedAction =
+  | 'changeLimit'
+  | 'changeTherapy'
+  | 'changeAppCategory'
+  | 'changePrayerPause'
+  | 'disableProtection'
+  | 'lowerSensitivity'
+  | 'changeUninstallGuard'
+  | 'reviewGuardLog'
+  | 'changePin'
+  | 'removePin'
+  | 'changeRecoveryEmail'
+  | 'changeAccount'
+  | 'deleteAccount'
+  | 'importData'
+  | 'deleteData'
+  | 'rerunSetup'
+  | 'other';
+
 export class AuthorizationRequiredError extends Error {
-  constructor() {
-    super('A PIN is set and no entry is current');
+  constructor(readonly action: ProtectedAction) {
+    super(`The action "${action}" requires a current PIN entry`);
   }
 }
 
@@ -45,6 +65,6 @@ export async function isAuthorized(services: AppServices): Promise<boolean> {
 }
 
 /** Throws `AuthorizationRequiredError` when a PIN is set and was not entered recently. */
-export async function requireAuthorization(services: AppServices): Promise<void> {
-  if (!(await isAuthorized(services))) throw new AuthorizationRequiredError();
+export async function requireAuthorization(services: AppServices, action: ProtectedAction = 'other'): Promise<void> {
+  if (!(await isAuthorized(services))) throw new AuthorizationRequiredError(action);
 }

@@ -27,14 +27,14 @@ async function setRecoveryEmail(services: AppServices, recoveryEmail: string | n
 
 /** Lets the signed-in account reset the PIN. Signing in alone never does. */
 export async function linkRecoveryAccount(services: AppServices): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'changeRecoveryEmail');
   const account = await getAccount(services);
   if (!account) throw new Error('linkRecoveryAccount requires a signed-in account');
   await setRecoveryEmail(services, account.email);
 }
 
 export async function unlinkRecoveryAccount(services: AppServices): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'changeRecoveryEmail');
   await setRecoveryEmail(services, null);
 }
 

@@ -43,7 +43,7 @@ export function createStoredPin(services: AppServices, pin: string, previousPin:
 /** Sets the first PIN, or replaces the current one. */
 export async function setPin(services: AppServices, pin: string): Promise<void> {
   await updateStoredPin(services, async (previousPin) => {
-    await requireAuthorization(services);
+    await requireAuthorization(services, 'changePin');
     return createStoredPin(services, pin, previousPin);
   });
   beginAuthorization(services);
@@ -51,7 +51,7 @@ export async function setPin(services: AppServices, pin: string): Promise<void> 
 
 /** Removes the PIN with its recovery link. */
 export async function removePin(services: AppServices): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'removePin');
   await updateStoredPin(services, () => null);
   endAuthorization(services);
 }

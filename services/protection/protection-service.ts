@@ -6,7 +6,7 @@ import { protectionSettingsRecord, SENSITIVITIES, type Sensitivity } from './pro
 
 /** Turning protection off requires the PIN. */
 export async function setProtectionEnabled(services: AppServices, isEnabled: boolean): Promise<void> {
-  if (!isEnabled) await requireAuthorization(services);
+  if (!isEnabled) await requireAuthorization(services, 'disableProtection');
   await services.repository.update(protectionSettingsRecord, (settings) => ({ ...settings, isEnabled }));
   await syncGuardPolicy(services);
 }
@@ -15,7 +15,7 @@ export async function setProtectionEnabled(services: AppServices, isEnabled: boo
 export async function setSensitivity(services: AppServices, sensitivity: Sensitivity): Promise<void> {
   const currentSettings = await services.repository.read(protectionSettingsRecord);
   if (SENSITIVITIES.indexOf(sensitivity) < SENSITIVITIES.indexOf(currentSettings.sensitivity)) {
-    await requireAuthorization(services);
+    await requireAuthorization(services, 'lowerSensitivity');
   }
   await services.repository.update(protectionSettingsRecord, (settings) => ({ ...settings, sensitivity }));
   await syncGuardPolicy(services);
@@ -23,7 +23,7 @@ export async function setSensitivity(services: AppServices, sensitivity: Sensiti
 
 /** Turning the uninstall guard on opens Android's confirmation, so read the `deviceAdmin` permission afterwards. */
 export async function setUninstallGuardEnabled(services: AppServices, isEnabled: boolean): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'changeUninstallGuard');
   if (isEnabled) await services.permissions.request('deviceAdmin');
   else await services.screenGuard.removeDeviceAdmin();
 }
