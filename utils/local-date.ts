@@ -1,4 +1,5 @@
-import { fromAbsolute, parseDate, setLocalTimeZone, toCalendarDate } from '@internationalized/date';
+import { fromAbsolute, parseDate, setLocalTimeZone } from '@internationalized/date';
+import { memoize } from 'es-toolkit';
 
 import type { Clock } from '@/types/clock';
 
@@ -16,14 +17,49 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const LOCAL_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
+/** Shorter than the time between any two offset changes of one zone, which is at least 6.9 days from 1990 to 2100. */
+const OFFSET_SAMPLE_INTERVAL_MS = 5 * DAY_MS;
+
+/** Returns a function that reads the offset of `timeZone` at an instant, and keeps each result. */
+const getOffsetSampler = memoize((timeZone: string) =>
+  memoize((epochMs: number) => fromAbsolute(epochMs, timeZone).offset),
+);
+
+/**
+ * Returns the milliseconds by which `timeZone` is ahead of UTC at `epochMs`. `Intl` calls into Java on Hermes, so it is
+ * asked for `epochMs` itself only when the offset changes between the two samples around it.
+ */
+export function getUtcOffsetMs(epochMs: number, timeZone: string): number {
+  const sampleOffset = getOffsetSampler(timeZone);
+  const sampleMs = Math.floor(epochMs / OFFSET_SAMPLE_INTERVAL_MS) * OFFSET_SAMPLE_INTERVAL_MS;
+  const offsetMs = sampleOffset(sampleMs);
+  const isConstant = offsetMs === sampleOffset(sampleMs + OFFSET_SAMPLE_INTERVAL_MS);
+  return isConstant ? offsetMs : fromAbsolute(epochMs, timeZone).offset;
+}
+
+/** Returns a `Date` whose UTC fields are what a clock in `timeZone` shows at `epochMs`. */
+function toWallClock(epochMs: number, timeZone: string): Date {
+  return new Date(epochMs + getUtcOffsetMs(epochMs, timeZone));
+}
+
 /** Returns the date in `timeZone` at the instant `epochMs`. */
 export function toLocalDate(epochMs: number, timeZone: string): LocalDate {
-  return toCalendarDate(fromAbsolute(epochMs, timeZone)).toString();
+  return toWallClock(epochMs, timeZone).toISOString().slice(0, 10);
+}
+
+/** Returns the hour, from 0 to 23, and the minute in `timeZone` at the instant `epochMs`. */
+export function toTimeOfDay(epochMs: number, timeZone: string): { hour: number; minute: number } {
+  const wallClock = toWallClock(epochMs, timeZone);
+  return { hour: wallClock.getUTCHours(), minute: wallClock.getUTCMinutes() };
 }
 
 /** Returns the first instant of `date` in `timeZone`, in epoch milliseconds. */
 export function getStartOfDayMs(date: LocalDate, timeZone: string): number {
-  return parseDate(date).toDate(timeZone).getTime();
+  const utcMidnightMs = Date.parse(date);
+  const offsetMs = getUtcOffsetMs(utcMidnightMs - DAY_MS, timeZone);
+  // Near a change of offset, midnight can be skipped or repeated.
+  const isConstant = offsetMs === getUtcOffsetMs(utcMidnightMs + DAY_MS, timeZone);
+  return isConstant ? utcMidnightMs - offsetMs : parseDate(date).toDate(timeZone).getTime();
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -37,7 +73,8 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 /** Lists `dayCount` consecutive dates, beginning with `startDate`. */
 export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
-  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(startDate, dayIndex));
+  const firstDate = parseDate(startDate);
+  return Array.from({ length: dayCount }, (_, dayIndex) => firstDate.add({ days: dayIndex }).toString());
 }
 
 /** Returns the phone's current date. */

@@ -1,13 +1,12 @@
-import { fromAbsolute } from '@internationalized/date';
-
 import type { MatsuratProgress } from '@/services/worship/worship-records';
 import type { Clock } from '@/types/clock';
 import type { MatsuratItem, MatsuratPeriod } from '@/types/matsurat';
+import { toTimeOfDay } from '@/utils/local-date';
 
 const NOON_HOUR = 12;
 
 export function getCurrentPeriod(clock: Clock): MatsuratPeriod {
-  return fromAbsolute(clock.getNowMs(), clock.getTimeZone()).hour < NOON_HOUR ? 'morning' : 'evening';
+  return toTimeOfDay(clock.getNowMs(), clock.getTimeZone()).hour < NOON_HOUR ? 'morning' : 'evening';
 }
 
 export function isReadingFinished(progress: MatsuratProgress): boolean {

@@ -1,6 +1,4 @@
-import { fromAbsolute } from '@internationalized/date';
-
-import { MINUTE_MS, SECOND_MS } from '@/utils/local-date';
+import { getUtcOffsetMs, MINUTE_MS, SECOND_MS } from '@/utils/local-date';
 
 const INDONESIAN_ZONE_NAMES: Record<string, string> = {
   'Asia/Jakarta': 'WIB',
@@ -26,11 +24,11 @@ export function removeDayPeriod(time: string): string {
 
 /** Names `timeZone` as "WITA" or "UTC+5:30". Returns null when the phone's clock shows the same time. */
 export function getForeignZoneLabel(timeZone: string, phoneTimeZone: string, atMs: number): string | null {
-  const { offset } = fromAbsolute(atMs, timeZone);
-  if (offset === fromAbsolute(atMs, phoneTimeZone).offset) return null;
-  const offsetMinutes = Math.abs(offset) / MINUTE_MS;
+  const offsetMs = getUtcOffsetMs(atMs, timeZone);
+  if (offsetMs === getUtcOffsetMs(atMs, phoneTimeZone)) return null;
+  const offsetMinutes = Math.abs(offsetMs) / MINUTE_MS;
   const minuteSuffix = offsetMinutes % 60 === 0 ? '' : `:${padNumber(offsetMinutes % 60)}`;
   return (
-    INDONESIAN_ZONE_NAMES[timeZone] ?? `UTC${offset < 0 ? '−' : '+'}${Math.floor(offsetMinutes / 60)}${minuteSuffix}`
+    INDONESIAN_ZONE_NAMES[timeZone] ?? `UTC${offsetMs < 0 ? '−' : '+'}${Math.floor(offsetMinutes / 60)}${minuteSuffix}`
   );
 }

@@ -1,11 +1,56 @@
+import { fromAbsolute, parseDate } from '@internationalized/date';
 import fc from 'fast-check';
 
-import { addDays, countDaysBetween, getStartOfDayMs, listDates, toLocalDate } from '@/utils/local-date';
+import {
+  addDays,
+  countDaysBetween,
+  getStartOfDayMs,
+  getUtcOffsetMs,
+  HOUR_MS,
+  listDates,
+  toLocalDate,
+  toTimeOfDay,
+} from '@/utils/local-date';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('the local date follows the time zone', () => {
   expect(toLocalDate(Date.parse('2027-01-14T17:30:00Z'), 'Asia/Jakarta')).toBe('2027-01-15');
+});
+
+test('the time of day follows the time zone', () => {
+  expect(toTimeOfDay(Date.parse('2027-01-14T18:35:00Z'), 'Asia/Kolkata')).toEqual({ hour: 0, minute: 5 });
+});
+
+describe.each([
+  ['America/Santiago', '2027-01-01'],
+  ['Australia/Lord_Howe', '2027-01-01'],
+  ['Africa/Cairo', '2027-01-01'],
+  ['America/Havana', '2027-01-01'],
+  // Daylight saving lasted one week.
+  ['America/Recife', '2000-01-01'],
+])('in %s during the year from %s', (timeZone, startDate) => {
+  const dates = listDates(startDate, 365);
+
+  test('the offset equals that of Intl at every third hour', () => {
+    const instantsMs = Array.from({ length: 365 * 8 }, (_, index) => Date.parse(startDate) + 3 * index * HOUR_MS);
+    expect(instantsMs.map((epochMs) => getUtcOffsetMs(epochMs, timeZone))).toEqual(
+      instantsMs.map((epochMs) => fromAbsolute(epochMs, timeZone).offset),
+    );
+  });
+
+  test('every day starts when Intl says', () => {
+    expect(dates.map((date) => getStartOfDayMs(date, timeZone))).toEqual(
+      dates.map((date) => parseDate(date).toDate(timeZone).getTime()),
+    );
+  });
+});
+
+test('a second instant of the same day does not call Intl', () => {
+  toLocalDate(Date.parse('2031-05-05T01:00Z'), 'Asia/Jakarta');
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+  toLocalDate(Date.parse('2031-05-05T09:00Z'), 'Asia/Jakarta');
+  expect(formatToParts).not.toHaveBeenCalled();
 });
 
 test('a day whose midnight is skipped by daylight saving starts at 01:00', () => {
