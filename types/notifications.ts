@@ -23,6 +23,8 @@ export interface LocalNotification {
   actions?: NotificationAction[];
   /** Returned in the notification's events. */
   data?: Record<string, string>;
+  /** Android removes the notification this long after it appears. */
+  timeoutMs?: number;
 }
 
 export interface Alarm {

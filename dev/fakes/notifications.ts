@@ -17,6 +17,10 @@ import type { PhoneState } from './phone-state';
 
 /** notifee's documented limit. */
 const MAXIMUM_ALARM_COUNT = 50;
+/** The lowest of Android's limits. While an app displays this many notifications, its new ones are dropped. */
+const MAXIMUM_DISPLAYED_COUNT = 24;
+
+type DisplayedNotification = LocalNotification & { shownAtMs: number };
 
 interface NotificationHandlers {
   handleEvent(event: NotificationEvent): Promise<void>;
@@ -45,20 +49,23 @@ export function connectAdhanHandlers(phone: AppServices & { notifications: FakeN
 
 export function createFakeNotifications({ storage, clock, permissions, system }: PhoneState): FakeNotifications {
   const alarms = createPersistedState<Alarm[]>(storage, 'alarms', []);
-  const displayed = createPersistedState<LocalNotification[]>(storage, 'notifications', []);
+  const displayed = createPersistedState<DisplayedNotification[]>(storage, 'notifications', []);
   let handlers: NotificationHandlers | undefined;
   let isServiceRunning = false;
 
   const removeAlarms = (ids: string[]): void =>
     alarms.setValue(alarms.getValue().filter((alarm) => !ids.includes(alarm.notification.id)));
   const addAlarm = (alarm: Alarm): void => alarms.setValue(sortBy([...alarms.getValue(), alarm], ['atMs']));
+  const listDisplayed = (): DisplayedNotification[] =>
+    displayed.getValue().filter(({ shownAtMs, timeoutMs }) => !timeoutMs || clock.getNowMs() < shownAtMs + timeoutMs);
   const removeDisplayed = (id: string): void =>
-    displayed.setValue(displayed.getValue().filter((notification) => notification.id !== id));
+    displayed.setValue(listDisplayed().filter((notification) => notification.id !== id));
 
   function addDisplayed(notification: LocalNotification): void {
     removeDisplayed(notification.id);
     if (!permissions.hasPermission('notifications') || fake.blockedChannels.includes(notification.channel)) return;
-    displayed.setValue([...displayed.getValue(), notification]);
+    if (listDisplayed().length >= MAXIMUM_DISPLAYED_COUNT) return;
+    displayed.setValue([...listDisplayed(), { ...notification, shownAtMs: clock.getNowMs() }]);
   }
 
   function describeSource({ id, data = {} }: LocalNotification): Pick<NotificationEvent, 'notificationId' | 'data'> {
@@ -66,7 +73,7 @@ export function createFakeNotifications({ storage, clock, permissions, system }:
   }
 
   function getDisplayed(id: string): LocalNotification {
-    const notification = displayed.getValue().find((candidate) => candidate.id === id);
+    const notification = listDisplayed().find((candidate) => candidate.id === id);
     if (!notification) throw new Error(`Notification ${id} is not displayed`);
     return notification;
   }
@@ -97,7 +104,7 @@ export function createFakeNotifications({ storage, clock, permissions, system }:
   const fake: FakeNotifications = {
     blockedChannels: [],
     listAlarms: alarms.getValue,
-    listDisplayed: displayed.getValue,
+    listDisplayed,
     setHandlers: (newHandlers) => {
       handlers = newHandlers;
     },

@@ -1,18 +1,22 @@
+import { compact, memoize } from 'es-toolkit';
 import { boolean, type InferType, number, object, string } from 'yup';
 
 import { formatTime } from '@/services/localization/formatting';
-import { getTranslator } from '@/services/localization/translator';
+import type { Translator } from '@/services/localization/translator';
 import { getLocationName } from '@/services/prayer/location-service';
-import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
+import type { PrayerLocation } from '@/services/prayer/prayer-records';
 import { getForeignZoneLabel } from '@/services/prayer/time-format';
-import { getPreferences } from '@/services/preferences/preferences-service';
 import { localDateSchema } from '@/services/storage/records';
-import type { AppServices } from '@/types/app-services';
+import type { Clock } from '@/types/clock';
 import type { LocalNotification, NotificationChannel } from '@/types/notifications';
-import { PRAYERS } from '@/types/prayer';
+import { type Prayer, PRAYERS, type PrayerTime } from '@/types/prayer';
+import { DAY_MS } from '@/utils/local-date';
 
 const STOP_ACTION_ID = 'stop';
 export const PRAYED_ACTION_ID = 'prayed';
+export const ALARM_ID_PREFIX = 'adhan-';
+/** Android drops an app's new notifications, and their tone, while 24 to 50 of its earlier ones are displayed. */
+const NOTIFICATION_TIMEOUT_MS = DAY_MS;
 
 /**
  * - `playback`: an exact alarm that starts the foreground service, which decides whether the file may play.
@@ -47,37 +51,43 @@ export function parseAnnouncement(data: Record<string, unknown>): Announcement |
 }
 
 /** The id includes the instant, so that a changed prayer time never leaves its old alarm behind. */
-function getNotificationId({ prayer, atMs, kind, isTest }: Announcement): string {
-  const id = isTest ? 'test-adhan' : `adhan-${prayer}-${atMs}`;
+export function getAlarmId({ prayer, atMs }: PrayerTime): string {
+  return `${ALARM_ID_PREFIX}${prayer}-${atMs}`;
+}
+
+function getNotificationId(announcement: Announcement): string {
+  const { kind, isTest } = announcement;
+  const id = isTest ? 'test-adhan' : getAlarmId(announcement);
   // Android removes a foreground service's notification when the service ends, so what follows it needs another id.
   return kind === 'toneNotice' || kind === 'followUp' ? `${id}-notice` : id;
 }
 
 /** Returns a function that words an announcement in the user's language, location and time format. */
-export async function createNotificationBuilder(
-  services: AppServices,
-): Promise<(announcement: Announcement) => LocalNotification> {
-  const { clock } = services;
-  const t = getTranslator((await getPreferences(services)).language);
-  const { location } = await services.repository.read(prayerSettingsRecord);
+export function createNotificationBuilder(
+  clock: Clock,
+  t: Translator,
+  location: PrayerLocation | null,
+): (announcement: Announcement) => LocalNotification {
   const phoneTimeZone = clock.getTimeZone();
   const timeZone = location?.timeZone ?? phoneTimeZone;
   const uses24HourFormat = clock.uses24HourFormat();
-  const zoneLabel = getForeignZoneLabel(timeZone, phoneTimeZone, clock.getNowMs());
+  // A week of alarms repeats each of these texts seven times or more.
+  const getTitle = memoize((prayer: Prayer) => t('prayer.timeFor', { prayer: t(`common.prayers.${prayer}`) }));
+  const stopAction = { id: STOP_ACTION_ID, title: t('prayer.adhan.stop') };
+  const prayedAction = { id: PRAYED_ACTION_ID, title: t('prayer.pause.prayed') };
 
   return (announcement) => {
     const { prayer, atMs, kind, isTest } = announcement;
-    const time = [formatTime(atMs, timeZone, uses24HourFormat), zoneLabel].filter(Boolean).join(' ');
+    const zoneLabel = getForeignZoneLabel(timeZone, phoneTimeZone, atMs);
+    const time = compact([formatTime(atMs, timeZone, uses24HourFormat), zoneLabel]).join(' ');
     return {
       id: getNotificationId(announcement),
       channel: CHANNEL_BY_KIND[kind],
-      title: isTest ? t('prayer.adhan.testTitle') : t('prayer.timeFor', { prayer: t(`common.prayers.${prayer}`) }),
+      title: isTest ? t('prayer.adhan.testTitle') : getTitle(prayer),
       body: location ? `${time} · ${getLocationName(location)}` : time,
-      actions: [
-        ...(kind === 'playback' ? [{ id: STOP_ACTION_ID, title: t('prayer.adhan.stop') }] : []),
-        ...(isTest ? [] : [{ id: PRAYED_ACTION_ID, title: t('prayer.pause.prayed') }]),
-      ],
+      actions: compact([kind === 'playback' && stopAction, !isTest && prayedAction]),
       data: { announcement: JSON.stringify(announcement) },
+      timeoutMs: NOTIFICATION_TIMEOUT_MS,
     };
   };
 }

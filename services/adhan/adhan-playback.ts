@@ -1,3 +1,6 @@
+import { getTranslator } from '@/services/localization/translator';
+import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
+import { getPreferences } from '@/services/preferences/preferences-service';
 import type { AppServices } from '@/types/app-services';
 import { MINUTE_MS, SECOND_MS } from '@/utils/local-date';
 import { createObservable } from '@/utils/observable';
@@ -52,7 +55,9 @@ export async function showNotice(
   announcement: Announcement,
   kind: 'toneNotice' | 'followUp',
 ): Promise<void> {
-  const buildNotification = await createNotificationBuilder(services);
+  const t = getTranslator((await getPreferences(services)).language);
+  const { location } = await services.repository.read(prayerSettingsRecord);
+  const buildNotification = createNotificationBuilder(services.clock, t, location);
   await services.notifications.showNotification(buildNotification({ ...announcement, kind }));
 }
 

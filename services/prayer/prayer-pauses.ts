@@ -1,6 +1,6 @@
 import type { AppServices } from '@/types/app-services';
 import type { PrayerPause } from '@/types/guard';
-import { MINUTE_MS } from '@/utils/local-date';
+import { DAY_MS, MINUTE_MS } from '@/utils/local-date';
 
 import { endedPauseRecord, prayerSettingsRecord, toPrayerCalculation } from './prayer-records';
 import { listPrayerTimes } from './prayer-times';
@@ -16,7 +16,8 @@ export async function listPrayerPauses({ repository, clock }: AppServices): Prom
 
   const endedPauseStartMs = await repository.read(endedPauseRecord);
   const durationMs = settings.pauseMinutes * MINUTE_MS;
-  return listPrayerTimes(calculation, clock.getNowMs() - durationMs, PAUSE_DAY_COUNT)
+  const nowMs = clock.getNowMs();
+  return listPrayerTimes(calculation, nowMs - durationMs, nowMs + PAUSE_DAY_COUNT * DAY_MS)
     .filter(({ atMs }) => atMs !== endedPauseStartMs)
     .map(({ prayer, date, atMs }) => ({ prayer, date, startsAt: atMs, endsAt: atMs + durationMs }));
 }

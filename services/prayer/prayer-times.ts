@@ -1,12 +1,11 @@
-import { parseDate } from '@internationalized/date';
 import { type CalculationParameters, Coordinates, HighLatitudeRule, Madhab, PrayerTimes } from 'adhan';
-import { clamp } from 'es-toolkit';
+import { clamp, memoize } from 'es-toolkit';
 
 import { type PrayerCalculation, type PrayerDay, PRAYERS, type PrayerTime } from '@/types/prayer';
 import {
-  addDays,
+  countDaysBetween,
   DAY_MS,
-  getStartOfDayMs,
+  getUtcOffsetMs,
   listDates,
   type LocalDate,
   MINUTE_MS,
@@ -26,11 +25,11 @@ const MAXIMUM_CALCULATED_LATITUDE = 65;
  * Returns the solar date whose noon falls on `date` in `timeZone`, as adhan reads it: in the process's own time zone.
  * It differs from `date` where the date line bends around a country, as in Kiribati and Samoa.
  */
-function getSolarDate({ longitude, timeZone }: PrayerCalculation, date: LocalDate): Date {
-  const solarMidnightMs = Date.parse(date) - (longitude / 360) * DAY_MS;
-  const dayOffset = Math.round((getStartOfDayMs(date, timeZone) - solarMidnightMs) / DAY_MS);
-  const { year, month, day } = parseDate(date);
-  return new Date(year, month - 1, day + dayOffset, 12);
+function getSolarDate(longitude: number, timeZone: string, date: LocalDate): Date {
+  const utcMidnightMs = Date.parse(date);
+  const dayOffset = Math.round(longitude / 360 - getUtcOffsetMs(utcMidnightMs, timeZone) / DAY_MS);
+  const utcDate = new Date(utcMidnightMs + dayOffset * DAY_MS);
+  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
 }
 
 /** True above 48°, and from the lower latitude at which a steep Fajr angle is not reached in summer. */
@@ -56,8 +55,7 @@ function getLaterTime(time: Date, previousTime: Date): Date {
   return new Date(Math.max(time.getTime(), previousTime.getTime() + MINUTE_MS));
 }
 
-/** Calculates the times of `date`. They are always valid and strictly increasing, whatever the latitude. */
-export function calculatePrayerDay(calculation: PrayerCalculation, date: LocalDate): PrayerDay {
+function calculateUncachedDay(calculation: PrayerCalculation, date: LocalDate): PrayerDay {
   const latitude = clamp(calculation.latitude, -MAXIMUM_CALCULATED_LATITUDE, MAXIMUM_CALCULATED_LATITUDE);
   // adhan places the noon of -180° on the same date as that of +180°.
   const longitude = calculation.longitude === -180 ? 180 : calculation.longitude;
@@ -65,7 +63,7 @@ export function calculatePrayerDay(calculation: PrayerCalculation, date: LocalDa
   parameters.madhab = calculation.asrSchool === 'hanafi' ? Madhab.Hanafi : Madhab.Shafi;
   parameters.adjustments = { ...parameters.adjustments, ...calculation.adjustmentMinutes };
 
-  const solarDate = getSolarDate({ ...calculation, longitude }, date);
+  const solarDate = getSolarDate(longitude, calculation.timeZone, date);
   const angleTimes = new PrayerTimes(new Coordinates(latitude, longitude), solarDate, parameters);
   const times = isHighLatitude(latitude, parameters) ? applySeventhOfNightRule(angleTimes) : angleTimes;
   const isEstimated =
@@ -84,19 +82,31 @@ export function calculatePrayerDay(calculation: PrayerCalculation, date: LocalDa
   return { date, imsak, fajr, sunrise, dhuhr, asr, maghrib, isha, isEstimated };
 }
 
-/** Lists the prayers in the `dayCount` times 24 hours after `startMs`, in order. `startMs` itself is excluded. */
-export function listPrayerTimes(calculation: PrayerCalculation, startMs: number, dayCount: number): PrayerTime[] {
-  const endMs = startMs + dayCount * DAY_MS;
+/** Today, the Times tab, the alarms and the pauses read the same days, and read them again each minute or delivery. */
+let dayCache: { calculationKey: string; getDay: (date: LocalDate) => PrayerDay } | undefined;
+
+/** Calculates the times of `date`. They are always valid and strictly increasing, whatever the latitude. */
+export function calculatePrayerDay(calculation: PrayerCalculation, date: LocalDate): PrayerDay {
+  const calculationKey = JSON.stringify(calculation);
+  if (dayCache?.calculationKey !== calculationKey) {
+    dayCache = { calculationKey, getDay: memoize((dayDate: LocalDate) => calculateUncachedDay(calculation, dayDate)) };
+  }
+  return dayCache.getDay(date);
+}
+
+/** Lists the prayers after `startMs` and up to `endMs`, in order. */
+export function listPrayerTimes(calculation: PrayerCalculation, startMs: number, endMs: number): PrayerTime[] {
   // A day's Isha can fall after its midnight and its Fajr before, so one more date is read on each side.
-  const firstDate = addDays(toLocalDate(startMs, calculation.timeZone), -1);
-  return listDates(firstDate, dayCount + 3)
+  const firstDate = toLocalDate(startMs - DAY_MS, calculation.timeZone);
+  const lastDate = toLocalDate(endMs + DAY_MS, calculation.timeZone);
+  return listDates(firstDate, countDaysBetween(firstDate, lastDate) + 1)
     .map((date) => calculatePrayerDay(calculation, date))
     .flatMap((day) => PRAYERS.map((prayer) => ({ prayer, date: day.date, atMs: day[prayer].getTime() })))
     .filter(({ atMs }) => atMs > startMs && atMs <= endMs);
 }
 
 export function findNextPrayer(calculation: PrayerCalculation, nowMs: number): PrayerTime {
-  const [nextPrayer] = listPrayerTimes(calculation, nowMs, 1);
+  const [nextPrayer] = listPrayerTimes(calculation, nowMs, nowMs + DAY_MS);
   if (!nextPrayer) throw new Error(`No prayer follows nowMs ${nowMs} in time zone ${calculation.timeZone}`);
   return nextPrayer;
 }

@@ -113,7 +113,9 @@ describe('dates and time zones', () => {
   });
 
   test('seven days hold 35 prayers', () => {
-    expect(listPrayerTimes(JAKARTA, Date.parse('2026-03-01T10:00+07:00'), 7)).toHaveLength(35);
+    expect(
+      listPrayerTimes(JAKARTA, Date.parse('2026-03-01T10:00+07:00'), Date.parse('2026-03-08T10:00+07:00')),
+    ).toHaveLength(35);
   });
 });
 
@@ -128,7 +130,7 @@ describe('high latitudes', () => {
   });
 
   test('estimated times fall on whole minutes', () => {
-    const times = listPrayerTimes(TROMSO, Date.parse('2027-01-01'), 365);
+    const times = listPrayerTimes(TROMSO, Date.parse('2027-01-01'), Date.parse('2028-01-01'));
     expect(times.filter(({ atMs }) => atMs % MINUTE_MS !== 0)).toEqual([]);
   });
 
