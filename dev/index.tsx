@@ -8,6 +8,7 @@ import { createFakePhone, type FakePhone } from './fakes/fake-phone';
 import { connectAdhanHandlers } from './fakes/notifications';
 import { connectBrowserMedia } from './preview/browser-media';
 import { browserStorage } from './preview/browser-storage';
+import { simulateFontScale } from './preview/font-scale';
 import { PreviewRoot } from './preview/PreviewRoot';
 import { loadSampleWeek } from './sample-week';
 
@@ -33,6 +34,7 @@ const routes = require.context('../app');
 
 window.phone = phone;
 window.loadSampleWeek = () => loadSampleWeek(phone);
+simulateFontScale();
 connectBrowserMedia(phone);
 connectAdhanHandlers(phone);
 phone.system.logError = console.warn;

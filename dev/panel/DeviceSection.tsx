@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getFontScale, setFontScale } from '@/dev/preview/font-scale';
 import { loadSampleWeek } from '@/dev/sample-week';
 
 import { Checkbox, Section, type PanelProps } from './controls';
@@ -33,6 +34,14 @@ export function DeviceSection({ phone }: PanelProps): ReactElement {
         label="Saving fails"
         isChecked={keyValueStore.isWriteFailing}
         onChange={(isWriteFailing) => Object.assign(keyValueStore, { isWriteFailing })}
+      />
+      <Checkbox
+        label="200% font"
+        isChecked={getFontScale() > 1}
+        onChange={(isFontLarge) => {
+          setFontScale(isFontLarge ? 2 : 1);
+          window.location.reload();
+        }}
       />
       <button onClick={() => changeInSettings(phone, imitateXiaomi)}>Act as a Xiaomi</button>
       <button onClick={() => loadSampleWeek(phone).then(restartApp)}>Load a sample week</button>

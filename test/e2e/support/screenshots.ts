@@ -1,11 +1,16 @@
 import { expect, test, type Page } from '@playwright/test';
 import axe from 'axe-core';
+import { difference } from 'es-toolkit';
 
 import { getTranslator, type Translator } from '@/services/localization/translator';
 
+import { listTextDefects } from './text-defects';
+
+const SMALL_VIEWPORT = { width: 360, height: 640 };
 const VARIANTS = [
-  { name: 'en', language: 'en', viewport: { width: 390, height: 844 } },
-  { name: 'id-small', language: 'id', viewport: { width: 360, height: 640 } },
+  { name: 'en', language: 'en', viewport: { width: 390, height: 844 }, fontScale: 1, colorSchemes: ['dark', 'light'] },
+  { name: 'id-small', language: 'id', viewport: SMALL_VIEWPORT, fontScale: 1, colorSchemes: ['dark', 'light'] },
+  { name: 'id-large-font', language: 'id', viewport: SMALL_VIEWPORT, fontScale: 2, colorSchemes: ['light'] },
 ] as const;
 
 /** Rules about web documents and keyboards, which have no counterpart on the phone. */
@@ -17,7 +22,7 @@ const HIDE_FOCUS_RING = '* { outline: none !important }';
 interface ScreenshotFixtures {
   page: Page;
   t: Translator;
-  /** Writes screenshots/<variant>/<name>-light.png and -dark.png, and fails on a WCAG A or AA violation. */
+  /** Writes screenshots/<variant>/<name>-<colour scheme>.png, and fails on clipped text or a WCAG A or AA violation. */
   capture(name: string): Promise<void>;
 }
 
@@ -47,16 +52,18 @@ async function listViolations(page: Page) {
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Declares a test that runs in English at 390×844 and in Indonesian at 360×640. */
+/** Declares a test that runs in English at 390×844, and in Indonesian at 360×640 with a 100% and a 200% font. */
 export function defineScreenshots(title: string, runSteps: (fixtures: ScreenshotFixtures) => Promise<void>) {
   for (const variant of VARIANTS) {
     test.describe(variant.name, () => {
       test.use({ viewport: variant.viewport, locale: `${variant.language}-ID` });
       test(title, async ({ page }) => {
         test.slow();
+        await page.addInitScript((fontScale) => sessionStorage.setItem('fontScale', `${fontScale}`), variant.fontScale);
+        const reportedDefects: string[] = [];
         const capture = async (name: string) => {
-          for (const colorScheme of ['dark', 'light'] as const) {
-            await switchColorScheme(page, colorScheme);
+          for (const colorScheme of variant.colorSchemes) {
+            if (variant.colorSchemes.length > 1) await switchColorScheme(page, colorScheme);
             await waitUntilSettled(page);
             await page.screenshot({
               path: `screenshots/${variant.name}/${name}-${colorScheme}.png`,
@@ -64,6 +71,10 @@ export function defineScreenshots(title: string, runSteps: (fixtures: Screenshot
             });
             if (variant.name === 'en') expect.soft(await listViolations(page), `${name}-${colorScheme}`).toEqual([]);
           }
+          // A screen stays in the page under a dialog or another tab, so a defect is reported by its first capture only.
+          const newDefects = difference(await page.evaluate(listTextDefects), reportedDefects);
+          reportedDefects.push(...newDefects);
+          expect.soft(newDefects, name).toEqual([]);
         };
         await runSteps({ page, t: getTranslator(variant.language), capture });
       });
