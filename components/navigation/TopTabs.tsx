@@ -40,7 +40,11 @@ function TopTabBar({ state, descriptors, navigation }: BottomTabBarProps): React
               }
               style={styles.tab}
             >
-              <Text variant="sectionLabel" color={isSelected ? 'primary' : 'onSurfaceVariant'}>
+              <Text
+                variant="sectionLabel"
+                maxFontSizeMultiplier={1.3}
+                color={isSelected ? 'primary' : 'onSurfaceVariant'}
+              >
                 {descriptors[route.key]?.options.title}
               </Text>
               {isSelected && <View style={styles.underline} />}

@@ -1,26 +1,53 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/theme-provider';
 
+import { Button } from './Button';
+import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 
 const FAB_SIZE = 64;
 
-/** The bottom padding that keeps scrolling content clear of the button. */
-export const FAB_CLEARANCE = FAB_SIZE + 2 * SPACING.cardGutter;
+/** Below this window height, the round button would leave too little room for the content. */
+const MINIMUM_ROUND_WINDOW_HEIGHT = 720;
 
-/** The floating action button, centred at the bottom of its parent. */
-export function Fab(props: Pick<ComponentProps<typeof IconButton>, 'icon' | 'label' | 'onPress'>): ReactElement {
-  return <IconButton variant="filled" size={FAB_SIZE} style={styles.fab} {...props} />;
+export const FAB_CLEARANCE = SPACING.headerGutter;
+
+interface FabProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
 }
 
-const styles = StyleSheet.create({
-  fab: {
-    position: 'absolute',
-    bottom: SPACING.cardGutter,
-    alignSelf: 'center',
-    borderRadius: FAB_SIZE / 2,
-    boxShadow: '0 3px 8px rgba(0, 0, 0, 0.28)',
+/**
+ * A screen's main action, placed after its scrolling content. It has a strip of its own, into which the content fades,
+ * so it covers nothing. In a short window it is a lower button with its label.
+ */
+export function Fab(props: FabProps): ReactElement {
+  const styles = useStyles();
+  const isRound = useWindowDimensions().height >= MINIMUM_ROUND_WINDOW_HEIGHT;
+  return (
+    <View style={[styles.strip, isRound && styles.roundStrip]}>
+      {isRound ? (
+        <IconButton variant="filled" size={FAB_SIZE} style={styles.button} {...props} />
+      ) : (
+        <Button style={styles.button} {...props} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  strip: {
+    alignItems: 'center',
+    paddingHorizontal: SPACING.cardGutter,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    backgroundColor: colors.surface,
+    boxShadow: `0 -6px 8px ${colors.surface}`,
   },
-});
+  roundStrip: { paddingBottom: SPACING.lg },
+  button: { borderRadius: FAB_SIZE / 2, boxShadow: '0 2px 6px rgba(0, 0, 0, 0.28)' },
+}));

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,16 +29,19 @@ export function Page({ title, actions, onBack = goBack, children }: PageProps): 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const [actionsWidth, setActionsWidth] = useState(MINIMUM_TARGET_SIZE);
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.page}>
       <View style={[styles.header, { marginTop: insets.top }]}>
-        <View style={styles.side}>
+        <View style={[styles.side, styles.back, { width: actionsWidth }]}>
           <IconButton icon="arrow-left" color="onSurface" label={t('common.back')} onPress={onBack} />
         </View>
-        <Text variant="pageTitle" role="heading" numberOfLines={1} style={styles.title}>
+        <Text variant="pageTitle" role="heading" align="center" style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
+        <View style={styles.side} onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>
+          {actions}
+        </View>
       </View>
       <View style={[styles.body, { marginBottom: insets.bottom }]}>{children}</View>
     </KeyboardAvoidingView>
@@ -48,8 +51,9 @@ export function Page({ title, actions, onBack = goBack, children }: PageProps): 
 const useStyles = createStylesHook((colors) => ({
   page: { flex: 1, backgroundColor: colors.surface },
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.sm },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: MINIMUM_TARGET_SIZE, flexDirection: 'row' },
-  actions: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  side: { minWidth: MINIMUM_TARGET_SIZE, flexDirection: 'row' },
+  // As wide as the actions, which centres the title, but it gives that width up before a long title wraps.
+  back: { flexShrink: 10_000 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
   body: { flex: 1 },
 }));

@@ -5,14 +5,15 @@ import { Rect } from 'react-native-svg';
 import { AppProviders } from '@/components/app/AppProviders';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { DuskSurface } from '@/components/ui/DuskSurface';
+import { Fab } from '@/components/ui/Fab';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { flushUpdates } from '@/test/support/render-app';
 import { createTestPhone } from '@/test/support/test-phone';
 
-function setFontScale(fontScale) {
-  const dimensions = { ...Dimensions.get('window'), fontScale };
+function setWindow(changes) {
+  const dimensions = { ...Dimensions.get('window'), ...changes };
   Dimensions.set({ window: dimensions, screen: dimensions });
 }
 
@@ -27,7 +28,7 @@ test.each([
   [1.15, 23, 48.3],
   [2, 26, 54.6],
 ])('at font scale %d, Arabic has size %d and line height %d', async (fontScale, fontSize, lineHeight) => {
-  setFontScale(fontScale);
+  setWindow({ fontScale });
   await renderWithProviders(<ArabicText size={20}>بِسْمِ</ArabicText>);
 
   expect(screen.getByText('بِسْمِ')).toHaveProp('allowFontScaling', false);
@@ -38,7 +39,7 @@ test.each([
 });
 
 test('Android scales text that has no maximum scale', async () => {
-  setFontScale(2);
+  setWindow({ fontScale: 2 });
   await renderWithProviders(<Text>Body</Text>);
 
   expect(screen.getByText('Body')).toHaveProp('allowFontScaling', true);
@@ -55,7 +56,7 @@ test.each([
   [1, 0],
   [2, 1],
 ])('at font scale %d, the title column of a row holds %d values', async (fontScale, valueCount) => {
-  setFontScale(fontScale);
+  setWindow({ fontScale });
   await renderWithProviders(<Row title="Language" value="English" />);
 
   let titleColumn = screen.getByText('Language');
@@ -80,4 +81,14 @@ test('a field with autoFocus is focused after its dialog has opened', async () =
   await flushUpdates(500);
 
   expect(focus).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [844, 0],
+  [640, 1],
+])('in a window of height %d, the main action shows %d labels', async (height, labelCount) => {
+  setWindow({ height });
+  await renderWithProviders(<Fab icon="plus" label="Add" onPress={jest.fn()} />);
+
+  expect(within(screen.getByRole('button', { name: 'Add' })).queryAllByText('Add')).toHaveLength(labelCount);
 });
