@@ -4,8 +4,10 @@ import path from 'node:path';
 
 import { CLASSIFIER_PATH } from './classifier/classifier-format';
 import { convertModel } from './classifier/convert-model';
+import { mergeFirstProjection } from './classifier/merge-convolutions';
 import { pruneFirstBlock } from './classifier/prune-channels';
 import { loadSourceModel } from './classifier/source-model';
+import { splitSecondBlock } from './classifier/split-block';
 
 const CONVERTER_DIRECTORY = 'scripts/classifier';
 const BUILD_HASH_PATH = '.cache/classifier.sha256';
@@ -38,7 +40,8 @@ async function buildClassifier(): Promise<void> {
     console.log('classifier.onnx is up to date.');
     return;
   }
-  const modelBytes = convertModel(pruneFirstBlock(await loadSourceModel()));
+  // These rewrites reduce the inference time and leave the probabilities unchanged, apart from rounding.
+  const modelBytes = convertModel(splitSecondBlock(mergeFirstProjection(pruneFirstBlock(await loadSourceModel()))));
   writeOutputFile(CLASSIFIER_PATH, modelBytes);
   writeOutputFile(BUILD_HASH_PATH, calculateBuildHash());
   console.log(`Wrote classifier.onnx (${modelBytes.length} bytes).`);

@@ -2,7 +2,8 @@ import { onnx } from 'onnx-proto';
 
 import { CHANNEL_COUNT, CLASS_NAMES, INPUT_NAME, OUTPUT_NAME, TILE_SIZE } from './classifier-format';
 import { OnnxGraphBuilder } from './onnx-graph-builder';
-import { getRequired, type QuantizedWeight, type SourceModel, type SourceNode } from './source-model';
+import { getRequired, type SourceModel, type SourceNode } from './source-model';
+import type { Weight } from './weights';
 
 const { DataType } = onnx.TensorProto;
 
@@ -23,8 +24,8 @@ function getPaddingMode(node: SourceNode): string {
 }
 
 /** The file keeps one byte per weight. ONNX Runtime folds the dequantization into constants when it loads the model. */
-function addWeight(graph: OnnxGraphBuilder, { bytes, shape, scale, min }: QuantizedWeight): string {
-  const scaled = graph.addNode('Mul', [graph.addFloatCast(graph.addBytes(bytes, shape)), graph.addScalar(scale)]);
+function addWeight(graph: OnnxGraphBuilder, { elements, shape, scale, min }: Weight): string {
+  const scaled = graph.addNode('Mul', [graph.addFloatCast(graph.addTensor(elements, shape)), graph.addScalar(scale)]);
   return graph.addNode('Add', [scaled, graph.addScalar(min)]);
 }
 
@@ -53,8 +54,8 @@ function addConvolution(graph: OnnxGraphBuilder, model: SourceModel, node: Sourc
 function convertNode(graph: OnnxGraphBuilder, model: SourceModel, node: SourceNode, inputs: string[]): string {
   switch (node.op) {
     case 'Placeholder': {
-      const pixels = graph.addFloatCast(graph.addNode('Transpose', [INPUT_NAME], { perm: NHWC_TO_NCHW }));
-      return graph.addNode('Div', [pixels, graph.addScalar(255)]);
+      const pixels = graph.addNode('Transpose', [INPUT_NAME], { perm: NHWC_TO_NCHW });
+      return graph.addNode('DequantizeLinear', [pixels, graph.addScalar(1 / 255)]);
     }
     case 'Const':
       return addWeight(graph, getRequired(model.weights, node.name));

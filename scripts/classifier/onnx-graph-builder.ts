@@ -27,8 +27,10 @@ export class OnnxGraphBuilder {
     return this.addInitializer({ dataType: DataType.FLOAT, dims: [], floatData: [value] });
   }
 
-  addBytes(bytes: Uint8Array, shape: number[]): string {
-    return this.addInitializer({ dataType: DataType.UINT8, dims: shape, rawData: bytes });
+  addTensor(elements: Uint8Array | Float32Array, shape: number[]): string {
+    return elements instanceof Float32Array
+      ? this.addInitializer({ dataType: DataType.FLOAT, dims: shape, floatData: [...elements] })
+      : this.addInitializer({ dataType: DataType.UINT8, dims: shape, rawData: elements });
   }
 
   addFloatCast(input: string): string {

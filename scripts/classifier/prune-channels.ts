@@ -1,23 +1,13 @@
 import { partition, range } from 'es-toolkit';
 
-import { getRequired, type QuantizedWeight, type SourceModel } from './source-model';
-
-const INPUT_CHANNEL_AXIS = 2;
-const OUTPUT_CHANNEL_AXIS = 3;
+import { getRequired, type SourceModel } from './source-model';
+import { INPUT_CHANNEL_AXIS, OUTPUT_CHANNEL_AXIS, selectIndices, type Weight } from './weights';
 
 /** ONNX Runtime's vectorized convolutions need a multiple of this many channels. */
 const CHANNEL_ALIGNMENT = 8;
 
-/** Returns the entries of `weight` whose index along `axis` is in `indices`. */
-function selectIndices(weight: QuantizedWeight, axis: number, indices: number[]): QuantizedWeight {
-  const stride = weight.shape.slice(axis + 1).reduce((product, dimension) => product * dimension, 1);
-  const axisLength = Number(weight.shape[axis]);
-  const bytes = weight.bytes.filter((_byte, offset) => indices.includes(Math.floor(offset / stride) % axisLength));
-  return { ...weight, bytes, shape: weight.shape.with(axis, indices.length) };
-}
-
-function isZero({ bytes, min, scale }: QuantizedWeight): boolean {
-  return bytes.every((byte) => byte === Math.round(-min / scale));
+function isZero({ elements, min, scale }: Weight): boolean {
+  return elements.every((element) => element === Math.round(-min / scale));
 }
 
 /**

@@ -1,3 +1,5 @@
+import { countElements, type Weight } from './weights';
+
 /** A node of a TensorFlow.js graph model. String attributes are in base64, and integers are decimal strings. */
 export interface SourceNode {
   name: string;
@@ -6,18 +8,10 @@ export interface SourceNode {
   attr?: Record<string, { s?: string; list?: { i?: string[]; s?: string[] } }>;
 }
 
-/** A tensor whose values are `bytes[index] * scale + min`. */
-export interface QuantizedWeight {
-  shape: number[];
-  bytes: Uint8Array;
-  scale: number;
-  min: number;
-}
-
 export interface SourceModel {
   /** In topological order. */
   nodes: SourceNode[];
-  weights: Map<string, QuantizedWeight>;
+  weights: Map<string, Weight>;
 }
 
 export function getRequired<Value>(values: Map<string, Value>, name: string | undefined): Value {
@@ -34,15 +28,15 @@ export async function loadSourceModel(): Promise<SourceModel> {
   const shards = await Promise.all(MobileNetV2MidModel.weightBundles.map((loadShard) => loadShard()));
   const weightBytes = Buffer.concat(shards.map((shard) => Buffer.from(shard.default, 'base64')));
 
-  const weights = new Map<string, QuantizedWeight>();
+  const weights = new Map<string, Weight>();
   let offset = 0;
   for (const { name, shape, quantization } of modelJson.weightsManifest.flatMap((group) => group.weights)) {
     if (quantization?.dtype !== 'uint8' || quantization.scale === undefined || quantization.min === undefined) {
       throw new Error(`Weight "${name}" has quantization ${JSON.stringify(quantization)}; expected affine uint8.`);
     }
-    const byteCount = shape.reduce((product, dimension) => product * dimension, 1);
-    const bytes = weightBytes.subarray(offset, offset + byteCount);
-    weights.set(name, { shape, bytes, scale: quantization.scale, min: quantization.min });
+    const byteCount = countElements(shape);
+    const elements = weightBytes.subarray(offset, offset + byteCount);
+    weights.set(name, { shape, elements, scale: quantization.scale, min: quantization.min });
     offset += byteCount;
   }
 

@@ -22,7 +22,7 @@ test.each(BENIGN_TILE_NAMES)('the ONNX model gives the probabilities of nsfwjs f
 test('the conversion gives the same bytes on every machine', () => {
   const hash = createHash('sha256').update(readFileSync(CLASSIFIER_PATH)).digest('hex');
 
-  expect(hash).toBe('bec4b628ae894ff7fafb52f02ab9eadb84e5783aa32731313ab45208134836cf');
+  expect(hash).toBe('7bafdd76ca1ddc79245722987f231611fb679b37c32bc015ceae74835577fd05');
 });
 
 test('an operator without a conversion is refused by name', () => {
