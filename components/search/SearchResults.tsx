@@ -49,12 +49,12 @@ function ResultsHeader({ page: { verses, hasMoreVerses, surah } }: { page: Searc
   const getSurahName = useGetSurahName();
   return (
     <View style={styles.header}>
-      {surah && (
+      {surah !== null && (
         <Banner
           tone="primary"
           icon="book-open"
-          title={t('search.surahTitle', { surah: getSurahName(surah.number) })}
-          action={{ label: t('search.openSurah'), onPress: () => openReader({ surah: surah.number, ayah: 1 }) }}
+          title={t('search.surahTitle', { surah: getSurahName(surah) })}
+          action={{ label: t('search.openSurah'), onPress: () => openReader({ surah, ayah: 1 }) }}
         />
       )}
       {verses.length > 0 && (
@@ -73,7 +73,7 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
   return (
     <QueryView query={useSearchPage(query, limit)}>
       {(page) =>
-        page.verses.length === 0 && !page.surah ? (
+        page.verses.length === 0 && page.surah === null ? (
           <NoResults page={page} onClear={onClear} />
         ) : (
           <FlashList

@@ -7,23 +7,15 @@ import { isSearchable, type SearchOptions } from './verse-search';
 export interface HadithResult {
   collection: string;
   number: number;
-  title: string;
-  translation: string;
   /** From 0 to about 1: the share of the query that the hadith matches. */
-  textCoverage: number;
+  coverage: number;
 }
 
-export async function findHadith(
-  database: ContentDatabase,
-  plan: QueryPlan,
-  { language, limit }: SearchOptions,
-): Promise<HadithResult[]> {
-  const matches = await rankHadith(database, plan, limit);
-  const [titleColumn, translationColumn] = language === 'id' ? ['title_id', 'trans_id'] : ['title_en', 'trans_en'];
+export async function findHadith(database: ContentDatabase, plan: QueryPlan, limit: number): Promise<HadithResult[]> {
   return database.queryRows(
-    `SELECT collection, number, ${titleColumn} AS title, ${translationColumn} AS translation, result.value ->> 1 AS textCoverage
-     FROM json_each(?) AS result CROSS JOIN hadith ON hadith.id = result.value ->> 0 ORDER BY result.key`,
-    [JSON.stringify(matches.map(({ id, textCoverage }) => [id, textCoverage]))],
+    `SELECT collection, number, value ->> 'coverage' AS coverage
+     FROM json_each(?) AS result CROSS JOIN hadith ON hadith.id = value ->> 'id' ORDER BY result.rowid`,
+    [JSON.stringify(await rankHadith(database, plan, limit))],
   );
 }
 
@@ -31,8 +23,8 @@ export async function findHadith(
 export async function searchHadith(
   database: ContentDatabase,
   query: string,
-  options: SearchOptions,
+  { language, limit }: SearchOptions,
 ): Promise<HadithResult[]> {
-  if (!isSearchable(query, options.limit)) return [];
-  return findHadith(database, await planQuery(database, query, options.language), options);
+  if (!isSearchable(query, limit)) return [];
+  return findHadith(database, await planQuery(database, query, language), limit);
 }

@@ -5,7 +5,6 @@ import { ANALYZERS, type SearchLanguage } from './text-analysis';
 
 /** A clause's words are highlighted when it covers this share of what the strongest clause covers. */
 const MINIMUM_RELATIVE_COVERAGE = 0.25;
-const SINGLE_TERM_EXPRESSION = /^"([^" ]+)"$/;
 const ELLIPSIS = '…';
 
 /** Normalized words by language. */
@@ -21,17 +20,18 @@ export async function listHighlightWords(
   database: ContentDatabase,
   plan: QueryPlan | undefined,
 ): Promise<HighlightWords> {
-  const clauses = plan?.clauses ?? [];
-  const minimumCoverage = MINIMUM_RELATIVE_COVERAGE * Math.max(0, ...clauses.map(({ coverage }) => coverage));
-  const terms = clauses
-    .filter(({ coverage }) => coverage >= minimumCoverage)
-    .flatMap(({ expression }) => SINGLE_TERM_EXPRESSION.exec(expression)?.[1] ?? []);
-  const rows = await database.queryRows<{ term: string; words: string }>(
-    'SELECT term, words FROM search_term WHERE term IN (SELECT value FROM json_each(?))',
+  const clauses = plan?.termClauses ?? [];
+  if (clauses.length === 0) return { en: [], id: [], ar: [] };
+  const minimumCoverage = MINIMUM_RELATIVE_COVERAGE * Math.max(...clauses.map(({ coverage }) => coverage));
+  const terms = clauses.filter(({ coverage }) => coverage >= minimumCoverage).map(({ term }) => term);
+  // A term starts with its language.
+  const rows = await database.queryRows<{ language: SearchLanguage; words: string }>(
+    `SELECT substr(term, 1, 2) AS language, group_concat(words, ' ') AS words FROM search_term
+     WHERE term IN (SELECT value FROM json_each(?)) AND words != '' GROUP BY 1`,
     [JSON.stringify(terms)],
   );
   const listWords = (language: SearchLanguage): string[] =>
-    rows.filter(({ term }) => term.startsWith(language)).flatMap(({ words }) => words.split(' '));
+    rows.find((row) => row.language === language)?.words.split(' ') ?? [];
   return { en: listWords('en'), id: listWords('id'), ar: listWords('ar') };
 }
 

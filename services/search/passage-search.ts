@@ -5,7 +5,7 @@ import { runVerseSearch, type SearchOptions, type VerseResult } from './verse-se
 
 /** A real match covers this share of the question. For a verse, its text and the topics that list it both count. */
 const MINIMUM_COVERAGE = 0.55;
-/** Verses keep the larger share of the places, unless the question asks for hadith. */
+/** Verses keep the larger share of the results, unless the question asks for hadith. */
 const HADITH_SHARE = 0.4;
 const REQUESTED_HADITH_SHARE = 0.6;
 const HADITH_REQUEST = /\b(?:hadi[st]|sunn?ah)|حديث/i;
@@ -19,13 +19,12 @@ export async function searchPassages(
   options: SearchOptions,
 ): Promise<Passage[]> {
   const search = await runVerseSearch(database, question, options);
-  const hasRealMatch = search.verses.some((verse) => verse.textCoverage + verse.topicCoverage >= MINIMUM_COVERAGE);
-  const verses = hasRealMatch ? search.verses : [];
-  const hadithMatches = search.plan ? await findHadith(database, search.plan, options) : [];
+  const verses = search.maximumCoverage >= MINIMUM_COVERAGE ? search.verses : [];
+  const hadithMatches = search.plan ? await findHadith(database, search.plan, options.limit) : [];
 
   const hadithShare = HADITH_REQUEST.test(question) ? REQUESTED_HADITH_SHARE : HADITH_SHARE;
   const hadithLimit = Math.max(Math.floor(options.limit * hadithShare), options.limit - verses.length);
-  const hadiths = hadithMatches.filter(({ textCoverage }) => textCoverage >= MINIMUM_COVERAGE).slice(0, hadithLimit);
+  const hadiths = hadithMatches.filter(({ coverage }) => coverage >= MINIMUM_COVERAGE).slice(0, hadithLimit);
   return [
     ...verses.slice(0, options.limit - hadiths.length).map((verse) => ({ kind: 'verse' as const, ...verse })),
     ...hadiths.map((hadith) => ({ kind: 'hadith' as const, ...hadith })),

@@ -25,14 +25,20 @@ const MAXIMUM_PHRASE_LENGTH = 12;
 /** Scoring time is proportional to the number of matches, so a query's clauses may match this many in total. */
 const MATCH_BUDGET = 2500;
 
-/** One FTS5 query. Clauses with the same `groupIndex` are alternatives for the same part of the user's query. */
-export interface Clause {
-  groupIndex: number;
+/** One posting list. Clauses with the same `keywordIndex` are alternatives for the same word of the query. */
+export interface TermClause {
+  keywordIndex: number;
+  term: string;
+  documentCount: number;
+  /** From 0 to 1: the share of the user's query that a match accounts for. It multiplies the match's score. */
+  coverage: number;
+}
+
+/** An FTS5 phrase or NEAR query. */
+export interface ProximityClause {
   expression: string;
   /** Multiplies the clause's BM25 score. */
   weight: number;
-  /** From 0 to 1: the share of the user's query that a match accounts for. */
-  coverage: number;
 }
 
 export interface TopicBoost {
@@ -41,7 +47,9 @@ export interface TopicBoost {
 }
 
 export interface QueryPlan {
-  clauses: Clause[];
+  /** In descending order of coverage. */
+  termClauses: TermClause[];
+  proximityClauses: ProximityClause[];
   boostsByVerseId: Map<number, TopicBoost>;
   /** True when a word other than a stop word is not in the index as typed. */
   hasUnknownWord: boolean;
@@ -62,7 +70,6 @@ interface TermRow {
 }
 
 type QueryTopic = TopicMatch & { keywords: Keyword[]; coverage: number };
-type CountedClause = Clause & { documentCount: number };
 
 async function weighKeywords(database: ContentDatabase, words: QueryWord[]): Promise<Keyword[]> {
   const rows = await database.queryRows<TermRow>(
@@ -70,11 +77,11 @@ async function weighKeywords(database: ContentDatabase, words: QueryWord[]): Pro
     [JSON.stringify(words.flatMap(({ terms }) => (terms ? [terms.stem, terms.root] : [])))],
   );
   const rowsByTerm = new Map(rows.map((row) => [row.term, row]));
-  const createExpansion = (term: string, confidence: number): Expansion => ({
-    expression: `"${term}"`,
-    documentCount: rowsByTerm.get(term)?.document_count ?? 0,
+  const createExpansion = (term: string, confidence: number): Expansion => [
+    term,
+    rowsByTerm.get(term)?.document_count ?? 0,
     confidence,
-  });
+  ];
 
   const weightedWords = words.map((word) => {
     const row = word.terms && rowsByTerm.get(getMeaningTerm(word.terms));
@@ -85,10 +92,9 @@ async function weighKeywords(database: ContentDatabase, words: QueryWord[]): Pro
 
   return weightedWords.flatMap(({ terms, row, idf, weight, confidence }) => {
     if (!terms) return [];
-    const translations = parseExpansions(row?.translations ?? '[]').map((translation) => ({
-      ...translation,
-      confidence: translation.confidence * TRANSLATION_CONFIDENCE,
-    }));
+    const translations = parseExpansions(row?.translations ?? '[]').map(
+      ([term, documentCount, similarity]): Expansion => [term, documentCount, similarity * TRANSLATION_CONFIDENCE],
+    );
     const alternatives = [
       createExpansion(terms.stem, 1),
       createExpansion(terms.root, ROOT_CONFIDENCE),
@@ -99,11 +105,11 @@ async function weighKeywords(database: ContentDatabase, words: QueryWord[]): Pro
 }
 
 /** An alternative counts as the word itself would, unless it is the more common of the two. */
-function createClause(groupIndex: number, share: number, idf: number, alternative: Expansion): CountedClause {
-  const { expression, documentCount, confidence } = alternative;
+function createClause(keywordIndex: number, share: number, idf: number, alternative: Expansion): TermClause {
+  const [term, documentCount, confidence] = alternative;
   const alternativeIdf = calculateIdf(documentCount);
   const coverage = share * confidence * Math.min(1, alternativeIdf / idf);
-  return { groupIndex, expression, documentCount, coverage, weight: coverage / alternativeIdf };
+  return { keywordIndex, term, documentCount, coverage };
 }
 
 /** Finds the topics that the keywords name, each with the share of the query that its best name covers. */
@@ -127,30 +133,30 @@ async function findTopics(database: ContentDatabase, keywords: Keyword[]): Promi
   return uniqBy(orderBy(topics, ['coverage'], ['desc']), ({ id }) => id).slice(0, MAXIMUM_TOPIC_COUNT);
 }
 
-function createSynonymClauses(topic: QueryTopic, keywords: Keyword[]): CountedClause[] {
+function createSynonymClauses(topic: QueryTopic, keywords: Keyword[]): TermClause[] {
   const keyword = maxBy(topic.keywords, ({ share }) => share);
   if (!keyword) return [];
   const share = topic.coverage * SYNONYM_CONFIDENCE;
-  return topic.expansions.map((expansion) => createClause(keywords.indexOf(keyword), share, keyword.idf, expansion));
+  return parseExpansions(topic.expansions).map((expansion) =>
+    createClause(keywords.indexOf(keyword), share, keyword.idf, expansion),
+  );
 }
 
 /** Keeps the clauses that say the most for the matches they cost, until `MATCH_BUDGET` is spent. */
-function selectClauses(clauses: CountedClause[]): Clause[] {
+function selectClauses(clauses: TermClause[]): TermClause[] {
   const strongestFirst = clauses
     .filter(({ documentCount }) => documentCount > 0)
     .sort((first, second) => second.coverage - first.coverage);
   let matchCount = 0;
-  return uniqBy(strongestFirst, ({ groupIndex, expression }) => `${groupIndex} ${expression}`).filter(
-    ({ documentCount }) => {
-      if (matchCount > 0 && matchCount + documentCount > MATCH_BUDGET) return false;
-      matchCount += documentCount;
-      return true;
-    },
-  );
+  return uniqBy(strongestFirst, ({ keywordIndex, term }) => `${keywordIndex} ${term}`).filter(({ documentCount }) => {
+    if (matchCount > 0 && matchCount + documentCount > MATCH_BUDGET) return false;
+    matchCount += documentCount;
+    return true;
+  });
 }
 
 /** Rewards adjacent keywords that are also close in a document, and the whole query as an exact phrase. */
-function createProximityClauses(words: QueryWord[], keywords: Keyword[]): Clause[] {
+function createProximityClauses(words: QueryWord[], keywords: Keyword[]): ProximityClause[] {
   // bm25() of a phrase is about this when the phrase is rare.
   const phraseIdf = calculateIdf(MINIMUM_DOCUMENT_COUNT);
   const pairs = keywords.flatMap((keyword, index) => {
@@ -159,23 +165,24 @@ function createProximityClauses(words: QueryWord[], keywords: Keyword[]): Clause
     const expression = formatNearExpression([getMeaningTerm(keyword.terms), getMeaningTerm(nextKeyword.terms)], 3);
     const weight =
       (WORD_PAIR_WEIGHT * 2 * Math.min(keyword.share, nextKeyword.share)) / (keyword.idf + nextKeyword.idf);
-    return [{ expression, weight, coverage: 0 }];
+    return [{ expression, weight }];
   });
   const clauses = orderBy(pairs, ['weight'], ['desc']).slice(0, MAXIMUM_WORD_PAIR_COUNT);
 
   const stems = words.flatMap(({ terms }) => (terms ? [terms.stem] : []));
   if (stems.length === words.length && stems.length > 1) {
     const expression = `"${stems.slice(0, MAXIMUM_PHRASE_LENGTH).join(' ')}"`;
-    clauses.push({ expression, weight: (PHRASE_WEIGHT * Math.min(stems.length - 1, 4)) / 2 / phraseIdf, coverage: 0 });
+    clauses.push({ expression, weight: (PHRASE_WEIGHT * Math.min(stems.length - 1, 4)) / 2 / phraseIdf });
   }
-  return clauses.map((clause, index) => ({ ...clause, groupIndex: keywords.length + index }));
+  return clauses;
 }
 
 function calculateTopicBoosts(topics: QueryTopic[]): Map<number, TopicBoost> {
   const boostsByVerseId = new Map<number, TopicBoost>();
   for (const { coverage, verseIds } of topics) {
-    verseIds.forEach((verseId, rank) => {
-      const score = (TOPIC_WEIGHT * coverage ** TOPIC_COVERAGE_EXPONENT) / (1 + TOPIC_RANK_DECAY * rank);
+    const firstScore = TOPIC_WEIGHT * coverage ** TOPIC_COVERAGE_EXPONENT;
+    (JSON.parse(verseIds) as number[]).forEach((verseId, rank) => {
+      const score = firstScore / (1 + TOPIC_RANK_DECAY * rank);
       const boost = boostsByVerseId.get(verseId) ?? { score: 0, coverage: 0 };
       boostsByVerseId.set(verseId, { score: boost.score + score, coverage: boost.coverage + coverage });
     });
@@ -183,7 +190,7 @@ function calculateTopicBoosts(topics: QueryTopic[]): Map<number, TopicBoost> {
   return boostsByVerseId;
 }
 
-/** Turns `query` into weighted FTS5 clauses, and boosts for the verses of the topics that it names. */
+/** Turns `query` into weighted clauses, and boosts for the verses of the topics that it names. */
 export async function planQuery(
   database: ContentDatabase,
   query: string,
@@ -202,7 +209,8 @@ export async function planQuery(
   );
   const synonymClauses = topics.flatMap((topic) => createSynonymClauses(topic, keywords));
   return {
-    clauses: [...selectClauses([...wordClauses, ...synonymClauses]), ...createProximityClauses(words, keywords)],
+    termClauses: selectClauses([...wordClauses, ...synonymClauses]),
+    proximityClauses: createProximityClauses(words, keywords),
     boostsByVerseId: calculateTopicBoosts(topics),
     hasUnknownWord: significantWords.some(({ terms, confidence }) => !terms || confidence < 1),
   };

@@ -1,4 +1,4 @@
-import { maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { maxBy, sumBy, uniq } from 'es-toolkit';
 
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
 import { normalizeArabic } from '@/utils/arabic';
@@ -34,27 +34,27 @@ export interface QueryWord {
 
 type WordRow = WordTerms & { word: string; frequency: number };
 
-async function loadWords(
+/** Splits `query` into words once for each of `languages`, and looks all of them up in one statement. */
+async function readWords(
   database: ContentDatabase,
-  words: string[],
-  language: SearchLanguage,
-): Promise<Map<string, WordRow>> {
-  const rows = await database.queryRows<WordRow>(
-    'SELECT word, stem, root, frequency FROM search_word WHERE language = ? AND word IN (SELECT value FROM json_each(?))',
-    [language, JSON.stringify(words)],
+  query: string,
+  languages: SearchLanguage[],
+): Promise<QueryWord[][]> {
+  const textLists = languages.map((language) => splitWords(query, language));
+  const rows = await database.queryRows<WordTerms & { language: SearchLanguage; word: string }>(
+    `SELECT language, word, stem, root FROM search_word
+     WHERE language IN (SELECT value FROM json_each(?)) AND word IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(languages), JSON.stringify(textLists.flat())],
   );
-  return new Map(rows.map((row) => [row.word, row]));
-}
-
-async function readWords(database: ContentDatabase, query: string, language: SearchLanguage): Promise<QueryWord[]> {
-  const texts = splitWords(query, language);
-  const rowsByWord = await loadWords(database, texts, language);
-  return texts.map((text) => ({
-    text,
-    role: isStopWord(text, language) ? 'stop' : isFramingWord(text, language) ? 'framing' : 'content',
-    terms: rowsByWord.get(text) ?? null,
-    confidence: 1,
-  }));
+  const rowsByKey = new Map(rows.map((row) => [`${row.language} ${row.word}`, row]));
+  return languages.map((language, index) =>
+    (textLists[index] ?? []).map((text) => ({
+      text,
+      role: isStopWord(text, language) ? 'stop' : isFramingWord(text, language) ? 'framing' : 'content',
+      terms: rowsByKey.get(`${language} ${text}`) ?? null,
+      confidence: 1,
+    })),
+  );
 }
 
 /** Finds the terms of a word that the index has only in another inflection or derivation. */
@@ -107,6 +107,26 @@ async function guessTerms(
   );
 }
 
+/** Finds the terms of `words`, which the index lacks as typed. Only the first few of them are guessed. */
+async function resolveUnknownWords(
+  database: ContentDatabase,
+  words: string[],
+  language: SearchLanguage,
+): Promise<Map<string, Partial<QueryWord>>> {
+  const resolutions = new Map<string, Partial<QueryWord>>();
+  let guessCount = 0;
+  for (const word of words) {
+    const terms = await findInflectedTerms(database, word, language);
+    if (terms) {
+      resolutions.set(word, { terms });
+    } else if (word.length >= MINIMUM_GUESSED_WORD_LENGTH && guessCount < MAXIMUM_GUESSED_WORD_COUNT) {
+      guessCount++;
+      resolutions.set(word, { terms: await guessTerms(database, word, language), confidence: GUESS_CONFIDENCE });
+    }
+  }
+  return resolutions;
+}
+
 function countRecognizedWords(words: QueryWord[]): number {
   return sumBy(words, ({ role, terms }) => Number(role !== 'content') + Number(terms !== null));
 }
@@ -118,8 +138,7 @@ async function readLatinWords(
   preferred: TranslationLanguage,
 ): Promise<[SearchLanguage, QueryWord[]]> {
   const other = preferred === 'en' ? 'id' : 'en';
-  const preferredWords = await readWords(database, query, preferred);
-  const otherWords = await readWords(database, query, other);
+  const [preferredWords = [], otherWords = []] = await readWords(database, query, [preferred, other]);
   const isOtherBetter = countRecognizedWords(otherWords) > countRecognizedWords(preferredWords);
   const [words, fallbackWords] = isOtherBetter ? [otherWords, preferredWords] : [preferredWords, otherWords];
   const mergedWords = words.map((word, index) => {
@@ -138,17 +157,10 @@ export async function analyzeQuery(
   const text = normalizeArabic(query).replace(HONORIFICS, ' ');
   const isArabic = splitWords(text, 'ar').length > splitWords(text, 'en').length;
   const [language, words]: [SearchLanguage, QueryWord[]] = isArabic
-    ? ['ar', await readWords(database, text, 'ar')]
+    ? ['ar', (await readWords(database, text, ['ar'])).flat()]
     : await readLatinWords(database, text, translationLanguage);
 
-  let guessCount = 0;
-  const unknownWords = words.filter(({ role, terms }) => role === 'content' && terms === null);
-  for (const word of uniqBy(unknownWords, ({ text: wordText }) => wordText)) {
-    word.terms = await findInflectedTerms(database, word.text, language);
-    if (word.terms || word.text.length < MINIMUM_GUESSED_WORD_LENGTH || ++guessCount > MAXIMUM_GUESSED_WORD_COUNT)
-      continue;
-    word.terms = await guessTerms(database, word.text, language);
-    word.confidence = GUESS_CONFIDENCE;
-  }
-  return words;
+  const unknownTexts = words.filter(({ role, terms }) => role === 'content' && terms === null).map((word) => word.text);
+  const resolutions = await resolveUnknownWords(database, uniq(unknownTexts), language);
+  return words.map((word) => ({ ...word, ...resolutions.get(word.text) }));
 }

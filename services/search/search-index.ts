@@ -2,33 +2,23 @@
 
 export const MAXIMUM_QUERY_LENGTH = 200;
 
-/** Every search ranks this many candidates, so a larger limit extends its results without reordering them. */
-export const MAXIMUM_RESULT_COUNT = 400;
+export type DocumentKind = 'verse' | 'hadith';
 
-/** A verse's document id is `ayah.id`. A hadith's is `hadith.id` plus this offset. */
-export const HADITH_ID_OFFSET = 10_000;
+/** A document's id is `ayah.id` or `hadith.id`. Its rowid in the FTS5 table is that id plus this offset. */
+export const ROWID_OFFSETS: Record<DocumentKind, number> = { verse: 0, hadith: 10_000 };
 
-/** An FTS5 expression that stands in for a query word, with the number of documents that match it. */
-export interface Expansion {
-  expression: string;
-  documentCount: number;
-  /** From 0 to 1: how surely a match means what the query word means. */
-  confidence: number;
-}
-
-/** `Expansion` as the index stores it in JSON. */
-export type StoredExpansion = [expression: string, documentCount: number, confidence: number];
+/**
+ * A row of `search_term` that stands in for a query word, as the index stores it in JSON. `confidence`, from 0 to 1, is
+ * how surely a match means what the query word means.
+ */
+export type Expansion = [term: string, documentCount: number, confidence: number];
 
 export function parseExpansions(json: string): Expansion[] {
-  return (JSON.parse(json) as StoredExpansion[]).map(([expression, documentCount, confidence]) => ({
-    expression,
-    documentCount,
-    confidence,
-  }));
+  return JSON.parse(json) as Expansion[];
 }
 
-/** Verses and hadith, rounded. Only the logarithm of this count is used. */
-const DOCUMENT_COUNT = 6400;
+/** Verses and hadith, rounded up. It exceeds every document id. */
+export const DOCUMENT_COUNT = 6400;
 
 /** Returns the inverse document frequency as FTS5's bm25() calculates it, but at least 0.1. */
 export function calculateIdf(documentCount: number): number {

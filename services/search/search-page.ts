@@ -1,8 +1,8 @@
-import { findSurahByName, listSurahs } from '@/services/quran/surah-search';
-import type { ContentDatabase, SurahRow } from '@/types/content';
+import type { ContentDatabase } from '@/types/content';
 
 import { type HighlightWords, listHighlightWords } from './highlight';
 import type { ReferenceQuery } from './reference-query';
+import { lookUpSurahName } from './surah-name-lookup';
 import { runVerseSearch, type SearchOptions, type VerseResult } from './verse-search';
 
 const MAXIMUM_SURAH_NAME_LENGTH = 20;
@@ -15,8 +15,8 @@ export interface SearchPage extends SearchOptions {
   highlightWords: HighlightWords;
   /** Set when the query is a reference, whether or not that verse exists. */
   reference: ReferenceQuery | null;
-  /** Set when a text query is also a surah's name, as "Maryam" is. */
-  surah: SurahRow | null;
+  /** The surah's number when a text query is also its name, as "Maryam" is. */
+  surah: number | null;
 }
 
 export async function loadSearchPage(
@@ -26,15 +26,18 @@ export async function loadSearchPage(
 ): Promise<SearchPage> {
   const { verses, plan, reference } = await runVerseSearch(database, query, { language, limit: limit + 1 });
   const mayNameSurah = plan !== undefined && query.length <= MAXIMUM_SURAH_NAME_LENGTH;
-  const surah = mayNameSurah ? findSurahByName(await listSurahs(database), query, false) : undefined;
+  const [highlightWords, surah] = await Promise.all([
+    listHighlightWords(database, plan),
+    mayNameSurah ? lookUpSurahName(database, [query]) : null,
+  ]);
   return {
     query,
     language,
     limit,
     verses: verses.slice(0, limit),
     hasMoreVerses: verses.length > limit,
-    highlightWords: await listHighlightWords(database, plan),
+    highlightWords,
     reference: reference ?? null,
-    surah: surah ?? null,
+    surah,
   };
 }

@@ -1,11 +1,11 @@
-import type { VerseReference } from '@/services/quran/verse-reference';
+import { isValidVerse, type VerseReference } from '@/services/quran/verse-reference';
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
 import { hasArabicLetter } from '@/utils/arabic';
 import { toRomanizationKey } from '@/utils/romanization';
 
-import { type RankedDocument, rankVerses } from './document-ranking';
+import { rankVerses } from './document-ranking';
 import { planQuery, type QueryPlan } from './query-plan';
-import { listReferencedVerses, parseReferenceQuery, type ReferenceQuery } from './reference-query';
+import { parseReferenceQuery, type ReferenceQuery } from './reference-query';
 import { MAXIMUM_QUERY_LENGTH } from './search-index';
 
 /** A shorter key would match unrelated verses by chance. */
@@ -18,64 +18,62 @@ export interface SearchOptions {
 }
 
 export interface VerseResult extends VerseReference {
-  surahName: string;
   /** The vocalized imla'i text. */
   arabic: string;
   translation: string;
-  /** As in `RankedDocument`. Both are 1 for a referenced or quoted verse. */
-  textCoverage: number;
-  topicCoverage: number;
 }
 
 /** A reference query has `reference`, and a text query has `plan`. A refused query has neither. */
 export interface VerseSearch {
   verses: VerseResult[];
+  /** The highest `RankedDocument.coverage` among `verses`. It is 1 for a reference or a quote. */
+  maximumCoverage: number;
   reference?: ReferenceQuery;
   plan?: QueryPlan;
 }
-
-type VerseMatch = Omit<RankedDocument, 'score'>;
 
 export function isSearchable(query: string, limit: number): boolean {
   return query.length <= MAXIMUM_QUERY_LENGTH && query.trim() !== '' && limit >= 1;
 }
 
-function loadVerses(
+function formatVerseColumns(language: TranslationLanguage): string {
+  return `surah, ayah, text_imlai AS arabic, trans_${language} AS translation`;
+}
+
+function loadVerses(database: ContentDatabase, ids: number[], language: TranslationLanguage): Promise<VerseResult[]> {
+  return database.queryRows(
+    `SELECT ${formatVerseColumns(language)} FROM json_each(?) AS result CROSS JOIN ayah ON ayah.id = value
+     ORDER BY result.rowid`,
+    [JSON.stringify(ids)],
+  );
+}
+
+async function findReferencedVerses(
   database: ContentDatabase,
-  matches: VerseMatch[],
-  language: TranslationLanguage,
+  { surah, firstAyah, lastAyah }: ReferenceQuery,
+  { language, limit }: SearchOptions,
 ): Promise<VerseResult[]> {
-  const [nameColumn, translationColumn] = language === 'id' ? ['name_id', 'trans_id'] : ['name_en', 'trans_en'];
+  if (!isValidVerse({ surah, ayah: firstAyah })) return [];
   return database.queryRows(
-    `SELECT surah, ayah, ${nameColumn} AS surahName, text_imlai AS arabic, ${translationColumn} AS translation,
-       result.value ->> 1 AS textCoverage, result.value ->> 2 AS topicCoverage
-     FROM json_each(?) AS result CROSS JOIN ayah ON ayah.id = result.value ->> 0 JOIN surah ON surah.number = ayah.surah
-     ORDER BY result.key`,
-    [JSON.stringify(matches.map(({ id, textCoverage, topicCoverage }) => [id, textCoverage, topicCoverage]))],
+    `SELECT ${formatVerseColumns(language)} FROM ayah WHERE surah = ? AND ayah BETWEEN ? AND ? ORDER BY ayah`,
+    [surah, firstAyah, Math.min(lastAyah, firstAyah + limit - 1)],
   );
 }
 
-function findReferencedVerses(
+/** Finds the verses that `query` quotes in Latin letters, such as "inna ma'al usri yusra", shortest first. */
+async function findRomanizedQuotes(
   database: ContentDatabase,
-  reference: ReferenceQuery,
-  limit: number,
-): Promise<VerseMatch[]> {
-  const verses = listReferencedVerses(reference, limit);
-  return database.queryRows(
-    'SELECT id, 1 AS textCoverage, 1 AS topicCoverage FROM ayah WHERE surah = ? AND ayah BETWEEN ? AND ? ORDER BY id',
-    [reference.surah, verses[0]?.ayah ?? 0, verses.at(-1)?.ayah ?? 0],
-  );
-}
-
-/** Finds the verses that `query` quotes in Latin letters, such as "inna ma'al usri yusra". */
-async function findRomanizedQuotes(database: ContentDatabase, query: string, limit: number): Promise<VerseMatch[]> {
+  query: string,
+  { language, limit }: SearchOptions,
+): Promise<VerseResult[]> {
   // The last vowel depends on whether the reciter pauses there.
   const key = toRomanizationKey(query).replace(/[aiu]$/, '');
   if (hasArabicLetter(query) || key.length < MINIMUM_ROMANIZATION_KEY_LENGTH) return [];
+  // The trigram index serves GLOB. `key` has only the letters a to z, so it adds no wildcard.
   return database.queryRows(
-    `SELECT id, 1 AS textCoverage, 1 AS topicCoverage FROM search_romanization WHERE instr(romanization_key, ?)
-     ORDER BY length(romanization_key), id LIMIT ?`,
-    [key, limit],
+    `SELECT ${formatVerseColumns(language)} FROM search_romanization CROSS JOIN ayah ON ayah.id = search_romanization.rowid
+     WHERE romanization_key GLOB ? ORDER BY length(romanization_key), ayah.id LIMIT ?`,
+    [`*${key}*`, limit],
   );
 }
 
@@ -83,22 +81,25 @@ async function findRomanizedQuotes(database: ContentDatabase, query: string, lim
 export async function runVerseSearch(
   database: ContentDatabase,
   query: string,
-  { language, limit }: SearchOptions,
+  options: SearchOptions,
 ): Promise<VerseSearch> {
-  if (!isSearchable(query, limit)) return { verses: [] };
+  if (!isSearchable(query, options.limit)) return { verses: [], maximumCoverage: 0 };
 
   const reference = await parseReferenceQuery(database, query);
-  if (reference) {
-    return {
-      reference,
-      verses: await loadVerses(database, await findReferencedVerses(database, reference, limit), language),
-    };
-  }
+  if (reference)
+    return { reference, verses: await findReferencedVerses(database, reference, options), maximumCoverage: 1 };
 
-  const plan = await planQuery(database, query, language);
-  const quotes = plan.hasUnknownWord ? await findRomanizedQuotes(database, query, limit) : [];
-  const matches = quotes.length > 0 ? quotes : await rankVerses(database, plan, limit);
-  return { plan, verses: await loadVerses(database, matches, language) };
+  const plan = await planQuery(database, query, options.language);
+  const quotes = plan.hasUnknownWord ? await findRomanizedQuotes(database, query, options) : [];
+  if (quotes.length > 0) return { plan, verses: quotes, maximumCoverage: 1 };
+
+  const matches = await rankVerses(database, plan, options.limit);
+  const verses = await loadVerses(
+    database,
+    matches.map(({ id }) => id),
+    options.language,
+  );
+  return { plan, verses, maximumCoverage: Math.max(0, ...matches.map(({ coverage }) => coverage)) };
 }
 
 /** Returns the best verses for words, a question, a reference or a well-known name, in English, Indonesian or Arabic. */

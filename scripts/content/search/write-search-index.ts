@@ -1,34 +1,35 @@
 import type { Database } from 'better-sqlite3';
 import { countBy, groupBy, mapValues, orderBy, round, uniq, uniqBy } from 'es-toolkit';
 
+import { listSurahNameKeys } from '@/services/quran/surah-search';
 import { formatVerseReference } from '@/services/quran/verse-reference';
-import { HADITH_ID_OFFSET, type StoredExpansion } from '@/services/search/search-index';
+import { ROWID_OFFSETS, type Expansion } from '@/services/search/search-index';
 import { isStopWord } from '@/services/search/stop-words';
-import {
-  formatNearExpression,
-  getMeaningTerm,
-  type SearchLanguage,
-  splitWords,
-  type WordTerms,
-} from '@/services/search/text-analysis';
+import { getMeaningTerm, type SearchLanguage, splitWords, type WordTerms } from '@/services/search/text-analysis';
+import type { SurahRow } from '@/types/content';
 import { toRomanizationKey } from '@/utils/romanization';
 
 import type { SourceVerse } from '../quran-sources';
 import { readTopics, SEARCH_LANGUAGES, type Topic, type TopicName } from './lexicon';
 import { learnTermTranslations } from './term-translations';
+import { createTermWriter, type TermWriter } from './term-writer';
 import { buildVocabulary, type Vocabulary } from './vocabulary';
 
 const SCHEMA = `
   CREATE VIRTUAL TABLE search_index USING fts5(terms, content = '', tokenize = "ascii tokenchars ':_'");
   CREATE TABLE search_document (id INTEGER PRIMARY KEY, prior REAL NOT NULL);
-  CREATE TABLE search_romanization (id INTEGER PRIMARY KEY, romanization_key TEXT NOT NULL);
+  CREATE VIRTUAL TABLE search_romanization USING fts5(
+    romanization_key, tokenize = 'trigram case_sensitive 1', detail = none, columnsize = 0
+  );
+  CREATE TABLE search_surah_name (name_key TEXT NOT NULL, surah INTEGER NOT NULL, PRIMARY KEY (name_key, surah)) WITHOUT ROWID;
   CREATE TABLE search_word (
     language TEXT NOT NULL, word TEXT NOT NULL, stem TEXT NOT NULL, root TEXT NOT NULL, frequency INTEGER NOT NULL,
     PRIMARY KEY (language, word)
   ) WITHOUT ROWID;
   CREATE TABLE search_term (
-    term TEXT PRIMARY KEY, root TEXT NOT NULL, document_count INTEGER NOT NULL, words TEXT NOT NULL, translations TEXT NOT NULL
-  ) WITHOUT ROWID;
+    term TEXT PRIMARY KEY, root TEXT NOT NULL, document_count INTEGER NOT NULL, words TEXT NOT NULL, translations TEXT NOT NULL,
+    hadith_postings BLOB NOT NULL, verse_postings BLOB NOT NULL
+  );
   CREATE TABLE search_topic (id INTEGER PRIMARY KEY, verse_ids TEXT NOT NULL, expansions TEXT NOT NULL);
   CREATE TABLE search_topic_name (
     first_term TEXT NOT NULL, terms TEXT NOT NULL, topic_id INTEGER NOT NULL, confidence REAL NOT NULL,
@@ -57,7 +58,7 @@ type Vocabularies = Record<SearchLanguage, Vocabulary>;
 function readDocuments(database: Database, verses: SourceVerse[]): SearchDocument[] {
   const hadiths = database
     .prepare<[], Record<SearchLanguage, string> & { documentId: number }>(
-      `SELECT id + ${HADITH_ID_OFFSET} AS documentId, text_ar AS ar,
+      `SELECT id + ${ROWID_OFFSETS.hadith} AS documentId, text_ar AS ar,
          concat_ws(' ', title_en, title_en, narrator_en, trans_en) AS en,
          concat_ws(' ', title_id, title_id, narrator_id, trans_id) AS id
        FROM hadith ORDER BY hadith.id`,
@@ -114,15 +115,13 @@ function writeDocuments(
   database.exec(`INSERT INTO search_index (search_index) VALUES ('optimize')`);
 }
 
-function createDocumentCounter(database: Database): (expression: string) => number {
-  const statement = database.prepare<[string], number>('SELECT count(*) FROM search_index(?)').pluck();
-  return (expression) => statement.get(expression) ?? 0;
-}
-
-function writeVocabularies(database: Database, documents: SearchDocument[], vocabularies: Vocabularies): void {
+function writeVocabularies(
+  database: Database,
+  termWriter: TermWriter,
+  documents: SearchDocument[],
+  vocabularies: Vocabularies,
+): void {
   const insertWord = database.prepare('INSERT INTO search_word VALUES (@language, @word, @stem, @root, @frequency)');
-  const insertTerm = database.prepare('INSERT INTO search_term VALUES (?, ?, ?, ?, ?)');
-  const countDocuments = createDocumentCounter(database);
   const translationsByTerm = learnTermTranslations(
     documents.map(({ words }) =>
       SEARCH_LANGUAGES.flatMap((language) =>
@@ -138,15 +137,14 @@ function writeVocabularies(database: Database, documents: SearchDocument[], voca
 
   const termEntries = entries.flatMap((entry) => uniq([entry.stem, entry.root]).map((term) => ({ term, ...entry })));
   for (const [term, group] of Object.entries(groupBy(termEntries, (entry) => entry.term))) {
-    const translations = (translationsByTerm.get(term) ?? []).map(
-      ({ term: translation, similarity }): StoredExpansion => [
-        `"${translation}"`,
-        countDocuments(`"${translation}"`),
-        similarity,
-      ],
-    );
+    const translations = (translationsByTerm.get(term) ?? []).map(({ term: translation, similarity }): Expansion => [
+      translation,
+      termWriter.countDocuments(translation),
+      similarity,
+    ]);
     const words = group.filter(({ word, language }) => !isStopWord(word, language)).map(({ word }) => word);
-    insertTerm.run(term, group[0]?.root, countDocuments(`"${term}"`), words.join(' '), JSON.stringify(translations));
+    // A query's stop words are dropped, so a term that only they have needs no row.
+    if (words.length > 0) termWriter.insertTerm(term, { root: group[0]?.root ?? term, words, translations });
   }
 }
 
@@ -162,10 +160,14 @@ function listNameForms(name: TopicName, vocabularies: Vocabularies): { terms: st
   ];
 }
 
-function writeTopics(database: Database, topics: (Topic & { verseIds: number[] })[], vocabularies: Vocabularies): void {
+function writeTopics(
+  database: Database,
+  termWriter: TermWriter,
+  topics: (Topic & { verseIds: number[] })[],
+  vocabularies: Vocabularies,
+): void {
   const insertTopic = database.prepare('INSERT INTO search_topic VALUES (?, ?, ?)');
   const insertName = database.prepare('INSERT INTO search_topic_name VALUES (?, ?, ?, ?)');
-  const countDocuments = createDocumentCounter(database);
 
   topics.forEach(({ names, verseIds }, topicId) => {
     const allForms = names.flatMap((name) => listNameForms(name, vocabularies));
@@ -173,21 +175,32 @@ function writeTopics(database: Database, topics: (Topic & { verseIds: number[] }
     for (const { terms, confidence } of forms) insertName.run(terms[0], JSON.stringify(terms), topicId, confidence);
     const expansions = forms
       .filter(({ confidence }) => confidence >= MINIMUM_EXPANSION_CONFIDENCE)
-      .map(({ terms, confidence }): StoredExpansion => {
-        const expression = formatNearExpression(terms, terms.length + 1);
-        return [expression, countDocuments(expression), confidence];
+      .map(({ terms, confidence }): Expansion => {
+        const term = terms.join(' ');
+        return [term, termWriter.countDocuments(term), confidence];
       })
       .filter(([, documentCount]) => documentCount > 0 && documentCount <= MAXIMUM_EXPANSION_DOCUMENT_COUNT);
+    for (const [term] of expansions) termWriter.insertTerm(term, { root: term, words: [], translations: [] });
     insertTopic.run(topicId, JSON.stringify(verseIds), JSON.stringify(expansions));
   });
 }
 
 function writeRomanizations(database: Database): void {
   database.function('to_romanization_key', toRomanizationKey);
-  database.exec('INSERT INTO search_romanization SELECT id, to_romanization_key(translit) FROM ayah');
+  database.exec(`
+    INSERT INTO search_romanization (rowid, romanization_key) SELECT id, to_romanization_key(translit) FROM ayah;
+    INSERT INTO search_romanization (search_romanization) VALUES ('optimize');
+  `);
 }
 
-/** Creates the search tables. The ayah and hadith tables must be filled first. */
+function writeSurahNames(database: Database): void {
+  const insertName = database.prepare('INSERT INTO search_surah_name VALUES (?, ?)');
+  for (const surah of database.prepare<[], SurahRow>('SELECT * FROM surah').all()) {
+    for (const nameKey of listSurahNameKeys(surah)) insertName.run(nameKey, surah.number);
+  }
+}
+
+/** Creates the search tables. The surah, ayah and hadith tables must be filled first. */
 export function writeSearchIndex(database: Database, verses: SourceVerse[]): void {
   const verseIdsByKey = new Map(verses.map((verse, index) => [formatVerseReference(verse), index + 1]));
   const topics = readTopics().map((topic) => ({
@@ -215,7 +228,9 @@ export function writeSearchIndex(database: Database, verses: SourceVerse[]): voi
     vocabularies,
     topics.flatMap(({ verseIds }) => verseIds),
   );
-  writeVocabularies(database, documents, vocabularies);
-  writeTopics(database, topics, vocabularies);
+  const termWriter = createTermWriter(database);
+  writeVocabularies(database, termWriter, documents, vocabularies);
+  writeTopics(database, termWriter, topics, vocabularies);
   writeRomanizations(database);
+  writeSurahNames(database);
 }

@@ -22,6 +22,7 @@ describe('references', () => {
     '٢:٢٥٥',
     'al baqarah 255',
     'Al-Baqoroh:255',
+    'al baqrah 255',
     'surah al baqarah ayat 255',
     'البقرة 255',
     'سورة البقرة آية ٢٥٥',
@@ -53,6 +54,13 @@ describe('references', () => {
   test('a name and a number inside a sentence are not a reference', async () => {
     expect(await searchKeys('mimpi yusuf 11 bintang', { language: 'id' })).toContain('12:4');
   });
+
+  test.each(['bolehkah salat subuh jam 5:30', 'can I pray Fajr at 5:30 am?', 'salat subuh 5.30 WIB'])(
+    'the time of day in "%s" is not a reference',
+    async (query) => {
+      expect(await searchKeys(query)).toContain('17:78');
+    },
+  );
 
   test('"surat" in the sense of a letter is not a reference', async () => {
     expect(await searchKeys('surat sulaiman kepada ratu balqis', { language: 'id' })).toContain('27:30');
@@ -100,6 +108,12 @@ describe('words', () => {
 
   test.each(['forgivness', 'forgivene'])('the misspelled or incomplete "%s" finds forgiveness', async (query) => {
     expect(await searchKeys(query)).toContain('39:53');
+  });
+
+  test('repeating a misspelled word does not change the results', async () => {
+    expect(await searchKeys('forgivness forgivness', { limit: 20 })).toEqual(
+      await searchKeys('forgivness', { limit: 20 }),
+    );
   });
 
   test('an honorific does not change the results', async () => {
