@@ -37,7 +37,7 @@ export function useServiceMutation<Variables = void, Result = void, Value = unkn
       try {
         return await runAction(services, variables);
       } catch (error) {
-        if (error instanceof AuthorizationRequiredError && (await requestPinEntry())) {
+        if (error instanceof AuthorizationRequiredError && (await requestPinEntry(error.action))) {
           return runAction(services, variables);
         }
         throw error;

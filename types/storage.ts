@@ -45,6 +45,7 @@ export type RepositoryEvent =
   | { type: 'damaged'; key: string; backupKey: string };
 
 export interface Repository {
+  /** Resolves with `record.defaultValue` itself when the record is absent or damaged. */
   read<Value>(record: StoredRecord<Value>): Promise<Value>;
   /** Reads, applies `updateValue` and writes, with no other operation in between. Returning the same value skips the write. */
   update<Value>(record: StoredRecord<Value>, updateValue: (value: Value) => Value): Promise<Value>;
@@ -52,8 +53,8 @@ export interface Repository {
   /** Lists the ids stored in `family`, in ascending order. It scans every key, so keep it off frequent paths. */
   listIds(family: RecordFamily): Promise<string[]>;
   readAll(): Promise<RecordEntries>;
-  /** Replaces every record with `entries`, atomically. */
-  replaceAll(entries: RecordEntries): Promise<void>;
+  /** Replaces every record but `keptRecords` with `entries`, atomically. */
+  replaceAll(entries: RecordEntries, keptRecords?: StoredRecord[]): Promise<void>;
   /** Returns the text of each value that failed validation, by backup key. */
   readBackups(): Promise<Record<string, string>>;
   /** Removes every record and backup. */

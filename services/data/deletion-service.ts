@@ -26,7 +26,7 @@ async function deleteFiles(services: AppServices): Promise<void> {
  */
 export async function deleteAllData(services: AppServices): Promise<void> {
   const { notifications, repository, screenGuard } = services;
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'deleteData');
   await signOut(services);
   await deleteFiles(services);
   await clearGuard(services, repository.clear);

@@ -1,8 +1,8 @@
-import { pick, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { activityDays } from '@/services/activity/activity-records';
 import { reconcileAlarms } from '@/services/adhan/adhan-schedule';
-import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { replaceGuardSettings, syncGuardPolicy } from '@/services/guard/guard-policy';
 import { limitsRecord } from '@/services/limits/limits-records';
 import { memorizeAttemptRecords } from '@/services/memorization/memorization-records';
 import { requireAuthorization } from '@/services/pin/authorization';
@@ -50,12 +50,8 @@ export function summarizeRecords(records: RecordEntries): ImportSummary {
 /** Replaces the user's data with `records` in one transaction, then updates the guard and the alarms. */
 export async function applyImport(services: AppServices, { records }: ExportContent): Promise<void> {
   const { repository, system } = services;
-  await requireAuthorization(services);
-  const phoneEntries = pick(
-    await repository.readAll(),
-    PHONE_RECORDS.map((record) => record.key),
-  );
-  await repository.replaceAll({ ...records, ...phoneEntries });
+  await requireAuthorization(services, 'importData');
+  await replaceGuardSettings(services, () => repository.replaceAll(records, PHONE_RECORDS));
   // The import has succeeded by now, and both run again on each return to the foreground.
   await syncGuardPolicy(services).catch(system.logError);
   await reconcileAlarms(services).catch(system.logError);

@@ -1,11 +1,11 @@
 import { memoize } from 'es-toolkit';
 
 import type { Language } from '@/types/preferences';
-import type { LocalDate } from '@/utils/local-date';
+import { toTimeOfDay, type LocalDate } from '@/utils/local-date';
 
 import type { Translator } from './translator';
 
-const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', id: 'id-ID' };
+const LOCALES: Record<Language, string> = { en: 'en-GB', id: 'id-ID' };
 
 const DATE_STYLES = {
   weekday: { weekday: 'short' },
@@ -16,23 +16,28 @@ const DATE_STYLES = {
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+type DateStyle = keyof typeof DATE_STYLES;
+
 /** Constructing a formatter calls into Java on Hermes, so each is kept. */
-const getDateTimeFormat = memoize(
-  ([locale, options]: [string, Intl.DateTimeFormatOptions]) => new Intl.DateTimeFormat(locale, options),
-  { getCacheKey: (localeAndOptions) => JSON.stringify(localeAndOptions) },
+const getDateFormat = memoize(
+  ([language, style]: [Language, DateStyle]) =>
+    new Intl.DateTimeFormat(LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' }),
+  { getCacheKey: String },
 );
 
-export function formatDate(date: LocalDate, language: Language, style: keyof typeof DATE_STYLES): string {
-  return getDateTimeFormat([DATE_LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' }]).format(new Date(date));
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function formatDate(date: LocalDate, language: Language, style: DateStyle): string {
+  return getDateFormat([language, style]).format(new Date(date));
 }
 
 /** Formats the time of day as `15:29` or `3:29 PM`. */
 export function formatTime(epochMs: number, timeZone: string, uses24HourFormat: boolean): string {
-  const format = uses24HourFormat
-    ? getDateTimeFormat(['en-GB', { hour: '2-digit', minute: '2-digit', timeZone }])
-    : getDateTimeFormat(['en-US', { hour: 'numeric', minute: '2-digit', timeZone }]);
-  // Hermes on older phones numbers the hours from 1 to 24.
-  return format.format(epochMs).replace(/^24/, '00');
+  const { hour, minute } = toTimeOfDay(epochMs, timeZone);
+  if (uses24HourFormat) return `${padToTwoDigits(hour)}:${padToTwoDigits(minute)}`;
+  return `${hour % 12 || 12}:${padToTwoDigits(minute)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** Formats whole minutes as `42 min`, `1 h` or `1 h 12 min`. */
@@ -46,13 +51,13 @@ export function formatDuration(totalMinutes: number, t: Translator): string {
 /** Formats a file size in decimal megabytes or gigabytes, as Android's storage settings do. */
 export function formatByteCount(byteCount: number, language: Language): string {
   const [size, unit] = byteCount < 1e9 ? [byteCount / 1e6, 'MB'] : [byteCount / 1e9, 'GB'];
-  return `${size.toLocaleString(DATE_LOCALES[language], { maximumFractionDigits: size < 10 ? 1 : 0 })} ${unit}`;
+  return `${size.toLocaleString(LOCALES[language], { maximumFractionDigits: size < 10 ? 1 : 0 })} ${unit}`;
 }
 
 /** Formats a daily limit as the wheel shows it, such as `0h45`. */
 export function formatLimit(totalMinutes: number, t: Translator): string {
   return t('common.duration.limit', {
     hours: Math.floor(totalMinutes / 60),
-    minutes: String(totalMinutes % 60).padStart(2, '0'),
+    minutes: padToTwoDigits(totalMinutes % 60),
   });
 }

@@ -23,7 +23,7 @@ export async function getChosenLimits(services: AppServices): Promise<MinutesByC
 
 /** Starts from the last answers, or resumes an interrupted rerun without its limits, which may have changed since. */
 export async function beginSetupRerun(services: AppServices): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'rerunSetup');
   const answers = await services.repository.read(setupAnswersRecord);
   await services.repository.update(setupProgressRecord, (progress) =>
     applyProgressChanges(null, { ...answers, ...progress, limits: null }),

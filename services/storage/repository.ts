@@ -49,8 +49,9 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
     return entries;
   }
 
-  async function writeEntries(entries: RecordEntries): Promise<void> {
-    const staleKeys = (await store.listKeys()).filter((key) => isRecordKey(key) && !(key in entries));
+  async function writeEntries(entries: RecordEntries, keptKeys: string[] = []): Promise<void> {
+    const isStale = (key: string): boolean => isRecordKey(key) && !(key in entries) && !keptKeys.includes(key);
+    const staleKeys = (await store.listKeys()).filter(isStale);
     await store.setEntries([
       ...Object.entries(entries).map(([key, value]): [string, string] => [key, JSON.stringify(value)]),
       ...staleKeys.map((key): [string, string] => [key, TOMBSTONE]),
@@ -109,9 +110,10 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
         return keys.map((key) => key.slice(prefix.length)).sort();
       }),
     readAll: () => runExclusive(readEntries),
-    replaceAll: (entries) =>
+    replaceAll: (entries, keptRecords = []) =>
       runExclusive(async () => {
-        await writeEntries(entries);
+        const keptKeys = keptRecords.map(({ key }) => key);
+        await writeEntries(entries, keptKeys);
         emitter.emit({ type: 'replaced' });
       }),
     readBackups: () =>
