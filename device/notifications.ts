@@ -30,7 +30,7 @@ const createChannel = memoize((channel: NotificationChannel): Promise<string> =>
 });
 
 async function toNotifeeNotification(notification: LocalNotification, startsPlayback = false): Promise<Notification> {
-  const { id, channel, title, body, actions = [], data = {} } = notification;
+  const { id, channel, title, body, actions = [], data = {}, timeoutMs } = notification;
   return {
     id,
     // notifee parses this text as HTML.
@@ -43,6 +43,7 @@ async function toNotifeeNotification(notification: LocalNotification, startsPlay
       color: LIGHT_COLORS.primary,
       visibility: channel === 'messages' ? AndroidVisibility.PRIVATE : AndroidVisibility.PUBLIC,
       showTimestamp: true,
+      timeoutAfter: timeoutMs,
       pressAction: { id: 'default' },
       actions: actions.map((action) => ({ title: escape(action.title), pressAction: { id: action.id } })),
       asForegroundService: startsPlayback,
