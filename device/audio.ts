@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 import { clearPreloadedSource, createAudioPlayer, preload, setAudioModeAsync } from 'expo-audio';
 
+import { overlayModule } from '@/modules/screen-guard';
 import { getAudioStatus } from '@/services/audio/native-status';
 import type { AudioOutput, AudioPlayer, AudioStatus } from '@/types/audio';
 
@@ -17,6 +18,9 @@ export function createAudioOutput(logError: (error: unknown) => void): AudioOutp
   const configureAudioMode = once(() =>
     setAudioModeAsync({ shouldPlayInBackground: true, playsInSilentMode: true, interruptionMode: 'doNotMix' }),
   );
+
+  // expo-audio would continue on the speaker.
+  overlayModule.addListener('onHeadphonesDisconnected', () => players.forEach((player) => player.pause()));
 
   function discardPreloadedSource(uri: string): void {
     clearPreloadedSource({ uri }).catch(logError);

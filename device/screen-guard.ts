@@ -44,6 +44,7 @@ export function createScreenGuard(): ScreenGuard {
     setReminderTapCount: (requestId, tapCount) => overlayModule.setReminderTapCount(requestId, tapCount),
     finishRequest: (requestId, resolution) => overlayModule.finishRequest(requestId, resolution),
     removeDeviceAdmin,
+    setWindowSecure: (isSecure) => screenScannerModule.setWindowSecure(isSecure),
     clearData: () => usageStatsModule.clearData(),
   };
 }

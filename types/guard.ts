@@ -166,6 +166,8 @@ export interface ScreenGuard {
   finishRequest(requestId: string, resolution: GuardResolution): Promise<void>;
 
   removeDeviceAdmin(): Promise<void>;
+  /** Hides the current activity from screenshots and screen recordings. A dialog copies this when it opens. */
+  setWindowSecure(isSecure: boolean): Promise<void>;
   /** Deletes the policy, usage and events, and stops enforcement until the next `setPolicy`. */
   clearData(): Promise<void>;
 }

@@ -58,6 +58,7 @@ export interface FakeScreenGuard extends ScreenGuard {
   /** The notifications that the service has posted and not cancelled, oldest first. */
   getNotifications(): GuardNotification[];
   openedVendorSettings: VendorSetting[];
+  isWindowSecure(): boolean;
   /** Returns the same object until the foreground changes. */
   getForeground(): Foreground;
   subscribeToForeground(listener: () => void): Unsubscribe;
@@ -128,6 +129,7 @@ export function createFakeScreenGuard({ clock, permissions, storage }: FakeScree
   const listOtherApps = (packageName: string): InstalledApp[] =>
     phone.apps.filter((app) => app.packageName !== packageName);
   const openedVendorSettings: VendorSetting[] = [];
+  let isWindowSecure = false;
 
   clock.subscribe(() => update());
   permissions.subscribe(() => update());
@@ -171,6 +173,9 @@ export function createFakeScreenGuard({ clock, permissions, storage }: FakeScree
       phone.grantedPermissions = phone.grantedPermissions.filter((name) => name !== 'deviceAdmin');
       permissions.setGranted('deviceAdmin', false);
     },
+    setWindowSecure: async (isSecure) => {
+      isWindowSecure = isSecure;
+    },
     clearData: async () => update(() => Object.assign(guard, createGuardState(phone.clock))),
 
     poll: () => update(),
@@ -193,6 +198,7 @@ export function createFakeScreenGuard({ clock, permissions, storage }: FakeScree
       update(() => updateLedgers(state, (ledger) => setUsage(ledger, date, { ...NO_USAGE, ...durationsMs }))),
     getNotifications: () => guard.notifications,
     openedVendorSettings,
+    isWindowSecure: () => isWindowSecure,
     getForeground: foreground.getValue,
     subscribeToForeground: (listener) => foreground.subscribe(() => listener()),
   };
