@@ -1,9 +1,12 @@
+import { useSyncExternalStore } from 'react';
+
 import type { WordReference } from '@/services/audio/audio-sources';
 import { getRecitationPlayer, type Recitation } from '@/services/audio/recitation-player';
 import { getWordPlayer } from '@/services/audio/word-player';
 import { hasNetworkFailure } from '@/services/downloads/recitation-downloads';
 import type { SurahRecitation } from '@/services/downloads/stored-recitations';
 import { readerSettingsRecord } from '@/services/quran/reader-settings';
+import { isSameVerse, type VerseReference } from '@/services/quran/verse-reference';
 
 import { useDownloadJob, useStoredRecitation } from './downloads-store';
 import { useIsOnline } from './network-store';
@@ -33,8 +36,13 @@ export function useCanPlaySurah(surah: number): boolean {
   return !storedRecitation || storedRecitation.progress === 1 || (isOnline && !hasFailedDownload);
 }
 
-export function usePlayingWord(): WordReference | null {
-  return useObservableValue(getWordPlayer(useServices()).state);
+/** Returns the 1-based index of the word of `verse` that is playing, or null. A word of another verse renders nothing. */
+export function usePlayingWordIndex(verse: VerseReference): number | null {
+  const { state } = getWordPlayer(useServices());
+  return useSyncExternalStore(state.subscribe, () => {
+    const word = state.getValue();
+    return word && isSameVerse(word, verse) ? word.wordIndex : null;
+  });
 }
 
 /** Returns a function that plays a word, and shows a snackbar when it cannot. */

@@ -1,7 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { type JuzSummary, listJuzSummaries } from '@/services/quran/juz-summaries';
-import { getSurah, listReaderVerses, listVersesByReference, type ReaderVerse } from '@/services/quran/quran-content';
+import { getReaderContent, listVersesByReference, type ReaderContent } from '@/services/quran/quran-content';
 import { listSurahs } from '@/services/quran/surah-search';
 import { formatVerseReference, type VerseReference } from '@/services/quran/verse-reference';
 import { getSurahName } from '@/services/quran/verse-text';
@@ -9,14 +9,6 @@ import type { AyahRow, SurahRow } from '@/types/content';
 
 import { useTranslation } from './preferences-provider';
 import { useServiceQuery } from './service-query';
-
-const BASMALA_VERSE = { surah: 1, ayah: 1 };
-
-export interface ReaderContent {
-  surah: SurahRow;
-  basmala: string;
-  verses: ReaderVerse[];
-}
 
 export function useSurahs(): UseQueryResult<SurahRow[]> {
   return useServiceQuery(['quran', 'surahs'], ({ contentDatabase }) => listSurahs(contentDatabase));
@@ -43,14 +35,7 @@ export function useJuzSummaries(): UseQueryResult<JuzSummary[]> {
 }
 
 export function useReaderContent(surah: number): UseQueryResult<ReaderContent> {
-  return useServiceQuery(['quran', 'reader', surah], async ({ contentDatabase }) => {
-    const [surahRow, [basmalaRow], verses] = await Promise.all([
-      getSurah(contentDatabase, surah),
-      listVersesByReference(contentDatabase, [BASMALA_VERSE]),
-      listReaderVerses(contentDatabase, surah),
-    ]);
-    return { surah: surahRow, basmala: basmalaRow?.text_ar ?? '', verses };
-  });
+  return useServiceQuery(['quran', 'reader', surah], ({ contentDatabase }) => getReaderContent(contentDatabase, surah));
 }
 
 export function useVerses(references: VerseReference[]): UseQueryResult<AyahRow[]> {

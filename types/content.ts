@@ -24,6 +24,10 @@ export interface SurahRow {
   meaning_id: string;
   revelation: 'meccan' | 'medinan';
   ayah_count: number;
+  /** The search keys of its names, each between spaces: " alfatiha fatiha ". */
+  name_keys: string;
+  /** Its normalized meanings, each between "| " and " |": "| opener | pembukaan |". */
+  meaning_keys: string;
 }
 
 /** A juz and its first verse. */
@@ -43,6 +47,8 @@ export interface AyahRow {
   /** Vocalized modern spelling, with the same marks. */
   text_imlai: string;
   translit: string;
+  /** The `translit` of each of its words, joined by "|", so that the reader needs no row of the `word` table. */
+  word_translits: string;
   trans_id: string;
   trans_en: string;
   juz: number;

@@ -15,7 +15,9 @@ export interface RecitationProgress {
   nextWordIndex: number;
 }
 
-export type TextMode = 'shown' | 'firstWords' | 'hidden';
+export const TEXT_MODES = ['shown', 'firstWords', 'hidden'] as const;
+
+export type TextMode = (typeof TEXT_MODES)[number];
 
 export interface ScoredRange extends VerseRange {
   score: number;

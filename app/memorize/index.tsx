@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { SessionScreen } from '@/components/memorization/SessionScreen';
 import { parseRange } from '@/services/memorization/range-input';
+import { TEXT_MODES } from '@/types/memorization';
 
 export default function MemorizeSessionRoute(): ReactElement {
   const { text, ...rangeParameters } = useLocalSearchParams<{
@@ -11,5 +12,6 @@ export default function MemorizeSessionRoute(): ReactElement {
     toAyah?: string;
     text?: string;
   }>();
-  return <SessionScreen range={parseRange(rangeParameters)} initialTextMode={text === 'hidden' ? 'hidden' : 'shown'} />;
+  const textMode = TEXT_MODES.find((mode) => mode === text) ?? 'shown';
+  return <SessionScreen range={parseRange(rangeParameters)} initialTextMode={textMode} />;
 }

@@ -32,13 +32,15 @@ function MemorizeOverview({ progressList }: { progressList: SurahProgress[] }): 
   const { t } = useTranslation();
   const { clock } = useServices();
   const getSurahName = useGetSurahName();
-  const { nextStep, reviews } = createMemorizationPlan(progressList, useToday(), clock.getTimeZone());
+  const { nextStep, reviews, dueCount } = createMemorizationPlan(progressList, useToday(), clock.getTimeZone());
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <NextStepCard step={nextStep} />
       <JuzAmmaList />
       {reviews.length > 0 && (
-        <Group title={t('memorization.reviews.title')}>
+        <Group
+          title={t(dueCount > 0 ? 'memorization.reviews.titleWithCount' : 'memorization.reviews.title', { dueCount })}
+        >
           {reviews.map((review) => (
             <ReviewRow key={`${review.surah}:${formatVerses(review)}`} review={review} />
           ))}

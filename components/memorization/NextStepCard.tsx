@@ -33,7 +33,9 @@ export function NextStepCard({ step: { kind, range } }: { step: NextStep }): Rea
         <Button
           icon="mic"
           label={t(`memorization.hero.${kind}.action`)}
-          onPress={() => router.push(getSessionHref(range, kind === 'review' ? 'hidden' : 'shown'))}
+          onPress={() =>
+            router.push(getSessionHref(range, kind === 'review' || kind === 'byHeart' ? 'hidden' : 'shown'))
+          }
         />
         <ArabicText aria-hidden size={30} style={styles.text}>
           {surah?.name_ar}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { StarBadge } from '@/components/ui/StarBadge';
 import { SPACING } from '@/constants/layout';
-import { usePlayWord } from '@/hooks/audio-store';
+import { usePlayingWordIndex, usePlayWord } from '@/hooks/audio-store';
 import { createStylesHook } from '@/hooks/theme-provider';
 import type { RangeVerse } from '@/services/memorization/range-words';
 import type { TextMode, WordStatus } from '@/types/memorization';
@@ -12,25 +12,28 @@ import type { TextMode, WordStatus } from '@/types/memorization';
 import { RecitedWord } from './RecitedWord';
 
 interface RecitedVerseProps {
+  surah: number;
   verse: RangeVerse;
   statuses: (WordStatus | null)[];
   textMode: TextMode;
-  /** The position in the verse of the word to highlight, or -1. */
-  activeWordOffset: number;
+  /** The position in the verse of the word to say next, or -1. */
+  nextWordOffset: number;
   isPlaying: boolean;
   isRecording: boolean;
 }
 
 function RecitedVerseRow({
+  surah,
   verse,
   statuses,
   textMode,
-  activeWordOffset,
+  nextWordOffset,
   isPlaying,
   isRecording,
 }: RecitedVerseProps): ReactElement {
   const styles = useStyles();
   const playWord = usePlayWord();
+  const playingWordIndex = usePlayingWordIndex({ surah, ayah: verse.ayah });
   const visibleCount = { shown: Infinity, firstWords: 1, hidden: 0 }[textMode];
   return (
     <View style={isPlaying && styles.playing}>
@@ -45,12 +48,8 @@ function RecitedVerseRow({
               word={word}
               status={statuses[offset] ?? null}
               isHidden={offset >= visibleCount && !statuses[offset]}
-              isActive={offset === activeWordOffset}
-              onPress={
-                isRecording
-                  ? undefined
-                  : () => playWord({ surah: word.surah, ayah: word.ayah, wordIndex: word.word_index })
-              }
+              isActive={offset === nextWordOffset || word.word_index === playingWordIndex}
+              onPress={isRecording ? undefined : () => playWord({ surah, ayah: word.ayah, wordIndex: word.word_index })}
             />
           ))}
         </View>

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { correctInitialScroll, getVerseItemType } from '@/components/quran/initial-scroll';
-import { usePlayingWord, useRecitation } from '@/hooks/audio-store';
+import { useRecitation } from '@/hooks/audio-store';
 import { getRecitedVerse } from '@/services/audio/recitation-player';
 import type { RangeVerse } from '@/services/memorization/range-words';
 import type { SessionState } from '@/services/memorization/recitation-session';
@@ -58,7 +58,6 @@ export function RecitedVerseList({ surah, verses, state, textMode, header }: Rec
   // The list is mounted again at `anchor.index` when the followed word is in a distant verse.
   const [anchor, setAnchor] = useState<{ index?: number; jumpCount: number }>({ jumpCount: 0 });
   const recitation = useRecitation();
-  const playingWord = usePlayingWord();
   const { phase, problem, statuses, nextWordIndex } = state;
   const isRecording = phase === 'starting' || phase === 'recording';
   const playingAyah = recitation?.plan.surah === surah ? getRecitedVerse(recitation).ayah : null;
@@ -81,8 +80,7 @@ export function RecitedVerseList({ surah, verses, state, textMode, header }: Rec
     if (listRef.current && (phase === 'finished' || problem)) showHeader(listRef.current, jumpToVerse);
   }, [jumpToVerse, phase, problem]);
 
-  function getActiveWordOffset({ ayah, wordOffset, words }: RangeVerse): number {
-    if (playingWord?.surah === surah && playingWord.ayah === ayah) return playingWord.wordIndex - 1;
+  function getNextWordOffset({ wordOffset, words }: RangeVerse): number {
     const offset = nextWordIndex - wordOffset;
     const isCursorShown = isRecording || problem === 'interrupted';
     return isCursorShown && offset >= 0 && offset < words.length ? offset : -1;
@@ -102,10 +100,11 @@ export function RecitedVerseList({ surah, verses, state, textMode, header }: Rec
       ListHeaderComponent={header}
       renderItem={({ item: verse }) => (
         <RecitedVerse
+          surah={surah}
           verse={verse}
           statuses={statuses.slice(verse.wordOffset, verse.wordOffset + verse.words.length)}
           textMode={textMode}
-          activeWordOffset={getActiveWordOffset(verse)}
+          nextWordOffset={getNextWordOffset(verse)}
           isPlaying={verse.ayah === playingAyah}
           isRecording={isRecording}
         />

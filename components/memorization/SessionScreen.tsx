@@ -1,7 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AudioUnavailableBanner } from '@/components/quran/AudioUnavailableBanner';
 import { MiniPlayer } from '@/components/quran/MiniPlayer';
 import { Banner } from '@/components/ui/Banner';
 import { ChoiceChip } from '@/components/ui/Chip';
@@ -47,7 +49,7 @@ function Session({ range, initialTextMode, verses }: SessionProps & { verses: Ra
   const [openDialog, setOpenDialog] = useState<'range' | 'model' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const { phase, problem, attempt, statuses, nextWordIndex } = state;
-  const wordCount = verses.reduce((count, verse) => count + verse.words.length, 0);
+  const wordCount = sumBy(verses, (verse) => verse.words.length);
 
   function requestRecording(): void {
     if (modelState.status !== 'installed') return setOpenDialog('model');
@@ -62,7 +64,7 @@ function Session({ range, initialTextMode, verses }: SessionProps & { verses: Ra
 
   function selectRange(newRange: VerseRange): void {
     closeDialog();
-    router.setParams({ ...newRange });
+    router.setParams({ ...newRange, text: textMode });
   }
 
   const header = (
@@ -77,7 +79,7 @@ function Session({ range, initialTextMode, verses }: SessionProps & { verses: Ra
           action={{ label: t('common.retry'), onPress: retrySave }}
         />
       )}
-      {!canPlay && <Banner tone="neutral" icon="wifi-off" title={t('audio.needsInternet')} />}
+      {!canPlay && <AudioUnavailableBanner surah={range.surah} />}
       {attempt ? (
         <ResultCard attempt={attempt} statuses={statuses} />
       ) : (

@@ -1,39 +1,41 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IndexRow } from '@/components/quran/IndexRow';
+import { SurahList } from '@/components/quran/SurahList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Divider } from '@/components/ui/Group';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useSurahs } from '@/hooks/quran-store';
 import { suggestRange } from '@/services/memorization/range-words';
 import { searchSurahs } from '@/services/quran/surah-search';
-import { getSurahName } from '@/services/quran/verse-text';
 import type { SurahRow } from '@/types/content';
 
 import { getSessionHref } from './range-presentation';
 
 const MAX_QUERY_LENGTH = 60;
 
+function openSession(surah: number): void {
+  router.replace(getSessionHref(suggestRange(surah)));
+}
+
 export function SurahChooserScreen(): ReactElement {
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
 
-  const renderSurah = ({ item: surah }: { item: SurahRow }): ReactElement => (
-    <IndexRow
-      number={surah.number}
-      title={getSurahName(surah, language)}
-      description={t('quran.verseCount', { count: surah.ayah_count })}
-      arabicTitle={surah.name_ar}
-      onPress={() => router.replace(getSessionHref(suggestRange(surah.number)))}
-    />
-  );
+  function renderMatches(surahs: SurahRow[]): ReactElement {
+    const matches = searchSurahs(surahs, query);
+    if (matches.length > 0) return <SurahList key={query} surahs={matches} onSelect={openSession} />;
+    return (
+      <ScrollContent>
+        <EmptyState icon="search" title={t('quran.surahs.noMatchTitle')} description={t('memorization.noSurah')} />
+      </ScrollContent>
+    );
+  }
 
   return (
     <Page title={t('memorization.chooseSurah')}>
@@ -45,24 +47,7 @@ export function SurahChooserScreen(): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <QueryView query={useSurahs()}>
-        {(surahs) => (
-          <FlashList
-            key={query}
-            data={searchSurahs(surahs, query)}
-            renderItem={renderSurah}
-            keyboardShouldPersistTaps="handled"
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={
-              <EmptyState
-                icon="search"
-                title={t('quran.surahs.noMatchTitle')}
-                description={t('memorization.noSurah')}
-              />
-            }
-          />
-        )}
-      </QueryView>
+      <QueryView query={useSurahs()}>{renderMatches}</QueryView>
     </Page>
   );
 }

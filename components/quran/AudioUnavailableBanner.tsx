@@ -29,19 +29,16 @@ export function AudioUnavailableBanner({ surah }: { surah: number }): ReactEleme
   );
 
   return (
-    <View style={styles.container}>
-      <Banner
-        tone="neutral"
-        icon="wifi-off"
-        title={t('audio.needsInternet')}
-        description={isOnline ? t('audio.download.unfinished') : undefined}
-        trailing={isOnline ? failureActions : undefined}
-      />
-    </View>
+    <Banner
+      tone="neutral"
+      icon="wifi-off"
+      title={t('audio.needsInternet')}
+      description={isOnline ? t('audio.download.unfinished') : undefined}
+      trailing={isOnline ? failureActions : undefined}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.cardGutter, paddingBottom: SPACING.sm },
   actions: { flexDirection: 'row', margin: -SPACING.md, marginStart: -SPACING.sm },
 });

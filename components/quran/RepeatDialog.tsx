@@ -3,16 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { StepperRow } from '@/components/ui/StepperRow';
-import { TextField } from '@/components/ui/TextField';
-import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useGetSurahName } from '@/hooks/quran-store';
 import { useServices } from '@/hooks/services-provider';
 import type { PlaybackPlan } from '@/services/audio/playback-order';
 import { getRecitationPlayer } from '@/services/audio/recitation-player';
-import { parseAyahInput } from '@/services/quran/ayah-input';
-import { getAyahCount } from '@/services/quran/verse-reference';
 import type { VerseRange } from '@/types/quran';
+
+import { useVerseRangeForm, VerseRangeFields } from './VerseRangeFields';
 
 const REPEAT_COUNTS = [1, 2, 3, 5, 7, 10, 20, Infinity];
 
@@ -43,58 +41,28 @@ interface RepeatDialogProps {
 }
 
 export function RepeatDialog({ initialPlan, onDismiss }: RepeatDialogProps): ReactElement {
-  const { surah } = initialPlan;
   const { t } = useTranslation();
   const player = getRecitationPlayer(useServices());
   const getSurahName = useGetSurahName();
-  const [fromText, setFromText] = useState(String(initialPlan.fromAyah));
-  const [toText, setToText] = useState(String(initialPlan.toAyah));
+  const form = useVerseRangeForm(initialPlan);
   const [verseRepeatCount, setVerseRepeatCount] = useState(initialPlan.verseRepeatCount ?? 3);
   const [rangeRepeatCount, setRangeRepeatCount] = useState(initialPlan.rangeRepeatCount ?? 1);
-  const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const fromAyah = parseAyahInput(fromText, surah);
-  const toAyah = parseAyahInput(toText, surah);
-  const isToAyahValid = toAyah !== null && toAyah >= (fromAyah ?? 1);
-  const getError = (minimum: number): string | undefined =>
-    isSubmitted ? t('quran.goTo.invalid', { minimum, maximum: getAyahCount(surah) }) : undefined;
-
-  function startRepeating(): void {
-    if (fromAyah === null || !isToAyahValid) return setIsSubmitted(true);
+  function playRange(range: VerseRange): void {
     onDismiss();
-    player.playRange({ surah, fromAyah, toAyah, verseRepeatCount, rangeRepeatCount });
+    player.playRange({ ...range, verseRepeatCount, rangeRepeatCount });
   }
+  const submitRange = (): void => void form.handleSubmit(playRange)();
 
   return (
     <Dialog
       title={t('audio.repeat.title')}
-      description={getSurahName(surah)}
-      action={{ label: t('audio.play'), onPress: startRepeating }}
+      description={getSurahName(initialPlan.surah)}
+      action={{ label: t('audio.play'), onPress: submitRange }}
       isDismissedByBackdrop={false}
       onDismiss={onDismiss}
     >
-      <View style={styles.fields}>
-        <View style={styles.field}>
-          <TextField
-            selectTextOnFocus
-            label={t('audio.repeat.from')}
-            error={fromAyah === null ? getError(1) : undefined}
-            inputMode="numeric"
-            value={fromText}
-            onChangeText={setFromText}
-          />
-        </View>
-        <View style={styles.field}>
-          <TextField
-            selectTextOnFocus
-            label={t('audio.repeat.to')}
-            error={isToAyahValid ? undefined : getError(fromAyah ?? 1)}
-            inputMode="numeric"
-            value={toText}
-            onChangeText={setToText}
-          />
-        </View>
-      </View>
+      <VerseRangeFields form={form} onSubmit={submitRange} />
       <View>
         <RepeatCountRow title={t('audio.repeat.eachVerse')} count={verseRepeatCount} onChange={setVerseRepeatCount} />
         <RepeatCountRow title={t('audio.repeat.wholeRange')} count={rangeRepeatCount} onChange={setRangeRepeatCount} />
@@ -103,8 +71,4 @@ export function RepeatDialog({ initialPlan, onDismiss }: RepeatDialogProps): Rea
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.md },
-  field: { flex: 1 },
-  countRow: { paddingHorizontal: 0 },
-});
+const styles = StyleSheet.create({ countRow: { paddingHorizontal: 0 } });

@@ -35,7 +35,7 @@ function BookmarkCard({ verse, onRemove }: { verse: AyahRow; onRemove: () => voi
           <Text variant="cardTitle" style={styles.title}>
             {getVerseLabel(verse)}
           </Text>
-          <ArabicText size={23}>{getArabicExcerpt(verse.text_ar)}</ArabicText>
+          <ArabicText size={23}>{getArabicExcerpt(verse)}</ArabicText>
           <Text variant="secondary" numberOfLines={2}>
             {getTranslation(verse, translationLanguage)}
           </Text>

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { DUSK_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
-import type { ReaderContent } from '@/hooks/quran-store';
+import type { ReaderContent } from '@/services/quran/quran-content';
 import { hasBasmalaHeader } from '@/services/quran/verse-reference';
 import { getSurahMeaning } from '@/services/quran/verse-text';
 

@@ -1,9 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
+import { SPACING } from '@/constants/layout';
 import { useCanPlaySurah } from '@/hooks/audio-store';
 import { usePreferences, useTranslation } from '@/hooks/preferences-provider';
 import { useGetSurahName, useReaderContent } from '@/hooks/quran-store';
@@ -24,10 +26,9 @@ import { VerseMenu } from './VerseMenu';
 /** Scrolling further than this crosses unmeasured verses, and can miss its target. */
 const MAXIMUM_SCROLL_VERSE_COUNT = 4;
 
-/** While the reader is in front, keeps the screen on and the recited verse in view, into the next surah too. */
+/** While the reader is in front, keeps the recited verse in view, into the next surah too. */
 function useRecitationFollowing(surah: number, scrollToAyah: (ayah: number) => void): void {
   const services = useServices();
-  useFocusEffect(useCallback(() => services.system.keepScreenAwake(), [services]));
   useFocusEffect(
     useCallback(() => {
       const { state } = getRecitationPlayer(services);
@@ -48,6 +49,7 @@ function useRecitationFollowing(surah: number, scrollToAyah: (ayah: number) => v
 export function SurahReader({ initialVerse }: { initialVerse: VerseReference }): ReactElement {
   const { surah } = initialVerse;
   const { t } = useTranslation();
+  const { system } = useServices();
   const { translationLanguage } = usePreferences();
   const getSurahName = useGetSurahName();
   const contentQuery = useReaderContent(surah);
@@ -69,6 +71,7 @@ export function SurahReader({ initialVerse }: { initialVerse: VerseReference }):
     }
   }, []);
   useRecitationFollowing(surah, scrollToAyah);
+  useFocusEffect(useCallback(() => system.keepScreenAwake(), [system]));
 
   function openOptions(): void {
     if (listRef.current) setAnchor({ ...anchor, ayah: getTopAyah(listRef.current) });
@@ -89,7 +92,11 @@ export function SurahReader({ initialVerse }: { initialVerse: VerseReference }):
 
   return (
     <Page title={getSurahName(surah)} actions={actions}>
-      {!canPlay && <AudioUnavailableBanner surah={surah} />}
+      {!canPlay && (
+        <View style={styles.banner}>
+          <AudioUnavailableBanner surah={surah} />
+        </View>
+      )}
       <QueryView query={settingsQuery}>
         {(settings) => (
           <QueryView query={contentQuery}>
@@ -127,3 +134,5 @@ export function SurahReader({ initialVerse }: { initialVerse: VerseReference }):
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: SPACING.cardGutter, paddingBottom: SPACING.sm } });

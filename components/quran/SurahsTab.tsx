@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Divider } from '@/components/ui/Group';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -14,20 +12,19 @@ import { useTranslation } from '@/hooks/preferences-provider';
 import { useSurahs } from '@/hooks/quran-store';
 import { useLastRead } from '@/hooks/reading-store';
 import { searchSurahs } from '@/services/quran/surah-search';
-import { getSurahMeaning, getSurahName } from '@/services/quran/verse-text';
 import { MAXIMUM_QUERY_LENGTH } from '@/services/search/search-index';
 import type { SurahRow } from '@/types/content';
 
-import { IndexRow } from './IndexRow';
 import { LastReadCard } from './LastReadCard';
 import { openReader } from './reader-route';
+import { SurahList } from './SurahList';
 
 function openVerseSearch(query: string): void {
   router.push({ pathname: '/assistant/search', params: query ? { query } : {} });
 }
 
-function SurahList({ surahs, query }: { surahs: SurahRow[]; query: string }): ReactElement {
-  const { t, language } = useTranslation();
+function SurahMatches({ surahs, query }: { surahs: SurahRow[]; query: string }): ReactElement {
+  const { t } = useTranslation();
   const { data: lastRead } = useLastRead();
   const matches = searchSurahs(surahs, query);
 
@@ -54,24 +51,10 @@ function SurahList({ surahs, query }: { surahs: SurahRow[]; query: string }): Re
   );
 
   return (
-    <FlashList
-      // Each search starts at its best match.
+    <SurahList
       key={query}
-      data={matches}
-      keyExtractor={(surah) => String(surah.number)}
-      renderItem={({ item: surah }) => (
-        <IndexRow
-          number={surah.number}
-          title={getSurahName(surah, language)}
-          description={`${getSurahMeaning(surah, language)} · ${t('quran.verseCount', { count: surah.ayah_count })}`}
-          arabicTitle={surah.name_ar}
-          onPress={() => openReader({ surah: surah.number, ayah: 1 })}
-        />
-      )}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      ItemSeparatorComponent={Divider}
+      surahs={matches}
+      onSelect={(surah) => openReader({ surah, ayah: 1 })}
       ListHeaderComponent={
         query ? null : (
           <>
@@ -104,7 +87,7 @@ export function SurahsTab(): ReactElement {
           onChangeText={setText}
         />
       </View>
-      <QueryView query={useSurahs()}>{(surahs) => <SurahList surahs={surahs} query={query} />}</QueryView>
+      <QueryView query={useSurahs()}>{(surahs) => <SurahMatches surahs={surahs} query={query} />}</QueryView>
     </View>
   );
 }

@@ -3,9 +3,8 @@ import { type ReactElement, type RefObject, useMemo, useState } from 'react';
 
 import { SPACING } from '@/constants/layout';
 import { useRecitation } from '@/hooks/audio-store';
-import type { ReaderContent } from '@/hooks/quran-store';
 import { getRecitedVerse } from '@/services/audio/recitation-player';
-import type { ReaderVerse } from '@/services/quran/quran-content';
+import type { ReaderContent, ReaderVerse } from '@/services/quran/quran-content';
 import type { ReaderSettings } from '@/services/quran/reader-settings';
 import { isSameVerse } from '@/services/quran/verse-reference';
 

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
-import { usePlayingWord, usePlayWord } from '@/hooks/audio-store';
+import { usePlayingWordIndex, usePlayWord } from '@/hooks/audio-store';
 import { usePreferences } from '@/hooks/preferences-provider';
 import type { ReaderVerse } from '@/services/quran/quran-content';
 import type { ReaderSettings } from '@/services/quran/reader-settings';
-import { isSameVerse } from '@/services/quran/verse-reference';
 import { getTranslation } from '@/services/quran/verse-text';
 
 import { VerseWords } from './VerseWords';
@@ -21,7 +20,7 @@ interface VerseTextProps {
 /** The Arabic, the transliteration and the translation of a verse, as `settings` arrange them. */
 export function VerseText({ verse, settings, onLongPress }: VerseTextProps): ReactElement {
   const { translationLanguage } = usePreferences();
-  const playingWord = usePlayingWord();
+  const playingWordIndex = usePlayingWordIndex(verse);
   const playWord = usePlayWord();
   // The Latin text follows the Arabic size at a third of its rate: 15 at the default, 20 at the largest.
   const fontSize = Math.round(5 + settings.arabicSize / 3);
@@ -33,7 +32,7 @@ export function VerseText({ verse, settings, onLongPress }: VerseTextProps): Rea
         verse={verse}
         arabicSize={settings.arabicSize}
         isWordByWord={settings.isWordByWord}
-        playingWordIndex={playingWord && isSameVerse(playingWord, verse) ? playingWord.wordIndex : null}
+        playingWordIndex={playingWordIndex}
         onPressWord={(wordIndex) => playWord({ surah: verse.surah, ayah: verse.ayah, wordIndex })}
         onLongPress={onLongPress}
       />

@@ -6,7 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { MINIMUM_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/theme-provider';
-import { getVerseWords, type ReaderVerse } from '@/services/quran/quran-content';
+import type { ReaderVerse } from '@/services/quran/quran-content';
+import { getVerseWords } from '@/services/quran/verse-words';
 
 interface VerseWordsProps {
   verse: ReaderVerse;

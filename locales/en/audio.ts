@@ -21,8 +21,6 @@ export const audio = {
   },
   repeat: {
     title: 'Repeat',
-    from: 'From verse',
-    to: 'To verse',
     eachVerse: 'Each verse',
     wholeRange: 'Whole range',
     verseProgress: 'Repeat {{progress}}',

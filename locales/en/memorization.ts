@@ -10,6 +10,7 @@ export const memorization = {
     first: { label: 'Start here', body: 'Recite, and watch each word light up.', action: 'Start' },
     next: { label: 'Up next', body: 'Well done. Ready for new verses?', action: 'Start' },
     again: { label: 'Keep going', body: 'A little practice every day makes it stick.', action: 'Practise' },
+    byHeart: { label: 'Now by heart', body: 'You read it well. Try it with the text hidden.', action: 'Try it' },
     review: { label: 'Time to review', body: 'Can you still recite it by heart?', action: 'Review' },
   },
   steps: {
@@ -20,6 +21,7 @@ export const memorization = {
   },
   reviews: {
     title: 'Reviews',
+    titleWithCount: 'Reviews · {{dueCount}} today',
     due: 'Today',
     inDays_one: 'Tomorrow',
     inDays_other: 'In {{count}} days',
@@ -43,8 +45,6 @@ export const memorization = {
   range: {
     edit: 'Change verses',
     wholeSurah: 'Whole surah',
-    outside: 'Enter 1 to {{ayahCount}}',
-    reversed: 'Cannot be before the first verse',
     apply: 'Choose',
   },
   textModes: { label: 'Show or hide the text', shown: 'Show', firstWords: 'First words', hidden: 'Hide' },

@@ -50,6 +50,12 @@ export const quran = {
     invalid: 'Enter a number from {{minimum}} to {{maximum}}',
     action: 'Go',
   },
+  range: {
+    fromAyah: 'From verse',
+    toAyah: 'To verse',
+    outside: 'Enter 1 to {{ayahCount}}',
+    reversed: 'Cannot be before the first verse',
+  },
   options: {
     title: 'Reading options',
     textSection: 'Text',

@@ -24,8 +24,6 @@ export const audio: Translation<typeof source> = {
   },
   repeat: {
     title: 'Ulangi',
-    from: 'Dari ayat',
-    to: 'Sampai ayat',
     eachVerse: 'Tiap ayat',
     wholeRange: 'Seluruhnya',
     verseProgress: 'Bacaan {{progress}}',

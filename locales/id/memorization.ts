@@ -12,6 +12,7 @@ export const memorization: Translation<typeof source> = {
     first: { label: 'Mulai di sini', body: 'Bacalah, lalu lihat tiap kata menyala.', action: 'Mulai' },
     next: { label: 'Berikutnya', body: 'Bagus. Siap menambah hafalan?', action: 'Mulai' },
     again: { label: 'Lanjutkan', body: 'Sedikit tiap hari, hafalan makin kuat.', action: 'Berlatih' },
+    byHeart: { label: 'Uji hafalan', body: 'Bacaanmu lancar. Coba tanpa melihat.', action: 'Coba' },
     review: { label: 'Saatnya murajaah', body: 'Masih hafal tanpa melihat?', action: 'Murajaah' },
   },
   steps: {
@@ -22,6 +23,7 @@ export const memorization: Translation<typeof source> = {
   },
   reviews: {
     title: 'Murajaah',
+    titleWithCount: 'Murajaah · {{dueCount}} hari ini',
     due: 'Hari ini',
     inDays_other: '{{count}} hari lagi',
     remove: 'Hentikan murajaah {{range}}',
@@ -43,8 +45,6 @@ export const memorization: Translation<typeof source> = {
   range: {
     edit: 'Ganti ayat',
     wholeSurah: 'Satu surah penuh',
-    outside: 'Isi 1 sampai {{ayahCount}}',
-    reversed: 'Tidak boleh sebelum ayat pertama',
     apply: 'Pilih',
   },
   textModes: { label: 'Buka atau tutup teks', shown: 'Buka', firstWords: 'Kata awal', hidden: 'Tutup' },

@@ -52,6 +52,12 @@ export const quran: Translation<typeof source> = {
     invalid: 'Masukkan angka {{minimum}} sampai {{maximum}}',
     action: 'Buka',
   },
+  range: {
+    fromAyah: 'Dari ayat',
+    toAyah: 'Sampai ayat',
+    outside: 'Isi 1 sampai {{ayahCount}}',
+    reversed: 'Tidak boleh sebelum ayat awal',
+  },
   options: {
     title: 'Pengaturan baca',
     textSection: 'Teks',

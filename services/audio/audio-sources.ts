@@ -41,9 +41,9 @@ export function getVerseSource(reciterId: ReciterId, { surah, ayah }: VerseRefer
   };
 }
 
-export function listSurahSources(reciterId: ReciterId, surah: number): AudioSource[] {
-  const firstAyah = hasBasmalaHeader(surah) ? BASMALA_AYAH : 1;
-  return range(firstAyah, getAyahCount(surah) + 1).map((ayah) => getVerseSource(reciterId, { surah, ayah }));
+/** Lists the verse numbers of `surah` that have a recording, with `BASMALA_AYAH` where a basmala precedes it. */
+export function listRecordedAyahs(surah: number): number[] {
+  return range(hasBasmalaHeader(surah) ? BASMALA_AYAH : 1, getAyahCount(surah) + 1);
 }
 
 export function getWordSource({ surah, ayah, wordIndex }: WordReference): AudioSource {

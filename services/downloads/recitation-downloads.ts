@@ -52,13 +52,13 @@ async function downloadSurah(
   let missingCount = pendingSources.length;
   let failureReason: DownloadFailureReason | null = null;
   if (missingCount > 0 && !(await network.isOnline())) return 'connectionError';
-  onProgress(getProgress(recitation, missingCount));
+  onProgress(getProgress(recitation.surah, missingCount));
 
   async function runWorker(): Promise<void> {
     for (let source = pendingSources.shift(); source && !failureReason; source = pendingSources.shift()) {
       const result = await downloadFile(files, { ...source, format: 'mp3', signal });
       if (result.status === 'failed') failureReason ??= result.reason;
-      else onProgress(getProgress(recitation, --missingCount));
+      else onProgress(getProgress(recitation.surah, --missingCount));
     }
   }
 

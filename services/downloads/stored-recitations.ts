@@ -1,7 +1,8 @@
 import {
   type AudioSource,
   getSurahDirectory,
-  listSurahSources,
+  getVerseSource,
+  listRecordedAyahs,
   RECITATION_DIRECTORY,
 } from '@/services/audio/audio-sources';
 import { RECITER_IDS, type ReciterId } from '@/services/audio/reciters';
@@ -26,17 +27,19 @@ export async function listMissingSources(
 ): Promise<AudioSource[]> {
   const directory = getSurahDirectory(reciterId, surah);
   const storedPaths = new Set((await files.listNames(directory)).map((name) => `${directory}/${name}`));
-  return listSurahSources(reciterId, surah).filter(({ path }) => !storedPaths.has(path));
+  return listRecordedAyahs(surah)
+    .map((ayah) => getVerseSource(reciterId, { surah, ayah }))
+    .filter(({ path }) => !storedPaths.has(path));
 }
 
-export function getProgress({ reciterId, surah }: SurahRecitation, missingCount: number): number {
-  return 1 - missingCount / listSurahSources(reciterId, surah).length;
+export function getProgress(surah: number, missingCount: number): number {
+  return 1 - missingCount / listRecordedAyahs(surah).length;
 }
 
 export async function getStoredRecitation(files: FileStore, recitation: SurahRecitation): Promise<StoredRecitation> {
   const missingSources = await listMissingSources(files, recitation);
   const sizeBytes = (await files.getSize(getSurahDirectory(recitation.reciterId, recitation.surah))) ?? 0;
-  return { ...recitation, sizeBytes, progress: getProgress(recitation, missingSources.length) };
+  return { ...recitation, sizeBytes, progress: getProgress(recitation.surah, missingSources.length) };
 }
 
 /** Lists every surah of which at least one recording is stored. */

@@ -3,22 +3,25 @@ import { keyBy, range, sortBy } from 'es-toolkit';
 import { getAyahCount, SURAH_COUNT } from '@/services/quran/verse-reference';
 import type { Review, SurahProgress } from '@/types/memorization';
 import type { VerseRange } from '@/types/quran';
-import type { LocalDate } from '@/utils/local-date';
+import { addDays, getStartOfDayMs, type LocalDate } from '@/utils/local-date';
 
 import { JUZ_AMMA_FIRST_SURAH, suggestNextRange, suggestRange } from './range-words';
-import { countDaysUntilReview, REMEMBERED_SCORE } from './review-schedule';
+import { REMEMBERED_SCORE } from './review-schedule';
 
 const UPCOMING_REVIEW_COUNT = 3;
+const MAX_LISTED_REVIEW_COUNT = 10;
 
 export interface NextStep {
-  kind: 'first' | 'review' | 'again' | 'next';
+  kind: 'first' | 'review' | 'again' | 'byHeart' | 'next';
   range: VerseRange;
 }
 
 interface MemorizationPlan {
   nextStep: NextStep;
-  /** Every due review, the longest overdue first, then the next few. */
+  /** The due reviews, the longest overdue first, then the next few; `MAX_LISTED_REVIEW_COUNT` at most. */
   reviews: Review[];
+  /** Includes the due reviews that are not listed. */
+  dueCount: number;
 }
 
 /** Lists `surah` and those to learn after it: forwards up to Juz 'Amma or backwards within it, then from An-Nas down. */
@@ -49,10 +52,9 @@ function chooseNextStep(dueReview: Review | undefined, progressList: SurahProgre
   if (dueReview) return { kind: 'review', range: dueReview };
   if (!progress) return { kind: 'first', range: suggestRange(1) };
   const { latest } = progress;
-  const isRemembered = latest.score >= REMEMBERED_SCORE && latest.textMode === 'hidden';
-  return isRemembered
-    ? { kind: 'next', range: suggestNewRange(latest, progressList) }
-    : { kind: 'again', range: latest };
+  if (latest.score < REMEMBERED_SCORE) return { kind: 'again', range: latest };
+  if (latest.textMode !== 'hidden') return { kind: 'byHeart', range: latest };
+  return { kind: 'next', range: suggestNewRange(latest, progressList) };
 }
 
 /** `progressList` has the most recently recited surah first. */
@@ -65,9 +67,11 @@ export function createMemorizationPlan(
     progressList.flatMap((progress) => progress.reviews),
     ['dueAtMs'],
   );
-  const dueReviews = reviews.filter((review) => countDaysUntilReview(review, today, timeZone) <= 0);
+  const endOfTodayMs = getStartOfDayMs(addDays(today, 1), timeZone);
+  const dueReviews = reviews.filter((review) => review.dueAtMs < endOfTodayMs);
   return {
     nextStep: chooseNextStep(dueReviews[0], progressList),
-    reviews: reviews.slice(0, dueReviews.length + UPCOMING_REVIEW_COUNT),
+    reviews: reviews.slice(0, Math.min(dueReviews.length + UPCOMING_REVIEW_COUNT, MAX_LISTED_REVIEW_COUNT)),
+    dueCount: dueReviews.length,
   };
 }

@@ -36,13 +36,18 @@ function addMistakes(mistakes: WordMistake[], attempt: MemorizeAttempt, words: W
   );
 }
 
-function addAttempt(progress: SurahProgress | null, attempt: MemorizeAttempt, words: WordRow[]): SurahProgress {
+function addAttempt(
+  progress: SurahProgress | null,
+  attempt: MemorizeAttempt,
+  words: WordRow[],
+  timeZone: string,
+): SurahProgress {
   const { id, wordResults, ...latest } = attempt;
   return {
     best: progress && progress.best.score > latest.score ? progress.best : latest,
     latest,
     mistakes: addMistakes(progress?.mistakes ?? [], attempt, words),
-    reviews: scheduleReview(progress?.reviews ?? [], attempt),
+    reviews: scheduleReview(progress?.reviews ?? [], attempt, timeZone),
   };
 }
 
@@ -50,10 +55,11 @@ function addAttempt(progress: SurahProgress | null, attempt: MemorizeAttempt, wo
 export async function saveAttempt(services: AppServices, attempt: MemorizeAttempt): Promise<void> {
   const { clock, contentDatabase, repository } = services;
   const words = (await listRangeVerses(contentDatabase, attempt)).flatMap((verse) => verse.words);
-  const dayRecord = memorizeAttemptRecords.getRecord(toLocalDate(attempt.atMs, clock.getTimeZone()));
+  const timeZone = clock.getTimeZone();
+  const dayRecord = memorizeAttemptRecords.getRecord(toLocalDate(attempt.atMs, timeZone));
   await repository.update(dayRecord, (attempts) => [...attempts.filter(({ id }) => id !== attempt.id), attempt]);
   await repository.update(surahProgressRecords.getRecord(String(attempt.surah)), (progress) =>
-    addAttempt(progress, attempt, words),
+    addAttempt(progress, attempt, words, timeZone),
   );
 }
 

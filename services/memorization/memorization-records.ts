@@ -1,8 +1,8 @@
-import { array, number, object, type ObjectSchema, string } from 'yup';
+import { array, mixed, number, object, type ObjectSchema, string } from 'yup';
 
 import { SURAH_COUNT } from '@/services/quran/verse-reference';
 import { defineRecordFamily, instantSchema } from '@/services/storage/records';
-import type { MemorizeAttempt, SurahProgress } from '@/types/memorization';
+import { type MemorizeAttempt, type SurahProgress, TEXT_MODES, type WordMistake } from '@/types/memorization';
 
 export const MAX_STORED_MISTAKE_COUNT = 100;
 /** The length of Al-Baqarah, the longest range. */
@@ -20,7 +20,7 @@ const rangeSchema = object({
 
 const scoredRangeSchema = rangeSchema.shape({
   score: number().min(0).max(100).required(),
-  textMode: string().oneOf(['shown', 'firstWords', 'hidden']).required(),
+  textMode: string().oneOf(TEXT_MODES).required(),
   atMs: instantSchema,
 });
 
@@ -32,23 +32,30 @@ const attemptSchema: ObjectSchema<MemorizeAttempt> = scoredRangeSchema.shape({
     .required(),
 });
 
-const reviewSchema = rangeSchema.shape({
+export const reviewSchema = rangeSchema.shape({
   stability: number().positive().required(),
   difficulty: number().min(1).max(10).required(),
   reviewedAtMs: instantSchema,
   dueAtMs: instantSchema,
 });
 
-const mistakeSchema = object({
-  ayah: positiveIntegerSchema,
-  wordIndex: positiveIntegerSchema,
-  mistakeCount: positiveIntegerSchema,
-});
+function isPositiveInteger(value: unknown): boolean {
+  return Number.isInteger(value) && Number(value) > 0;
+}
+
+/** One predicate for the whole list: with a yup schema per mistake, validation took most of the Memorize tab's load. */
+function isMistakeList(value: unknown): value is WordMistake[] {
+  return (
+    Array.isArray(value) &&
+    value.length <= MAX_STORED_MISTAKE_COUNT &&
+    value.every((mistake) => [mistake?.ayah, mistake?.wordIndex, mistake?.mistakeCount].every(isPositiveInteger))
+  );
+}
 
 const surahProgressSchema: ObjectSchema<SurahProgress> = object({
   best: scoredRangeSchema.required(),
   latest: scoredRangeSchema.required(),
-  mistakes: array(mistakeSchema).max(MAX_STORED_MISTAKE_COUNT).required(),
+  mistakes: mixed(isMistakeList).required(),
   reviews: array(reviewSchema).max(MAX_LIST_LENGTH).required(),
 });
 

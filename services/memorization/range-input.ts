@@ -1,22 +1,7 @@
-import { number, object, type ObjectSchema } from 'yup';
-
 import { parseAyahInput } from '@/services/quran/ayah-input';
 import type { VerseRange } from '@/types/quran';
 
 import { suggestRange } from './range-words';
-
-type RangeInput = Omit<VerseRange, 'surah'>;
-
-/** Returns the schema of typed verse numbers in `surah`. A reversed range fails the test named `order`. */
-export function createRangeSchema(surah: number): ObjectSchema<RangeInput> {
-  const ayahSchema = number()
-    .transform((_value, input) => parseAyahInput(String(input), surah) ?? NaN)
-    .required();
-  return object({
-    fromAyah: ayahSchema,
-    toAyah: ayahSchema.test('order', (toAyah, { parent }) => !(toAyah < parent.fromAyah)),
-  });
-}
 
 /** Returns the range that a link's parameters describe, or null when there is none. Both verses are optional. */
 export function parseRange(parameters: Partial<Record<keyof VerseRange, string>>): VerseRange | null {

@@ -16,14 +16,18 @@ function getGrade({ score, textMode }: MemorizeAttempt): Grade {
   return score >= REMEMBERED_SCORE && textMode === 'hidden' ? Rating.Good : Rating.Hard;
 }
 
-function toCard(review: Review): Card {
-  const { stability, difficulty } = review;
+/** ts-fsrs counts elapsed days between UTC dates, so it is given the local date as midnight UTC. */
+function toSchedulerDate(epochMs: number, timeZone: string): Date {
+  return new Date(toLocalDate(epochMs, timeZone));
+}
+
+function toCard({ stability, difficulty }: Review, lastReviewDate: Date): Card {
   return {
-    ...createEmptyCard(review.dueAtMs),
+    ...createEmptyCard(lastReviewDate),
     stability,
     difficulty,
     state: State.Review,
-    last_review: new Date(review.reviewedAtMs),
+    last_review: lastReviewDate,
   };
 }
 
@@ -44,15 +48,18 @@ export function countDaysUntilReview(review: Review, today: LocalDate, timeZone:
  * Returns one surah's `reviews` after `attempt`. Reading from the text starts a schedule but never changes one, and a
  * remembered range replaces the shorter ranges inside it.
  */
-export function scheduleReview(reviews: Review[], attempt: MemorizeAttempt): Review[] {
+export function scheduleReview(reviews: Review[], attempt: MemorizeAttempt, timeZone: string): Review[] {
   const review = reviews.find((candidate) => isSameRange(candidate, attempt));
   if (review && attempt.textMode === 'shown') return reviews;
 
   // The scheduler rejects an instant before the last review, which a changed phone clock would produce.
-  const reviewedAtMs = Math.max(attempt.atMs, review?.reviewedAtMs ?? 0);
+  const reviewDate = toSchedulerDate(Math.max(attempt.atMs, review?.reviewedAtMs ?? 0), timeZone);
+  const previousCard = review
+    ? toCard(review, toSchedulerDate(review.reviewedAtMs, timeZone))
+    : createEmptyCard(reviewDate);
   const grade = getGrade(attempt);
-  const { card } = scheduler.next(review ? toCard(review) : createEmptyCard(reviewedAtMs), reviewedAtMs, grade);
-  const intervalMs = card.due.getTime() - reviewedAtMs;
+  const { card } = scheduler.next(previousCard, reviewDate, grade);
+  const intervalMs = card.due.getTime() - reviewDate.getTime();
   const { surah, fromAyah, toAyah, atMs } = attempt;
   const { stability, difficulty } = card;
 

@@ -1,6 +1,8 @@
-import type { ContentDatabase, JuzRow } from '@/types/content';
+import type { AyahRow, ContentDatabase, JuzRow } from '@/types/content';
+import { hasArabicLetter } from '@/utils/arabic';
 
 import { getAyahCount, getPreviousVerse, SURAH_COUNT, type VerseReference } from './verse-reference';
+import { splitUthmaniWords } from './verse-words';
 
 const LAST_VERSE = { surah: SURAH_COUNT, ayah: getAyahCount(SURAH_COUNT) };
 
@@ -11,27 +13,23 @@ export interface JuzSummary {
   number: number;
   firstVerse: VerseReference;
   lastVerse: VerseReference;
-  /** The first words, by which a juz is traditionally named. */
+  /** The first words, by which a juz is traditionally named, without hizb and pause marks. */
   openingWords: string;
 }
 
 export async function listJuzSummaries(database: ContentDatabase): Promise<JuzSummary[]> {
-  const rows = await database.queryRows<JuzRow & { opening_words: string }>(
-    `SELECT number, surah, ayah, group_concat(text_ar, '|' ORDER BY word_index) AS opening_words
-     FROM juz JOIN word USING (surah, ayah) WHERE word_index <= 3 GROUP BY number ORDER BY number`,
+  const rows = await database.queryRows<JuzRow & Pick<AyahRow, 'text_ar'>>(
+    'SELECT number, surah, ayah, text_ar FROM juz JOIN ayah USING (surah, ayah) ORDER BY number',
   );
-  return rows.map(({ number, surah, ayah, opening_words }, index) => {
+  return rows.map((row, index) => {
+    const { number, surah, ayah } = row;
     const nextJuz = rows[index + 1];
+    const openingWords = splitUthmaniWords(row).slice(0, NAME_WORD_COUNTS[number] ?? 2);
     return {
       number,
       firstVerse: { surah, ayah },
       lastVerse: (nextJuz && getPreviousVerse(nextJuz)) ?? LAST_VERSE,
-      // The hizb and pause marks are not part of the name.
-      openingWords: opening_words
-        .split('|', NAME_WORD_COUNTS[number] ?? 2)
-        .join(' ')
-        .replace(/ ?[\u06d6-\u06db\u06de]/g, '')
-        .trim(),
+      openingWords: openingWords.join(' ').split(' ').filter(hasArabicLetter).join(' '),
     };
   });
 }

@@ -3,19 +3,12 @@ import type { VerseRange } from '@/types/quran';
 
 import { getAyahCount, type VerseReference } from './verse-reference';
 
-const WORD_SEPARATOR = '|';
+export type ReaderVerse = Omit<AyahRow, 'text_imlai'>;
 
-/** A verse with its words joined into two columns, so that a surah is read as 286 rows at most instead of 6,116. */
-export interface ReaderVerse extends Omit<AyahRow, 'text_imlai'> {
-  words_ar: string;
-  words_translit: string;
-}
-
-export interface VerseWord {
-  /** 1-based. */
-  wordIndex: number;
-  textAr: string;
-  translit: string;
+export interface ReaderContent {
+  surah: SurahRow;
+  basmala: string;
+  verses: ReaderVerse[];
 }
 
 export function getSurahRange(surah: number): VerseRange {
@@ -46,23 +39,15 @@ export function listVersesByReference(database: ContentDatabase, references: Ver
   );
 }
 
-export function listReaderVerses(database: ContentDatabase, surah: number): Promise<ReaderVerse[]> {
-  return database.queryRows(
-    `SELECT id, surah, ayah, text_ar, translit, trans_id, trans_en, juz, page, is_sajda, words_ar, words_translit
-     FROM (
-       SELECT surah, ayah,
-         group_concat(text_ar, '${WORD_SEPARATOR}' ORDER BY word_index) AS words_ar,
-         group_concat(translit, '${WORD_SEPARATOR}' ORDER BY word_index) AS words_translit
-       FROM word WHERE surah = ? GROUP BY ayah
-     ) JOIN ayah USING (surah, ayah)
-     ORDER BY ayah`,
-    [surah],
-  );
-}
-
-export function getVerseWords(verse: ReaderVerse): VerseWord[] {
-  const transliterations = verse.words_translit.split(WORD_SEPARATOR);
-  return verse.words_ar
-    .split(WORD_SEPARATOR)
-    .map((textAr, index) => ({ wordIndex: index + 1, textAr, translit: transliterations[index] ?? '' }));
+export async function getReaderContent(database: ContentDatabase, surah: number): Promise<ReaderContent> {
+  const [surahRow, [basmalaRow], verses] = await Promise.all([
+    getSurah(database, surah),
+    database.queryRows<Pick<AyahRow, 'text_ar'>>('SELECT text_ar FROM ayah WHERE id = 1'),
+    database.queryRows<ReaderVerse>(
+      `SELECT id, surah, ayah, text_ar, translit, word_translits, trans_id, trans_en, juz, page, is_sajda
+       FROM ayah WHERE surah = ? ORDER BY ayah`,
+      [surah],
+    ),
+  ]);
+  return { surah: surahRow, basmala: basmalaRow?.text_ar ?? '', verses };
 }

@@ -1,4 +1,4 @@
-import { memoize, sortBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { ContentDatabase, SurahRow } from '@/types/content';
 import { hasArabicLetter, normalizeDigits, splitArabicWords } from '@/utils/arabic';
@@ -32,8 +32,12 @@ const SURAH_WORD = /^(?:q\.?s\.?|s[ou]+ra[ht]?|surat?ul|chapter|سور[هة])(?:
 const LATIN_ARTICLE = /^a(?:l|n|r|s[hy]?|t[hs]?|d[hz]?|z)[\s-]+(?=\S)/;
 const MEANING_ARTICLE = /^(?:the|para|nabi)\s+/;
 
-/** How well a surah matches; lower is better. */
-const MatchRank = { name: 0, meaning: 1, namePrefix: 2, meaningWord: 3, misspelledName: 4, namePart: 5 } as const;
+const MINIMUM_MISSPELLED_KEY_LENGTH = 4;
+const MINIMUM_PARTIAL_KEY_LENGTH = 3;
+
+type MatchKind = 'name' | 'meaning' | 'namePrefix' | 'meaningWord' | 'misspelledName' | 'namePart';
+
+type SurahNames = Pick<SurahRow, 'number' | 'name_ar' | 'name_en' | 'name_id' | 'meaning_en' | 'meaning_id'>;
 
 function normalizeText(text: string): string {
   return removeLatinDiacritics(normalizeDigits(text).toLowerCase()).trim();
@@ -59,43 +63,34 @@ function normalizeMeaning(meaning: string): string {
 }
 
 /** Returns the keys of every name of `surah`: English, Indonesian, Arabic and the aliases. */
-export function listSurahNameKeys(surah: SurahRow): string[] {
+export function listSurahNameKeys(surah: SurahNames): string[] {
   const names = [surah.name_en, surah.name_id, surah.name_ar, ...(ALIASES_BY_SURAH[surah.number] ?? [])];
-  return [...new Set(names.flatMap(listNameKeys))];
+  return uniq(names.flatMap(listNameKeys));
 }
 
-const getSurahKeys = memoize(
-  (surah: SurahRow) => ({
-    nameKeys: listSurahNameKeys(surah),
-    meanings: [surah.meaning_en, surah.meaning_id].map(normalizeMeaning),
-  }),
-  { getCacheKey: (surah) => surah.number },
-);
-
-function rankSurah(surah: SurahRow, queryKeys: string[], queryMeaning: string): number {
-  const { nameKeys, meanings } = getSurahKeys(surah);
-  const matchesName = (isMatch: (nameKey: string, queryKey: string) => boolean): boolean =>
-    nameKeys.some((nameKey) => queryKeys.some((queryKey) => isMatch(nameKey, queryKey)));
-
-  if (matchesName((nameKey, queryKey) => nameKey === queryKey)) return MatchRank.name;
-  if (meanings.includes(queryMeaning)) return MatchRank.meaning;
-  if (matchesName((nameKey, queryKey) => nameKey.startsWith(queryKey))) return MatchRank.namePrefix;
-  if (meanings.some((meaning) => ` ${meaning}`.includes(` ${queryMeaning}`)) && queryMeaning)
-    return MatchRank.meaningWord;
-  if (matchesName((nameKey, queryKey) => queryKey.length >= 4 && isWithinOneEdit(nameKey, queryKey)))
-    return MatchRank.misspelledName;
-  if (matchesName((nameKey, queryKey) => queryKey.length >= 3 && nameKey.includes(queryKey))) return MatchRank.namePart;
-  return Infinity;
+/** Returns the columns that `searchSurahs` reads. The content build stores them, so no keystroke derives them. */
+export function createSurahSearchKeys(surah: SurahNames): Pick<SurahRow, 'name_keys' | 'meaning_keys'> {
+  return {
+    name_keys: ` ${listSurahNameKeys(surah).join(' ')} `,
+    meaning_keys: `| ${normalizeMeaning(surah.meaning_en)} | ${normalizeMeaning(surah.meaning_id)} |`,
+  };
 }
 
-function rankSurahs(surahs: readonly SurahRow[], name: string): { surah: SurahRow; rank: number }[] {
-  const queryKeys = [...new Set(listNameKeys(name))];
-  const queryMeaning = normalizeMeaning(name);
-  const matches = surahs.map((surah) => ({ surah, rank: rankSurah(surah, queryKeys, queryMeaning) }));
-  return sortBy(
-    matches.filter(({ rank }) => rank !== Infinity),
-    ['rank'],
-  );
+/** Returns one predicate per kind of match with `name`, the best kind first. */
+function createMatchers(name: string): Record<MatchKind, (surah: SurahRow) => boolean> {
+  const keys = uniq(listNameKeys(name));
+  const meaning = normalizeMeaning(name);
+  const misspelledKeys = keys.filter((key) => key.length >= MINIMUM_MISSPELLED_KEY_LENGTH);
+  const partialKeys = keys.filter((key) => key.length >= MINIMUM_PARTIAL_KEY_LENGTH);
+  return {
+    name: (surah) => keys.some((key) => surah.name_keys.includes(` ${key} `)),
+    meaning: (surah) => surah.meaning_keys.includes(`| ${meaning} |`),
+    namePrefix: (surah) => keys.some((key) => surah.name_keys.includes(` ${key}`)),
+    meaningWord: (surah) => meaning !== '' && surah.meaning_keys.includes(` ${meaning}`),
+    misspelledName: (surah) =>
+      misspelledKeys.some((key) => surah.name_keys.split(' ').some((nameKey) => isWithinOneEdit(nameKey, key))),
+    namePart: (surah) => partialKeys.some((key) => surah.name_keys.includes(key)),
+  };
 }
 
 /** Returns `query` in lower case, without a leading "surah", "surat" or "QS". */
@@ -115,7 +110,7 @@ export function searchSurahs(surahs: readonly SurahRow[], query: string): SurahR
     // The rows are in order, so the exact number precedes the longer numbers that start with it.
     return surahs.filter((surah) => String(surah.number).startsWith(String(parseInt(name, 10))));
   }
-  return rankSurahs(surahs, name).map(({ surah }) => surah);
+  return uniq(Object.values(createMatchers(name)).flatMap((isMatch) => surahs.filter(isMatch)));
 }
 
 /** Returns the surah that `name` names in full, allowing one wrong letter when `allowMisspelling` is set. */
@@ -124,6 +119,6 @@ export function findSurahByName(
   name: string,
   allowMisspelling: boolean,
 ): SurahRow | undefined {
-  const acceptedRanks: number[] = allowMisspelling ? [MatchRank.name, MatchRank.misspelledName] : [MatchRank.name];
-  return rankSurahs(surahs, name).find(({ rank }) => acceptedRanks.includes(rank))?.surah;
+  const matchers = createMatchers(name);
+  return surahs.find(matchers.name) ?? (allowMisspelling ? surahs.find(matchers.misspelledName) : undefined);
 }

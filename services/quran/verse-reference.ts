@@ -26,12 +26,6 @@ export function isSameVerse(first: VerseReference, second: VerseReference): bool
   return first.surah === second.surah && first.ayah === second.ayah;
 }
 
-/** Returns the following verse, across surah boundaries, or null after 114:6. */
-export function getNextVerse({ surah, ayah }: VerseReference): VerseReference | null {
-  if (ayah < getAyahCount(surah)) return { surah, ayah: ayah + 1 };
-  return surah < SURAH_COUNT ? { surah: surah + 1, ayah: 1 } : null;
-}
-
 /** Returns the preceding verse, across surah boundaries, or null before 1:1. */
 export function getPreviousVerse({ surah, ayah }: VerseReference): VerseReference | null {
   if (ayah > 1) return { surah, ayah: ayah - 1 };

@@ -1,6 +1,7 @@
 import type { AyahRow, SurahRow, TranslationLanguage } from '@/types/content';
 
 import { formatVerseReference } from './verse-reference';
+import { splitUthmaniWords } from './verse-words';
 
 const EXCERPT_WORD_COUNT = 5;
 
@@ -18,11 +19,10 @@ export function getTranslation(verse: TranslatedVerse, language: TranslationLang
   return verse[`trans_${language}`];
 }
 
-/** Shortens `textAr` between two words, because a text view's own ellipsis would cut a word of the Qur'an. */
-export function getArabicExcerpt(textAr: string): string {
-  // A pause mark follows a space, and stays with the word before it.
-  const words = textAr.split(/ (?![\u06d6-\u06dc])/);
-  return words.length > EXCERPT_WORD_COUNT ? `${words.slice(0, EXCERPT_WORD_COUNT).join(' ')} …` : textAr;
+/** Shortens the Arabic of `verse` between two words, because a text view's own ellipsis would cut a word of the Qur'an. */
+export function getArabicExcerpt(verse: TranslatedVerse): string {
+  const words = splitUthmaniWords(verse);
+  return words.length > EXCERPT_WORD_COUNT ? `${words.slice(0, EXCERPT_WORD_COUNT).join(' ')} …` : verse.text_ar;
 }
 
 /** Returns the text that is copied or shared: the Arabic, the translation and the citation. */

@@ -1,3 +1,7 @@
+import { createMemorizationPlan } from '@/services/memorization/memorization-plan';
+import { listSurahProgress, saveAttempt } from '@/services/memorization/memorization-progress';
+import { getToday, SECOND_MS } from '@/utils/local-date';
+
 import { createTestPhone } from './test-phone';
 
 export const IKHLAS = { surah: 112, fromAyah: 1, toAyah: 4 };
@@ -33,4 +37,18 @@ export function createAttempt(phone, overrides = {}) {
     wordResults: 'c'.repeat(15),
     ...overrides,
   };
+}
+
+/** Creates a phone with one saved attempt per entry of `overridesList`, a second apart. */
+export async function createPhoneWithAttempts(...overridesList) {
+  const phone = createTestPhone();
+  for (const overrides of overridesList) {
+    phone.clock.advance(SECOND_MS);
+    await saveAttempt(phone, createAttempt(phone, overrides));
+  }
+  return phone;
+}
+
+export async function getPlan(phone) {
+  return createMemorizationPlan(await listSurahProgress(phone), getToday(phone.clock), phone.clock.getTimeZone());
 }

@@ -2,19 +2,12 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AppProviders } from '@/components/app/AppProviders';
 import { SpeechModelRow } from '@/components/memorization/SpeechModelRow';
-import { saveAttempt } from '@/services/memorization/memorization-progress';
-import { createAttempt, createListeningPhone } from '@/test/support/memorization';
+import { createListeningPhone, createPhoneWithAttempts } from '@/test/support/memorization';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
 import { pressButton } from '@/test/support/screen-actions';
-import { createTestPhone } from '@/test/support/test-phone';
 import { DAY_MS } from '@/utils/local-date';
 
-async function createPhoneWithProgress() {
-  const phone = createTestPhone();
-  await saveAttempt(phone, createAttempt(phone));
-  await saveAttempt(phone, createAttempt(phone, { score: 1400 / 15, wordResults: 'cccccccccwccccc' }));
-  return phone;
-}
+const createPhoneWithProgress = () => createPhoneWithAttempts({}, { score: 1400 / 15, wordResults: 'cccccccccwccccc' });
 
 test('a surah of Juz ‘Amma is one tap away', async () => {
   await renderApp('/quran/memorize');
@@ -42,6 +35,24 @@ test('a due review opens with the text hidden', async () => {
   await renderApp('/quran/memorize', phone);
   await pressButton('Review');
   expect(screen.getAllByLabelText('Hidden word')).toHaveLength(15);
+});
+
+test('the tab counts the due reviews', async () => {
+  const phone = await createPhoneWithProgress();
+  phone.clock.advance(30 * DAY_MS);
+  await renderApp('/quran/memorize', phone);
+  expect(screen.getByText('Reviews · 1 today')).toBeOnTheScreen();
+});
+
+test('a range that was read well opens next with the text hidden', async () => {
+  await renderApp('/quran/memorize', await createPhoneWithAttempts({ textMode: 'shown' }));
+  await pressButton('Try it');
+  expect(screen.getAllByLabelText('Hidden word')).toHaveLength(15);
+});
+
+test('a score with one mistake is never shown as 100%', async () => {
+  await renderApp('/quran/memorize', await createPhoneWithAttempts({ score: 99.7 }));
+  expect(screen.getByText('Best 99% · Latest 99%')).toBeOnTheScreen();
 });
 
 test('a surah lists its missed words', async () => {

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { getRecitationDownloads } from '@/services/downloads/recitation-downloads';
 import { listSurahProgress } from '@/services/memorization/memorization-progress';
 import { createListeningPhone, IKHLAS_TRANSCRIPTS, RECITATION_DURATION_MS } from '@/test/support/memorization';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
-import { pressButton } from '@/test/support/screen-actions';
+import { pressButton, pressControl } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 
 const SESSION_URL = '/memorize?surah=112&fromAyah=1&toAyah=4';
@@ -56,6 +57,15 @@ describe('before reciting', () => {
     expect(screen.getByText('Audio needs internet')).toBeOnTheScreen();
   });
 
+  test('dismissing a failed download enables listening', async () => {
+    const phone = createTestPhone();
+    phone.files.transferFault.setValue('connectionError');
+    await getRecitationDownloads(phone).startDownload({ reciterId: 'alafasy', surah: 112 });
+    await renderApp(SESSION_URL, phone);
+    await pressButton('Close');
+    expect(screen.getByRole('button', { name: 'Listen' })).toBeEnabled();
+  });
+
   test('a link to verses that do not exist offers the surah list', async () => {
     await renderApp('/memorize?surah=112&fromAyah=9');
     await pressButton('Choose a surah');
@@ -71,6 +81,14 @@ describe('changing the verses', () => {
     fireEvent.changeText(screen.getByLabelText('To verse'), toText);
     await pressButton('Choose');
   }
+
+  test('keeps the chosen text mode', async () => {
+    await renderApp('/memorize?surah=112&fromAyah=1&toAyah=2');
+    await pressControl('radio', 'First words');
+    await pressButton('Change verses');
+    await pressButton('Whole surah');
+    expect(countHiddenWords()).toBe(11);
+  });
 
   test('accepts spaces and Arabic digits', async () => {
     await enterRange(' 2 ', '٣');
@@ -161,6 +179,14 @@ describe('problems', () => {
     await flushUpdates();
     expect(screen.getByText('Recording paused')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  });
+
+  test('"Start over" clears the marks of a paused recording', async () => {
+    const phone = await reciteRange(createListeningPhone(IKHLAS_TRANSCRIPTS.firstHalf));
+    act(() => phone.audioState.callState.setValue(true));
+    await flushUpdates();
+    await pressButton('Start over');
+    expect(screen.queryAllByLabelText(/, correct$/)).toEqual([]);
   });
 
   test('leaving the screen releases the microphone and saves nothing', async () => {

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
+import { LIGHT_COLORS } from '@/constants/colors';
 import { getRecitationDownloads } from '@/services/downloads/recitation-downloads';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
 import { pressControl } from '@/test/support/screen-actions';
@@ -9,6 +11,11 @@ const IKHLAS = { reciterId: 'alafasy', surah: 112 } as const;
 
 const getPlayButton = () => screen.getByRole('button', { name: 'Play from 112:1' });
 
+async function pressWord() {
+  fireEvent.press(within(screen.getByTestId('verse-112:1')).getByText('هُوَ'));
+  await flushUpdates();
+}
+
 async function finishPlayback(phone) {
   act(() => phone.audio.finishPlayback());
   await flushUpdates();
@@ -16,26 +23,76 @@ async function finishPlayback(phone) {
 
 test('tapping a word plays that word', async () => {
   const phone = await renderApp('/reader?surah=112');
-  fireEvent.press(within(screen.getByTestId('verse-112:1')).getByText('هُوَ'));
-  await flushUpdates();
+  await pressWord();
   expect(phone.audio.playedUris).toEqual([phone.files.getUri('word-audio/112_001_002.mp3')]);
 });
 
-test('a word without audio shows a message and leaves play enabled', async () => {
-  const phone = await renderApp('/reader?surah=112');
-  phone.files.transferFault.setValue('httpError');
-  fireEvent.press(within(screen.getByTestId('verse-112:1')).getByText('هُوَ'));
-  await flushUpdates();
-  expect(screen.getByText('There is no audio for this word right now')).toBeOnTheScreen();
-  expect(getPlayButton()).toBeEnabled();
+describe('a word without audio', () => {
+  beforeEach(async () => {
+    const phone = await renderApp('/reader?surah=112');
+    phone.files.transferFault.setValue('httpError');
+    await pressWord();
+  });
+
+  test('shows a message', () => {
+    expect(screen.getByText('There is no audio for this word right now')).toBeOnTheScreen();
+  });
+
+  test('leaves play enabled', () => {
+    expect(getPlayButton()).toBeEnabled();
+  });
 });
 
-test('the mini player and the verse’s button follow the recitation', async () => {
-  const phone = await renderApp('/reader?surah=112');
-  await pressControl('button', 'Play from 112:2');
-  await finishPlayback(phone);
-  expect(screen.getByText('Al-Ikhlas 112:3')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Pause 112:3' })).toBeOnTheScreen();
+test('a word tapped offline says "Audio needs internet" beside the banner', async () => {
+  const phone = createTestPhone();
+  phone.network.setOnline(false);
+  await renderApp('/reader?surah=112', phone);
+  await pressWord();
+  expect(screen.getAllByText('Audio needs internet')).toHaveLength(2);
+});
+
+test('only the playing word is highlighted', async () => {
+  await renderApp('/reader?surah=112');
+  await pressWord();
+  const highlightedWords = screen
+    .getAllByText(/[\u0621-\u064a]/)
+    .filter((word) => StyleSheet.flatten(word.props.style).color === LIGHT_COLORS.onPrimaryContainer);
+  expect(highlightedWords.map((word) => word.props.children)).toEqual(['هُوَ']);
+});
+
+describe('when the next verse starts', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await renderApp('/reader?surah=112');
+    await pressControl('button', 'Play from 112:2');
+    await finishPlayback(phone);
+  });
+
+  test('the mini player names it', () => {
+    expect(screen.getByText('Al-Ikhlas 112:3')).toBeOnTheScreen();
+  });
+
+  test('its button pauses', async () => {
+    await pressControl('button', 'Pause 112:3');
+    expect(phone.audio.getPlayingPlayer()).toBeUndefined();
+  });
+
+  test('its button continues a paused recording', async () => {
+    await pressControl('button', 'Pause');
+    await pressControl('button', 'Play from 112:3');
+    expect(phone.audio.playedUris).toHaveLength(2);
+  });
+
+  test('a failure is shown in the mini player', async () => {
+    act(() => phone.audio.getPlayingPlayer().reportStatus('failed'));
+    expect(screen.getByText('This verse could not be played')).toBeOnTheScreen();
+  });
+
+  test('the paused player can be closed', async () => {
+    await pressControl('button', 'Pause');
+    await pressControl('button', 'Close the player');
+    expect(screen.queryByText('Al-Ikhlas 112:3')).toBeNull();
+  });
 });
 
 test('the reader follows the recitation into the next surah', async () => {
@@ -62,8 +119,23 @@ describe('repeat', () => {
   test('refuses a range that ends before it starts', async () => {
     fireEvent.changeText(screen.getByLabelText('To verse'), '1');
     await pressControl('button', 'Play');
-    expect(screen.getByText('Enter a number from 2 to 4')).toBeOnTheScreen();
+    expect(screen.getByText('Cannot be before the first verse')).toBeOnTheScreen();
     expect(phone.audio.playedUris).toEqual([]);
+  });
+
+  test('withdraws the refusal when the first verse is corrected', async () => {
+    fireEvent.changeText(screen.getByLabelText('To verse'), '1');
+    await pressControl('button', 'Play');
+    fireEvent.changeText(screen.getByLabelText('From verse'), '1');
+    await flushUpdates();
+    expect(screen.queryByText('Cannot be before the first verse')).toBeNull();
+  });
+
+  test('plays from the typed verse', async () => {
+    fireEvent.changeText(screen.getByLabelText('From verse'), '3');
+    fireEvent.changeText(screen.getByLabelText('To verse'), '4');
+    await pressControl('button', 'Play');
+    expect(phone.audio.playedUris).toEqual([expect.stringContaining('112003.mp3')]);
   });
 });
 
@@ -93,13 +165,16 @@ describe('availability', () => {
     return phone;
   }
 
-  test('after a failed download, play is disabled with "Audio needs internet" until a retry succeeds', async () => {
-    const phone = await failDownload('connectionError');
+  test('after a failed download, play is disabled with "Audio needs internet"', async () => {
+    await failDownload('connectionError');
     expect(getPlayButton()).toBeDisabled();
     expect(screen.getByText('Audio needs internet')).toBeOnTheScreen();
+  });
 
+  test.each(['Try again', 'Close'])('after a failed download, "%s" enables play', async (name) => {
+    const phone = await failDownload('connectionError');
     phone.files.transferFault.setValue('none');
-    await pressControl('button', 'Try again');
+    await pressControl('button', name);
     expect(getPlayButton()).toBeEnabled();
   });
 
@@ -110,22 +185,38 @@ describe('availability', () => {
 });
 
 describe('downloads page', () => {
-  test('a download adds to the space used, and deleting it frees that space', async () => {
+  test('a download adds to the space used', async () => {
     await renderApp('/settings/downloads');
     await pressControl('button', 'Download Al-Fatihah');
     expect(screen.getByText('1.7 MB')).toBeOnTheScreen();
+  });
 
-    await pressControl('button', 'Delete the audio of Al-Fatihah');
+  test.each(['Delete the audio of Al-Fatihah', 'Delete all'])('"%s" frees the space', async (name) => {
+    await renderApp('/settings/downloads');
+    await pressControl('button', 'Download Al-Fatihah');
+    await pressControl('button', name);
     await pressControl('button', 'Delete');
     expect(screen.getByText('0 MB')).toBeOnTheScreen();
+  });
+
+  test('a running download shows its progress', async () => {
+    const phone = await renderApp('/settings/downloads');
+    phone.files.transferFault.setValue('stall');
+    await pressControl('button', 'Download Al-Fatihah');
+    expect(screen.getByText('Downloading · 0%')).toBeOnTheScreen();
+  });
+
+  test('"On this phone" lists only the downloaded surahs', async () => {
+    await renderApp('/settings/downloads');
+    await pressControl('button', 'Download Al-Fatihah');
+    await pressControl('radio', 'On this phone');
+    expect(screen.getAllByText(/^Al-/).map((title) => title.props.children)).toEqual(['Al-Fatihah']);
   });
 
   test('a running download can be cancelled', async () => {
     const phone = await renderApp('/settings/downloads');
     phone.files.transferFault.setValue('stall');
     await pressControl('button', 'Download Al-Fatihah');
-    expect(screen.getByText('Downloading · 0%')).toBeOnTheScreen();
-
     await pressControl('button', 'Cancel downloading Al-Fatihah');
     expect(screen.getByRole('button', { name: 'Download Al-Fatihah' })).toBeOnTheScreen();
   });

@@ -47,9 +47,13 @@ describe('a verse bookmarked in the reader', () => {
     expect(screen.getByText('Al-Fatihah 1:2')).toBeOnTheScreen();
   });
 
-  test('can be removed, and restored with undo', async () => {
+  test('can be removed', async () => {
     await pressControl('button', 'Remove bookmark 1:2');
     expect(screen.getByText('No bookmarks yet')).toBeOnTheScreen();
+  });
+
+  test('can be restored with undo', async () => {
+    await pressControl('button', 'Remove bookmark 1:2');
     await pressControl('button', 'Undo');
     expect(screen.getByText('Al-Fatihah 1:2')).toBeOnTheScreen();
   });

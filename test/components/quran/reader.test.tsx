@@ -67,6 +67,19 @@ test('the next surah replaces the current one', async () => {
   expect(screen.getByTestId('verse-113:1')).toBeOnTheScreen();
 });
 
+test.each([
+  [1, /Previous surah/],
+  [114, /Next surah/],
+])('surah %i has no %s button', async (surah, name) => {
+  await renderApp(`/reader?surah=${surah}`);
+  expect(screen.queryByRole('button', { name })).toBeNull();
+});
+
+test('names the page once for the verses that share it', async () => {
+  await renderApp('/reader?surah=112');
+  expect(screen.getAllByText('Juz 30 · Page 604')).toHaveLength(1);
+});
+
 test('go to verse names the allowed range', async () => {
   await renderApp('/reader?surah=112');
   await pressControl('button', 'Go to verse');
@@ -117,6 +130,11 @@ describe('verse menu', () => {
     expect(await phone.repository.read(lastReadRecord)).toMatchObject({ surah: 112, ayah: 2 });
   });
 
+  test('opens the verse for memorizing', async () => {
+    await pressControl('button', 'Memorize');
+    expect(screen).toHavePathnameWithParams('/memorize?surah=112&fromAyah=2&toAyah=2');
+  });
+
   test('undo restores the earlier last-read mark', async () => {
     await pressControl('button', 'Mark last read');
     fireEvent(screen.getByTestId('verse-112:4'), 'longPress');
@@ -138,12 +156,20 @@ describe('verse menu', () => {
   });
 });
 
-test('a bookmark that cannot be saved is reported and not shown as saved', async () => {
-  const phone = await renderApp('/reader?surah=112');
-  phone.keyValueStore.isWriteFailing = true;
-  await pressControl('button', 'Bookmark 112:1');
+describe('a bookmark that cannot be saved', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await renderApp('/reader?surah=112');
+    phone.keyValueStore.isWriteFailing = true;
+    await pressControl('button', 'Bookmark 112:1');
+  });
 
-  expect(screen.getByText(/was not saved/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Bookmark 112:1' })).toBeOnTheScreen();
-  expect(await phone.repository.read(bookmarksRecord)).toEqual([]);
+  test('is reported', () => {
+    expect(screen.getByText(/was not saved/)).toBeOnTheScreen();
+  });
+
+  test('is neither shown as saved nor stored', async () => {
+    expect(screen.getByRole('button', { name: 'Bookmark 112:1' })).toBeOnTheScreen();
+    expect(await phone.repository.read(bookmarksRecord)).toEqual([]);
+  });
 });

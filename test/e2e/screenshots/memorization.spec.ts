@@ -15,7 +15,7 @@ defineScreenshots('memorization: choosing and listening', async ({ page, t, capt
   await page.getByRole('radio', { name: t('memorization.textModes.firstWords') }).click();
   await capture('memorize-first-words');
   await pressButton(page, t('memorization.range.edit'));
-  await page.getByLabel(t('audio.repeat.to')).fill('9');
+  await page.getByLabel(t('quran.range.toAyah')).fill('9');
   await pressButton(page, t('memorization.range.apply'));
   await capture('memorize-range');
   await pressButton(page, t('common.cancel'));

@@ -67,12 +67,39 @@ describe('order', () => {
     expect(phone.audio.players).toEqual([]);
   });
 
-  test('repeats each verse and the whole range, then stops', async () => {
+  test('repeats each verse and the whole range', async () => {
     player.playRange({ surah: 112, fromAyah: 3, toAyah: 4, verseRepeatCount: 2, rangeRepeatCount: 2 });
     await finishRecordings(8);
     expect(listPlayedFiles().map((name) => name.at(-1))).toEqual([...'33443344']);
+  });
+
+  test('a range stops at its end, also at the end of a surah', async () => {
+    player.playRange({ surah: 112, fromAyah: 4, toAyah: 4 });
+    await finishRecordings(1);
     expect(player.state.getValue()).toBeNull();
   });
+
+  test('next goes from the basmala to verse 2', async () => {
+    await playFrom(2, 1);
+    player.playNextVerse();
+    await flushPromises();
+    expect(listPlayedFiles()).toEqual(['001001', '002002']);
+  });
+
+  test('previous stays inside a range', async () => {
+    player.playRange({ surah: 2, fromAyah: 5, toAyah: 6 });
+    player.playPreviousVerse();
+    await flushPromises();
+    expect(listPlayedFiles()).toEqual(['002005']);
+  });
+
+  test.each(['pause', 'resume', 'playNextVerse', 'playPreviousVerse', 'stop'])(
+    '%s does nothing without a recitation',
+    (command) => {
+      player[command]();
+      expect(player.state.getValue()).toBeNull();
+    },
+  );
 
   test('repeating verse 1 does not repeat the basmala', async () => {
     player.playRange({ surah: 112, fromAyah: 1, toAyah: 1, verseRepeatCount: Infinity });
@@ -96,11 +123,21 @@ describe('order', () => {
 });
 
 describe('sources', () => {
-  test('streams from the chosen reciter and preloads the next verse', async () => {
+  test('streams from the chosen reciter', async () => {
     await updateSettings({ reciterId: 'husary' });
     await playFrom(2, 255);
     expect(phone.audio.playedUris).toEqual(['https://everyayah.com/data/Husary_128kbps/002255.mp3']);
-    expect(phone.audio.preloadedUris).toEqual(['https://everyayah.com/data/Husary_128kbps/002256.mp3']);
+  });
+
+  test('preloads the next verse', async () => {
+    await playFrom(2, 255);
+    expect(phone.audio.preloadedUris).toEqual(['https://everyayah.com/data/Alafasy_128kbps/002256.mp3']);
+  });
+
+  test('preloads nothing at the end of a range', async () => {
+    player.playRange({ surah: 2, fromAyah: 5, toAyah: 5 });
+    await flushPromises();
+    expect(phone.audio.preloadedUris).toEqual([]);
   });
 
   test('plays a downloaded surah offline, basmala included', async () => {
@@ -110,26 +147,53 @@ describe('sources', () => {
     expect(phone.audio.playedUris).toEqual([phone.files.getUri('recitation/alafasy/112/001001.mp3')]);
   });
 
-  test('waits at the next verse when the connection is lost, and resumes there', async () => {
-    await playFrom(2, 255);
-    phone.network.setOnline(false);
-    await finishRecordings(1);
-    expect(getStatus()).toBe('offline');
+  describe('when the connection is lost', () => {
+    beforeEach(async () => {
+      await playFrom(2, 255);
+      phone.network.setOnline(false);
+    });
 
-    phone.network.setOnline(true);
-    player.resume();
-    await flushPromises();
-    expect(listPlayedFiles()).toEqual(['002255', '002256']);
+    test('waits at the next verse', async () => {
+      await finishRecordings(1);
+      expect(player.state.getValue()).toMatchObject({ status: 'offline', position: { ayah: 256 } });
+    });
+
+    test('resumes at the next verse', async () => {
+      await finishRecordings(1);
+      phone.network.setOnline(true);
+      player.resume();
+      await flushPromises();
+      expect(listPlayedFiles()).toEqual(['002255', '002256']);
+    });
+
+    test('next silences the current verse', async () => {
+      player.playNextVerse();
+      await flushPromises();
+      expect(phone.audio.getPlayingPlayer()).toBeUndefined();
+    });
   });
 
-  test('never skips a verse that fails: resuming tries it again', async () => {
-    await playFrom(2, 255);
-    phone.audio.getPlayingPlayer().reportStatus('failed');
-    expect(getStatus()).toBe('failed');
+  describe('a verse that fails', () => {
+    beforeEach(async () => {
+      await playFrom(2, 255);
+      phone.audio.getPlayingPlayer().reportStatus('failed');
+    });
 
-    player.resume();
-    await flushPromises();
-    expect(listPlayedFiles()).toEqual(['002255', '002255']);
+    test('is reported', () => {
+      expect(getStatus()).toBe('failed');
+    });
+
+    test('is not skipped: resuming tries it again', async () => {
+      player.resume();
+      await flushPromises();
+      expect(listPlayedFiles()).toEqual(['002255', '002255']);
+    });
+  });
+
+  test('a failed file look-up is reported', async () => {
+    phone.files.getSize = () => Promise.reject(new Error('EIO'));
+    await playFrom(2, 255);
+    expect(getStatus()).toBe('failed');
   });
 });
 
@@ -139,12 +203,31 @@ describe('interruptions', () => {
     expect(phone.audio.players[0].lockScreenMetadata).toEqual({ title: 'Al-Baqarah 2:255', artist: 'Mishary Alafasy' });
   });
 
-  test('pauses for a call and continues after it', async () => {
+  test('pauses for a call', async () => {
     await playFrom(2, 255);
     phone.audioState.callState.setValue(true);
     expect(getStatus()).toBe('paused');
+  });
+
+  test('continues after a call', async () => {
+    await playFrom(2, 255);
+    phone.audioState.callState.setValue(true);
     phone.audioState.callState.setValue(false);
     expect(getStatus()).toBe('playing');
+  });
+
+  test('pause silences the recording', async () => {
+    await playFrom(2, 255);
+    player.pause();
+    expect(phone.audio.getPlayingPlayer()).toBeUndefined();
+  });
+
+  test('resuming continues the same recording', async () => {
+    await playFrom(2, 255);
+    player.pause();
+    player.resume();
+    await flushPromises();
+    expect([getStatus(), listPlayedFiles()]).toEqual(['playing', ['002255']]);
   });
 
   test('does not start the next verse during a call', async () => {

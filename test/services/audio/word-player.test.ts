@@ -26,17 +26,46 @@ test('plays a word from the file that it cached', async () => {
   expect(phone.audio.playedUris).toEqual([loopback.files.getUri('word-audio/002_255_001.mp3')]);
 });
 
-test('releases the player and clears the word at the end', async () => {
+test('releases the player at the end', async () => {
   await player.playWord(FIRST_WORD);
   expect(phone.audio.players).toEqual([]);
-  expect(player.state.getValue()).toBeNull();
+});
+
+test('its state is the word until the word ends', async () => {
+  const states = [];
+  player.state.subscribe((word) => states.push(word));
+  await player.playWord(FIRST_WORD);
+  expect(states).toEqual([FIRST_WORD, null]);
 });
 
 test('a word that was played before plays offline', async () => {
   await player.playWord(FIRST_WORD);
   phone.network.setOnline(false);
   expect(await player.playWord(FIRST_WORD)).toBe('played');
-  expect(await player.playWord(SECOND_WORD)).toBe('offline');
+});
+
+test('a new word is not requested offline', async () => {
+  phone.network.setOnline(false);
+  expect([await player.playWord(FIRST_WORD), loopback.requestedNames]).toEqual(['offline', []]);
+});
+
+test.each([
+  ['truncated', 'offline'],
+  ['loginPage', 'unavailable'],
+])('the outcome of a %s response is "%s"', async (responseName, expected) => {
+  loopback.defaultResponse = RESPONSES[responseName];
+  expect(await player.playWord(FIRST_WORD)).toBe(expected);
+});
+
+test.each([
+  ['stop', () => player.stop()],
+  ['a call', () => phone.audioState.callState.setValue(true)],
+])('%s interrupts a playing word', async (_cause, interruptWord) => {
+  phone.audio.getDurationMs = undefined;
+  const outcome = player.playWord(FIRST_WORD);
+  await waitUntil(phone.audio.getPlayingPlayer);
+  interruptWord();
+  expect([await outcome, player.state.getValue()]).toEqual(['interrupted', null]);
 });
 
 describe("field case: a word's audio is a 404 page", () => {
@@ -68,6 +97,14 @@ test('a second word replaces one that is still loading', async () => {
   await waitUntil(() => loopback.requestedNames.length > 0);
   expect(await player.playWord(SECOND_WORD)).toBe('played');
   expect(await firstOutcome).toBe('interrupted');
+});
+
+test('the state stays the second word when the first is interrupted', async () => {
+  const firstOutcome = player.playWord(FIRST_WORD);
+  const secondOutcome = player.playWord(SECOND_WORD);
+  await firstOutcome;
+  expect(player.state.getValue()).toEqual(SECOND_WORD);
+  await secondOutcome;
 });
 
 test('streams the word when the disk is full', async () => {

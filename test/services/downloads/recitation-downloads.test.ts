@@ -34,6 +34,10 @@ test('downloads the basmala and every verse of a surah', async () => {
     '112003.mp3',
     '112004.mp3',
   ]);
+});
+
+test('lists a downloaded surah with its size', async () => {
+  await downloads.startDownload(IKHLAS);
   expect(await listStoredRecitations(phone.files)).toEqual([{ ...IKHLAS, progress: 1, sizeBytes: 500_000 }]);
 });
 

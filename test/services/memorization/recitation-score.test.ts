@@ -24,10 +24,10 @@ function getWords(surah, fromAyah, toAyah = fromAyah) {
 const getText = (...range) => splitTokens(getWords(...range).join(' ')).join(' ');
 
 /** Abbreviates statuses as c (correct), m (missed), w (wrong) and . (not reached). */
-const abbreviate = (statuses) => statuses.map((status) => status?.[0] ?? '.').join('');
+const abbreviateStatuses = (statuses) => statuses.map((status) => status?.[0] ?? '.').join('');
 
 const getMarks = (words, transcript) =>
-  abbreviate(scoreRecitation(words, transcript).wordResults.map((result) => result.status));
+  abbreviateStatuses(scoreRecitation(words, transcript).wordResults.map((result) => result.status));
 
 describe('a correct recitation', () => {
   test('scores 100 for each of the 6,236 verses', () => {
@@ -140,35 +140,36 @@ describe('a mistake', () => {
 });
 
 describe('live scoring', () => {
-  const update = (scorer, text, isFinal = false) => abbreviate(scorer.updateUtterance(text, isFinal).statuses);
+  const getLiveMarks = (scorer, text, isFinal = false) =>
+    abbreviateStatuses(scorer.updateUtterance(text, isFinal).statuses);
 
   test('leaves the words that are not reached unmarked', () => {
-    expect(update(createRecitationScorer(getWords(112, 1, 2)), 'قل هو')).toBe('cc....');
+    expect(getLiveMarks(createRecitationScorer(getWords(112, 1, 2)), 'قل هو')).toBe('cc....');
   });
 
   test('marks a word as missed once the next one is said', () => {
-    expect(update(createRecitationScorer(getWords(112, 1, 2)), 'قل الله')).toBe('cmc...');
+    expect(getLiveMarks(createRecitationScorer(getWords(112, 1, 2)), 'قل الله')).toBe('cmc...');
   });
 
   test('reveals nothing during the opening formulas', () => {
     const scorer = createRecitationScorer(getWords(112, 2));
     const tokens = `${TAAWWUDH} ${BASMALA}`.split(' ');
 
-    const marks = tokens.map((_, index) => update(scorer, tokens.slice(0, index + 1).join(' ')));
+    const marks = tokens.map((_, index) => getLiveMarks(scorer, tokens.slice(0, index + 1).join(' ')));
 
     expect(new Set(marks)).toEqual(new Set(['..']));
   });
 
   test('withdraws a mark when the recognizer revises its text', () => {
     const scorer = createRecitationScorer(getWords(112, 1));
-    update(scorer, 'قل الله');
+    getLiveMarks(scorer, 'قل الله');
 
-    expect(update(scorer, 'قل هو')).toBe('cc..');
+    expect(getLiveMarks(scorer, 'قل هو')).toBe('cc..');
   });
 
   test('continues after a finished utterance', () => {
     const scorer = createRecitationScorer(getWords(112, 1, 2));
-    update(scorer, 'قل هو الله أحد', true);
+    getLiveMarks(scorer, 'قل هو الله أحد', true);
 
     expect(scorer.updateUtterance('الله', false).nextWordIndex).toBe(5);
   });

@@ -18,11 +18,21 @@ test('ends by itself after the last word, with the attempt', async () => {
   expect(await pendingAttempt).toMatchObject({ ...IKHLAS, textMode: 'hidden', wordResults: 'cccccccccwccmcc' });
 });
 
-test('releases the microphone and the screen when it ends', async () => {
+test('releases the microphone when it ends', async () => {
   const phone = createListeningPhone();
   await startRecording(phone);
 
-  expect([phone.speech.activeRequest, phone.system.wakeLockCount]).toEqual([null, 0]);
+  expect(phone.speech.activeRequest).toBeNull();
+});
+
+test.each([
+  ['while it records', IKHLAS_TRANSCRIPTS.firstHalf, 1],
+  ['after it ends', IKHLAS_TRANSCRIPTS.correct, 0],
+])('keeps the screen awake only for the recording: %s', async (_when, transcript, expectedCount) => {
+  const phone = createListeningPhone(transcript);
+  await startRecording(phone);
+
+  expect(phone.system.wakeLockCount).toBe(expectedCount);
 });
 
 test('gives the recognizer the grammar of the range', async () => {

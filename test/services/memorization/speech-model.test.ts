@@ -42,16 +42,57 @@ test.each([
   expect(phone.files.listPaths()).toEqual([]);
 });
 
-test('deleting ends a running download', async () => {
+describe('a running download', () => {
+  let phone;
+  let model;
+  let installation;
+  beforeEach(async () => {
+    phone = createTestPhone();
+    model = getSpeechModel(phone);
+    phone.files.transferFault.setValue('stall');
+    installation = model.install();
+    await waitUntilStatus(model, 'downloading');
+  });
+  afterEach(() => model.remove());
+
+  test('keeps the screen awake', () => {
+    expect(phone.system.wakeLockCount).toBe(1);
+  });
+
+  test('ends when the model is deleted', async () => {
+    await deleteSpeechModel(phone);
+
+    expect(model.state.getValue()).toEqual({ status: 'absent' });
+  });
+
+  test('releases the screen when it ends', async () => {
+    await deleteSpeechModel(phone);
+
+    expect(phone.system.wakeLockCount).toBe(0);
+  });
+
+  test('is no failure when cancelled', async () => {
+    model.cancelDownload();
+    await installation;
+
+    expect(model.state.getValue()).toEqual({ status: 'absent' });
+  });
+
+  test('can be started again after it was cancelled', async () => {
+    model.cancelDownload();
+    phone.files.transferFault.setValue('none');
+    await model.install();
+
+    expect(model.state.getValue().status).toBe('installed');
+  });
+});
+
+test('refuses to start without space for the archive and the unpacked model', async () => {
   const phone = createTestPhone();
-  const model = getSpeechModel(phone);
-  phone.files.transferFault.setValue('stall');
-  void model.install();
-  await waitUntilStatus(model, 'downloading');
+  phone.files.getFreeBytes = async () => 400e6;
+  await getSpeechModel(phone).install();
 
-  await deleteSpeechModel(phone);
-
-  expect([model.state.getValue().status, phone.system.wakeLockCount]).toEqual(['absent', 0]);
+  expect(getSpeechModel(phone).state.getValue()).toEqual({ status: 'failed', reason: 'diskFull' });
 });
 
 test('removes the files of an installation that the process did not finish', async () => {

@@ -35,12 +35,30 @@ test.each([
   ['the cow', 2],
   ['lebah', 16],
   ['baq', 2],
+  ['QS. 18', 18],
+  ['surat18', 18],
+  ['018.', 18],
+  ['suratul mulk', 67],
+  ['cow', 2],
+  ['betina', 2],
+  ['kafirum', 109],
+  ['kabut', 44],
+  ['nkabut', 29],
+  ['كهف', 18],
 ])('"%s" lists surah %d first', (query, number) => {
   expect(searchNumbers(query)[0]).toBe(number);
 });
 
 test.each(['name_en', 'name_id', 'name_ar'])('every surah is first for its %s', (column) => {
   expect(surahs.map((surah) => searchNumbers(surah[column])[0])).toEqual(surahs.map((surah) => surah.number));
+});
+
+test.each(['meaning_en', 'meaning_id'])('every surah is listed for its %s', (column) => {
+  expect(surahs.filter((surah) => !searchNumbers(surah[column]).includes(surah.number))).toEqual([]);
+});
+
+test('a number also lists the longer numbers that start with it', () => {
+  expect(searchNumbers('11')).toEqual([11, 110, 111, 112, 113, 114]);
 });
 
 test('a blank query lists every surah', () => {
