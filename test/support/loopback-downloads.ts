@@ -51,7 +51,7 @@ export async function startLoopbackDownloads() {
       const totalBytes = Number(response.headers.get('Content-Length')) || null;
       fs.mkdirSync(path.dirname(filePath), { recursive: true });
       fs.writeFileSync(filePath, '');
-      for await (const chunk of response.body) {
+      for await (const chunk of response.body as unknown as AsyncIterable<Uint8Array>) {
         if (sumSizes(listPaths()) + chunk.length > loopback.capacityBytes) return 'diskFull';
         fs.appendFileSync(filePath, chunk);
         request.onProgress({ receivedBytes: fs.statSync(filePath).size, totalBytes });
@@ -74,7 +74,7 @@ export async function startLoopbackDownloads() {
     readFirstBytes: async (name, byteCount) => fs.readFileSync(resolvePath(name)).subarray(0, byteCount),
     getUri: (name) => `file://${resolvePath(name)}`,
     getFreeBytes: async () => loopback.reportedFreeBytes,
-  } as FileStore;
+  } satisfies Partial<FileStore> as unknown as FileStore;
 
   const loopback = {
     files,
