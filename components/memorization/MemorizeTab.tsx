@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Fab, FAB_CLEARANCE } from '@/components/ui/Fab';
+import { Fab } from '@/components/ui/Fab';
 import { Group } from '@/components/ui/Group';
 import type { IconName } from '@/components/ui/Icon';
 import { QueryView } from '@/components/ui/QueryView';
@@ -34,7 +34,7 @@ function MemorizeOverview({ progressList }: { progressList: SurahProgress[] }): 
   const getSurahName = useGetSurahName();
   const { nextStep, reviews, dueCount } = createMemorizationPlan(progressList, useToday(), clock.getTimeZone());
   return (
-    <ScrollContent contentContainerStyle={styles.content}>
+    <ScrollContent>
       <NextStepCard step={nextStep} />
       <JuzAmmaList />
       {reviews.length > 0 && (
@@ -89,4 +89,4 @@ export function MemorizeTab(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tab: { flex: 1 }, content: { paddingBottom: FAB_CLEARANCE } });
+const styles = StyleSheet.create({ tab: { flex: 1 } });

@@ -6,7 +6,7 @@ import { ArabicText } from '@/components/ui/ArabicText';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Fab, FAB_CLEARANCE } from '@/components/ui/Fab';
+import { Fab } from '@/components/ui/Fab';
 import { Group } from '@/components/ui/Group';
 import { IconButton } from '@/components/ui/IconButton';
 import { Page } from '@/components/ui/Page';
@@ -109,7 +109,7 @@ function SurahProgressView({ progress: { best, latest, reviews } }: { progress: 
   const { t } = useTranslation();
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent>
         <View style={styles.scores}>
           <ScoreCard title={t('memorization.progress.best')} result={best} />
           <ScoreCard title={t('memorization.progress.latest')} result={latest} />
@@ -145,7 +145,6 @@ export function SurahProgressScreen({ surah }: { surah: number }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FAB_CLEARANCE },
   scores: { flexDirection: 'row', gap: SPACING.md },
   score: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.sm },
   scoreTitle: { marginTop: SPACING.sm },

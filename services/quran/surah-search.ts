@@ -113,12 +113,8 @@ export function searchSurahs(surahs: readonly SurahRow[], query: string): SurahR
   return uniq(Object.values(createMatchers(name)).flatMap((isMatch) => surahs.filter(isMatch)));
 }
 
-/** Returns the surah that `name` names in full, allowing one wrong letter when `allowMisspelling` is set. */
-export function findSurahByName(
-  surahs: readonly SurahRow[],
-  name: string,
-  allowMisspelling: boolean,
-): SurahRow | undefined {
+/** Returns the surah that `name` names in full, or else with one wrong letter. */
+export function findSurahByName(surahs: readonly SurahRow[], name: string): SurahRow | undefined {
   const matchers = createMatchers(name);
-  return surahs.find(matchers.name) ?? (allowMisspelling ? surahs.find(matchers.misspelledName) : undefined);
+  return surahs.find(matchers.name) ?? surahs.find(matchers.misspelledName);
 }

@@ -46,7 +46,7 @@ function listEdgeNames(text: string, edge: 'start' | 'end'): string[] {
 /** Finds the surah named by `name` or one of `edgeNames`, or else by `name` with one wrong letter. */
 async function findSurahNumber(database: ContentDatabase, name: string, edgeNames: string[]): Promise<number | null> {
   const surah = await lookUpSurahName(database, [name, ...edgeNames]);
-  return surah ?? findSurahByName(await listSurahs(database), name, true)?.number ?? null;
+  return surah ?? findSurahByName(await listSurahs(database), name)?.number ?? null;
 }
 
 async function parseNamedReference(
