@@ -8,7 +8,7 @@ import type { AppServices } from '@/types/app-services';
 import { getToday } from '@/utils/local-date';
 
 import { MAXIMUM_FILE_BYTES, serializeExport } from './export-format';
-import { isLocalKey } from './record-catalog';
+import { LOCAL_KEYS } from './record-catalog';
 import { validateEntries } from './record-validation';
 
 export const EXPORT_DIRECTORY = 'export';
@@ -20,7 +20,7 @@ export async function createExportText(services: AppServices): Promise<string> {
   await archiveUsage(services);
   const allEntries = { ...(await repository.readAll()), ...(await readCurrentUsageEntries(services)) };
   // Sorted, so that equal data gives an equal file.
-  const exportedKeys = Object.keys(allEntries).filter((key) => !isLocalKey(key));
+  const exportedKeys = Object.keys(allEntries).filter((key) => !LOCAL_KEYS.includes(key));
   const entries = pick(allEntries, exportedKeys.sort());
   const { validEntries, invalidKeys } = await validateEntries(entries);
   const backups = {

@@ -17,15 +17,11 @@ import { bookmarksRecord, lastReadRecord } from '@/services/quran/reading-marks'
 import { SURAH_COUNT } from '@/services/quran/verse-reference';
 import { gracesRecord } from '@/services/reminder/reminder-records';
 import { setupAnswersRecord, setupProgressRecord } from '@/services/setup/setup-records';
-import { localDateSchema } from '@/services/storage/records';
 import { unreportedDamageRecord } from '@/services/storage/damage-records';
+import { isLocalDate } from '@/services/storage/records';
 import { tasbihDays, tasbihRecord } from '@/services/tasbih/tasbih-records';
 import { practicesRecord, worshipDays } from '@/services/worship/worship-records';
 import type { RecordFamily, RecordType, StoredRecord } from '@/types/storage';
-
-function isDateId(id: string): boolean {
-  return localDateSchema.isValidSync(id);
-}
 
 function isSurahId(id: string): boolean {
   return /^[1-9]\d*$/.test(id) && Number(id) <= SURAH_COUNT;
@@ -49,12 +45,12 @@ const EXPORTED_RECORDS: StoredRecord[] = [
 ];
 
 const EXPORTED_FAMILIES: { family: RecordFamily; isValidId: (id: string) => boolean }[] = [
-  { family: activityDays, isValidId: isDateId },
-  { family: blockEventsFamily, isValidId: isDateId },
-  { family: memorizeAttemptRecords, isValidId: isDateId },
+  { family: activityDays, isValidId: isLocalDate },
+  { family: blockEventsFamily, isValidId: isLocalDate },
+  { family: memorizeAttemptRecords, isValidId: isLocalDate },
   { family: surahProgressRecords, isValidId: isSurahId },
-  { family: tasbihDays, isValidId: isDateId },
-  { family: worshipDays, isValidId: isDateId },
+  { family: tasbihDays, isValidId: isLocalDate },
+  { family: worshipDays, isValidId: isLocalDate },
 ];
 
 /** True only of this phone: never exported, and kept as they are by an import. */
@@ -79,9 +75,7 @@ export const RECORD_TYPES: RecordType[] = [
   ...TRANSIENT_RECORDS,
 ];
 
-export function isLocalKey(key: string): boolean {
-  return [...PHONE_RECORDS, ...TRANSIENT_RECORDS].some((record) => record.key === key);
-}
+export const LOCAL_KEYS = [...PHONE_RECORDS, ...TRANSIENT_RECORDS].map((record) => record.key);
 
 /** Returns the record that an export may hold under `key`, or undefined when there is none. */
 export function findExportedRecord(key: string): StoredRecord | undefined {

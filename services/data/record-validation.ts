@@ -1,6 +1,7 @@
-import { attempt, delay, isPlainObject, mapValues, memoize, pick } from 'es-toolkit';
+import { delay, isPlainObject, mapValues, memoize, pick } from 'es-toolkit';
 import type { Schema, SchemaFieldDescription } from 'yup';
 
+import { matchesSchema } from '@/services/storage/schema-matcher';
 import type { RecordEntries } from '@/types/storage';
 
 import { findExportedRecord } from './record-catalog';
@@ -8,8 +9,8 @@ import { findExportedRecord } from './record-catalog';
 /** Android cannot read a database row that exceeds its 2 MB cursor window. */
 const MAXIMUM_RECORD_BYTES = 1_500_000;
 
-/** Years of records take seconds, and the reminder screen shares the JavaScript thread. */
-const ENTRIES_PER_TASK = 100;
+/** The reminder screen shares the JavaScript thread, so a long history is validated in several tasks. */
+const ENTRIES_PER_TASK = 1000;
 
 const describeSchema = memoize((schema: Schema) => schema.describe());
 
@@ -28,14 +29,19 @@ function removeUnknownFields(value: unknown, description: SchemaFieldDescription
   return value;
 }
 
-/** Returns `value` without unknown fields. Throws when an export may not hold it under `key`. */
+function isTooLarge(value: unknown): boolean {
+  const text = JSON.stringify(value);
+  // A UTF-16 code unit takes at most 3 bytes, so only a long text needs to be encoded.
+  return text.length * 3 > MAXIMUM_RECORD_BYTES && new TextEncoder().encode(text).length > MAXIMUM_RECORD_BYTES;
+}
+
+/** Returns `value` without unknown fields, or undefined when an export may not hold it under `key`. */
 function parseEntry(key: string, value: unknown): unknown {
-  const record = findExportedRecord(key);
-  if (!record) throw new RangeError(`key "${key}" names no exported record`);
-  const knownValue = removeUnknownFields(value, describeSchema(record.schema));
-  const byteCount = new TextEncoder().encode(JSON.stringify(knownValue)).length;
-  if (byteCount > MAXIMUM_RECORD_BYTES) throw new RangeError(`record "${key}" has ${byteCount} bytes`);
-  return record.schema.validateSync(knownValue, { strict: true });
+  const schema = findExportedRecord(key)?.schema;
+  if (!schema) return undefined;
+  const isExact = matchesSchema(schema, value);
+  const knownValue = isExact ? value : removeUnknownFields(value, describeSchema(schema));
+  return (isExact || matchesSchema(schema, knownValue)) && !isTooLarge(knownValue) ? knownValue : undefined;
 }
 
 /** Export and import share this check, so that every export can be imported. */
@@ -46,8 +52,8 @@ export async function validateEntries(
   const invalidKeys: string[] = [];
   for (const [index, [key, value]] of Object.entries(entries).entries()) {
     if (index > 0 && index % ENTRIES_PER_TASK === 0) await delay(0);
-    const [error, validValue] = attempt(() => parseEntry(key, value));
-    if (error) invalidKeys.push(key);
+    const validValue = parseEntry(key, value);
+    if (validValue === undefined) invalidKeys.push(key);
     else validEntries[key] = validValue;
   }
   return { validEntries, invalidKeys };

@@ -1,5 +1,3 @@
-import { parseDate } from '@internationalized/date';
-import { attempt } from 'es-toolkit';
 import { number, string, type InferType, type Schema } from 'yup';
 
 import type { RecordFamily, StoredRecord } from '@/types/storage';
@@ -8,10 +6,12 @@ import { LOCAL_DATE_PATTERN } from '@/utils/local-date';
 /** Epoch milliseconds that can be shown as a date. */
 export const instantSchema = number().min(0).max(Date.UTC(9999, 0)).required();
 
-export const localDateSchema = string()
-  .matches(LOCAL_DATE_PATTERN)
-  .required()
-  .test('date', '${path} is not a day of the calendar', (date) => attempt(() => parseDate(date))[0] === null);
+/** `Date` rejects a day past the end of its month or moves it into the next one. */
+export function isLocalDate(text: string): boolean {
+  return LOCAL_DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(-2));
+}
+
+export const localDateSchema = string().required().test('date', '${path} is not a date as YYYY-MM-DD', isLocalDate);
 
 /** Defines the single record stored under `name`. `schema` is applied strictly: it neither casts nor fills defaults. */
 export function defineRecord<RecordSchema extends Schema>(

@@ -6,6 +6,7 @@ import { createEmitter } from '@/utils/emitter';
 
 import { unreportedDamageRecord } from './damage-records';
 import { getSchemaVersion, migrateEntries, MIGRATIONS } from './migrations';
+import { matchesSchema } from './schema-matcher';
 
 const VERSION_KEY = 'schemaVersion';
 const BACKUP_PREFIX = 'backup/';
@@ -14,6 +15,11 @@ const TOMBSTONE = '';
 
 function isRecordKey(key: string): boolean {
   return key !== VERSION_KEY && !key.startsWith(BACKUP_PREFIX);
+}
+
+/** Returns `value`, or throws the error that names its first invalid field. Unknown fields are allowed. */
+function validateValue<Value>({ schema }: StoredRecord<Value>, value: unknown): Value {
+  return (matchesSchema(schema, value) ? value : schema.validateSync(value, { strict: true })) as Value;
 }
 
 export function createRepository(store: KeyValueStore, migrations = MIGRATIONS): Repository {
@@ -79,7 +85,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
   async function readValue<Value>(record: StoredRecord<Value>): Promise<Value> {
     const [text] = await store.getValues([record.key]);
     if (!text) return record.defaultValue;
-    const [error, value] = attempt(() => record.schema.validateSync(JSON.parse(text), { strict: true }));
+    const [error, value] = attempt(() => validateValue(record, JSON.parse(text)));
     if (!error) return value as Value;
     await moveToBackup(record.key, text);
     return record.defaultValue;
@@ -93,7 +99,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
         const currentValue = await readValue(record);
         const newValue = updateValue(currentValue);
         if (newValue === currentValue) return currentValue;
-        record.schema.validateSync(newValue, { strict: true });
+        validateValue(record, newValue);
         await store.setEntries([[record.key, JSON.stringify(newValue)]]);
         emitter.emit({ type: 'changed', name: record.name, key: record.key });
         return newValue;
