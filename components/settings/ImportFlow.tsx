@@ -36,7 +36,6 @@ function ImportDialog({ content, onDismiss }: { content: ExportContent; onDismis
   return (
     <Dialog
       title={t('settings.import.question')}
-      description={t('settings.import.exportedOn', { date })}
       action={{
         label: t('settings.import.action'),
         isBusy: isPending,
@@ -44,13 +43,14 @@ function ImportDialog({ content, onDismiss }: { content: ExportContent; onDismis
       }}
       onDismiss={() => !isPending && onDismiss()}
     >
+      <Banner tone="warning" icon="alert-triangle" title={t('settings.import.warning')} />
       <View style={styles.lines}>
+        <Text>{t('settings.import.exportedOn', { date })}</Text>
         {(Object.keys(counts) as (keyof ImportSummary['counts'])[]).map((name) => (
           <SummaryLine key={name} label={t(`settings.import.counts.${name}`)} value={String(counts[name])} />
         ))}
         <SummaryLine label={t('common.tabs.protection')} value={t(isProtectionEnabled ? 'common.on' : 'common.off')} />
       </View>
-      <Banner tone="warning" icon="alert-triangle" title={t('settings.import.warning')} />
     </Dialog>
   );
 }

@@ -11,7 +11,7 @@ import { MOTIFS } from './Motifs';
 
 const GLOW_COLOR = '#FFB38A';
 const FAR_SKYLINE_COLOR = '#4A3489';
-const MOON_PATH = 'M-100-98a13 13 0 1 0 11 17 10.5 10.5 0 0 1-11-17Z';
+const MOON_PATH = 'M-112-68a13 13 0 1 0 11 17 10.5 10.5 0 0 1-11-17Z';
 
 /** The light on the water below the skyline, from the shore outwards. */
 const RIPPLE_PATHS = [
@@ -24,7 +24,7 @@ const RIPPLE_PATHS = [
 
 /** x, y and radius. Those outside the view box appear when the card is taller or wider than it. */
 const SKY_STARS = [
-  [-128, -52, 3.5],
+  [-118, -104, 3.5],
   [-96, -18, 2],
   [-122, 12, 1.6],
   [-72, -70, 2.5],

@@ -52,7 +52,7 @@ export function Dialog(props: DialogProps): ReactElement {
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onDismiss} />
         )}
         <View style={[styles.dialog, { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView persistentScrollbar keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <View style={styles.heading}>
               <Text variant="pageTitle" role="heading">
                 {title}

@@ -59,12 +59,15 @@ export function Snackbar(): ReactElement | null {
 const useStyles = createStylesHook((colors) => ({
   anchor: { position: 'absolute', start: SPACING.lg, end: SPACING.lg, bottom: 0, pointerEvents: 'box-none' },
   region: { pointerEvents: 'box-none' },
+  // With a large font, the action moves under a message that needs the whole width.
   snackbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: RADII.card,
     backgroundColor: colors.inverseSurface,
   },
-  message: { flex: 1, fontSize: 14, paddingHorizontal: SPACING.lg, paddingVertical: 13 },
+  message: { flexGrow: 1, flexBasis: '55%', fontSize: 14, paddingHorizontal: SPACING.lg, paddingVertical: 13 },
   action: { minHeight: MINIMUM_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
 }));

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+
+import { TONE_ROLES, type Tone } from '@/constants/colors';
 
 import { Icon, type IconName } from './Icon';
-import { TONE_ROLES, type Tone } from '@/constants/colors';
-import { useTheme } from '@/hooks/theme-provider';
-import { createStarPath } from '@/utils/star-path';
-
-const STAR_PATH = createStarPath(20, 20, 20);
+import { StarFrame } from './StarFrame';
 
 interface StarEmblemProps {
   icon: IconName;
@@ -17,16 +14,12 @@ interface StarEmblemProps {
 
 /** A decorative icon inside the eight-point star. */
 export function StarEmblem({ icon, size = 72, tone = 'primary' }: StarEmblemProps): ReactElement {
-  const { colors } = useTheme();
   const { background, foreground } = TONE_ROLES[tone];
   return (
-    <View aria-hidden style={[styles.emblem, { width: size, height: size }]}>
-      <Svg width={size} height={size} viewBox="0 0 40 40" style={StyleSheet.absoluteFill}>
-        <Path d={STAR_PATH} fill={colors[background]} />
-      </Svg>
+    <StarFrame aria-hidden size={size} color={background} style={styles.emblem}>
       <Icon name={icon} size={size * 0.38} color={foreground} />
-    </View>
+    </StarFrame>
   );
 }
 
-const styles = StyleSheet.create({ emblem: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({ emblem: { alignSelf: 'center' } });

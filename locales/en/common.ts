@@ -25,7 +25,7 @@ export const common = {
   loadFailed: { title: 'This could not be opened', body: 'Your data is safe. Please try again.' },
   crashed: { title: 'Something went wrong', body: 'Your data is safe. Please try again, or reopen Jeda.' },
   notFound: { title: 'This page does not exist', action: 'Go to Today' },
-  damagedData: 'Some saved data was damaged and has been reset. A copy is kept in your export.',
+  damagedData: 'Some saved data was damaged and could not be read. Your export keeps a copy of it.',
   duration: {
     limit: '{{hours}}h{{minutes}}',
     minutes: '{{minutes}} min',

@@ -28,7 +28,7 @@ export const common: Translation<typeof source> = {
   loadFailed: { title: 'Bagian ini gagal dibuka', body: 'Data Anda aman. Silakan coba lagi.' },
   crashed: { title: 'Terjadi kendala', body: 'Data Anda aman. Silakan coba lagi atau buka ulang Jeda.' },
   notFound: { title: 'Halaman ini tidak ada', action: 'Ke Beranda' },
-  damagedData: 'Sebagian data tersimpan rusak dan telah diatur ulang. Salinannya ada di hasil ekspor Anda.',
+  damagedData: 'Sebagian data rusak dan tidak bisa dibaca. Salinannya ada di hasil ekspor Anda.',
   duration: {
     limit: '{{hours}}j {{minutes}}m',
     minutes: '{{minutes}} mnt',

@@ -26,6 +26,25 @@ defineScreenshots('wizard', async ({ page, t, capture }) => {
   await capture('today-first-day');
 });
 
+defineScreenshots('wizard again, offline on a Xiaomi', async ({ page, t, capture }) => {
+  await openPreview(page, '/settings', { grantedPermissions: [] });
+  await page.evaluate(() => {
+    window.phone.network.setOnline(false);
+    window.phone.screenGuard.setDeviceProfile({ manufacturer: 'Xiaomi', hasVendorAutostart: true });
+  });
+  await page.getByRole('button', { name: t('settings.rerunSetup') }).click();
+  await continueTo(page, ['goals', 'audience', 'permissions'], t);
+  await page
+    .getByRole('button', { name: t('setup.permissions.backgroundActivityStart.title') })
+    .scrollIntoViewIfNeeded();
+  await capture('setup-vendor-settings');
+  await continueTo(page, ['limits'], t);
+  await capture('setup-limits-offline');
+  await page.goto('/');
+  await page.getByText(t('today.unfinishedSetup')).scrollIntoViewIfNeeded();
+  await capture('today-unfinished-setup');
+});
+
 defineScreenshots('today', async ({ page, capture }) => {
   await openPreview(page, '/', { records: RECORDS });
   await page.evaluate(() => window.loadSampleWeek());
@@ -49,6 +68,20 @@ defineScreenshots('today for screen time alone', async ({ page, t, capture }) =>
   await capture('today-screen-time');
 });
 
+defineScreenshots('today for protection alone', async ({ page, t, capture }) => {
+  const { protectionSettings } = exportFixture.records;
+  const records = { setup: { goals: ['protection'], audience: 'child' }, protectionSettings };
+  await openPreview(page, '/', { records, grantedPermissions: [] });
+  await page.getByText(t('protection.reviewPermissions')).waitFor();
+  await capture('today-protection-paused');
+});
+
+defineScreenshots('today without notifications', async ({ page, t, capture }) => {
+  await openPreview(page, '/', { records: RECORDS, grantedPermissions: [] });
+  await page.getByText(t('common.openSettings')).scrollIntoViewIfNeeded();
+  await capture('today-adhan-notice');
+});
+
 defineScreenshots('settings', async ({ page, t, capture }) => {
   const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
   async function pickFile(text: string) {
@@ -60,6 +93,9 @@ defineScreenshots('settings', async ({ page, t, capture }) => {
 
   await openPreview(page, '/settings');
   await capture('settings');
+  await pressButton(t('settings.translation'));
+  await capture('settings-translation');
+  await pressButton(t('common.cancel'));
   await page.getByText(t('settings.version'), { exact: true }).scrollIntoViewIfNeeded();
   await capture('settings-data');
   await pickFile(JSON.stringify(exportFixture));
