@@ -25,6 +25,14 @@ export async function renderApp(initialUrl = '/', phone = createTestPhone(), { i
   return phone;
 }
 
+/** Renders `element` in the app's providers, under fake timers, and returns `phone`. */
+export async function renderWithProviders(element, phone = createTestPhone()) {
+  jest.useFakeTimers();
+  render(<AppProviders services={phone}>{element}</AppProviders>);
+  await flushUpdates();
+  return phone;
+}
+
 /** Renders GuardRoot, which shows the current request of `phone.screenGuard`. */
 export async function renderGuard(phone) {
   jest.useFakeTimers();

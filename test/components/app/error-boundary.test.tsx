@@ -1,24 +1,30 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { AppProviders } from '@/components/app/AppProviders';
 import { Text } from '@/components/ui/Text';
-import { createTestPhone } from '@/test/support/test-phone';
+import { renderWithProviders } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
+
+const renderError = new Error('render failed');
+let isBroken;
+let phone;
+
+function UnstableScreen() {
+  if (isBroken) throw renderError;
+  return <Text>Recovered</Text>;
+}
+
+beforeEach(async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  isBroken = true;
+  phone = await renderWithProviders(<UnstableScreen />);
+});
 
 test('a crashed screen can be tried again', async () => {
-  jest.useFakeTimers();
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  let isBroken = true;
-  function UnstableScreen() {
-    if (isBroken) throw new Error('render failed');
-    return <Text>Recovered</Text>;
-  }
-  render(
-    <AppProviders services={createTestPhone()}>
-      <UnstableScreen />
-    </AppProviders>,
-  );
-  const retryButton = await screen.findByRole('button', { name: 'Try again' }, { timeout: 20_000 });
   isBroken = false;
-  fireEvent.press(retryButton);
-  expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+  await pressButton('Try again');
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
+
+test('a crash is logged', () => {
+  expect(phone.system.loggedErrors).toEqual([renderError]);
 });

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { flushUpdates, renderApp } from '@/test/support/render-app';
-import { createTestPhone } from '@/test/support/test-phone';
+import { pressButton, pressControl } from '@/test/support/screen-actions';
+import { createPhoneWithData } from '@/test/support/stored-data';
+import { createTestPhone, restartPhone } from '@/test/support/test-phone';
 
 test.each([
   ['Prayer', '/prayer'],
@@ -10,15 +12,40 @@ test.each([
   ['Guard', '/guard'],
 ])('the %s destination opens %s', async (name, pathname) => {
   await renderApp();
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await flushUpdates();
+  await pressControl('tab', name);
   expect(screen).toHavePathname(pathname);
+});
+
+test.each([
+  ['Assistant', '/assistant'],
+  ['Settings', '/settings'],
+])('the header button %s opens %s', async (name, pathname) => {
+  await renderApp();
+  await pressButton(name);
+  expect(screen).toHavePathname(pathname);
+});
+
+test('a top tab opens its route', async () => {
+  await renderApp('/worship');
+  await pressControl('tab', 'Tasbih');
+  expect(screen).toHavePathname('/worship/tasbih');
+});
+
+test('a link selects both its destination and its top tab', async () => {
+  await renderApp('/worship/tasbih');
+  const selectedTabs = screen.getAllByRole('tab', { selected: true });
+  expect(selectedTabs).toEqual(['Tasbih', 'Worship'].map((name) => screen.getByRole('tab', { name })));
+});
+
+test('Back on a page that a link opened leads to Today', async () => {
+  await renderApp('/settings');
+  await pressButton('Back');
+  expect(screen).toHavePathname('/');
 });
 
 test('an unknown link offers a way to Today', async () => {
   await renderApp('/unknown');
-  fireEvent.press(screen.getByRole('button', { name: 'Go to Today' }));
-  await flushUpdates();
+  await pressButton('Go to Today');
   expect(screen).toHavePathname('/');
 });
 
@@ -32,4 +59,13 @@ test('damaged stored data is reported to the user', async () => {
   await phone.keyValueStore.setEntries([['preferences', '{']]);
   await act(() => phone.repository.readAll());
   expect(await screen.findByText(/saved data was damaged/)).toBeOnTheScreen();
+});
+
+test('damaged stored data is not reported again at the next launch', async () => {
+  const phone = await renderApp('/', createPhoneWithData({ preferences: 'damaged' }));
+  await screen.findByText(/saved data was damaged/);
+  screen.unmount();
+  await renderApp('/', restartPhone(phone));
+  await flushUpdates();
+  expect(screen.queryByText(/saved data was damaged/)).toBeNull();
 });

@@ -55,13 +55,29 @@ describe('before setup', () => {
   );
 });
 
-test('accepting every default reaches Today with the suggested limits', async () => {
-  const phone = await openFreshInstall();
+describe('accepting every default', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openFreshInstall();
+    await skipSteps(5);
+    await pressControl('button', 'Open Today');
+  });
+
+  test('reaches Today, with no history behind it', () => {
+    expect(screen).toHavePathname('/');
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test('gives the guard the suggested limits', () => {
+    expect(phone.screenGuard.getPolicy()?.limitSchedules.social).toMatchObject([{ dailyMinutes: 30 }]);
+  });
+});
+
+test.each(['Needs a location', 'Needs a permission'])('without permissions, the summary says "%s"', async (text) => {
+  await openFreshInstall();
   await skipSteps(5);
-  await pressControl('button', 'Open Today');
-  expect(screen).toHavePathname('/');
-  expect(router.canGoBack()).toBe(false);
-  expect(phone.screenGuard.getPolicy()?.limitSchedules.social).toMatchObject([{ dailyMinutes: 30 }]);
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('choosing Indonesian translates the wizard', async () => {
@@ -107,13 +123,22 @@ test("a permission is rechecked on return from Android's settings", async () => 
   expect(screen.getByLabelText('Done: Usage access')).toBeOnTheScreen();
 });
 
-test('a slow server gives the default limits', async () => {
-  const phone = await openFreshInstall();
-  jest.spyOn(phone.api, 'suggestLimits').mockReturnValue(new Promise(() => {}));
-  await skipSteps(4);
-  expect(screen.getByText(/Finding limits/)).toBeOnTheScreen();
-  await flushUpdates(SUGGESTION_TIMEOUT_MS);
-  expect(screen.getByRole('button', { name: /Games/ })).toHaveTextContent(/45 min/);
+describe('with a server that does not reply', () => {
+  beforeEach(async () => {
+    const phone = await openFreshInstall();
+    jest.spyOn(phone.api, 'suggestLimits').mockReturnValue(new Promise(() => {}));
+    await skipSteps(4);
+  });
+
+  test('the limits step waits', () => {
+    expect(screen.getByText(/Finding limits/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('the default limits appear after the timeout', async () => {
+    await flushUpdates(SUGGESTION_TIMEOUT_MS);
+    expect(screen.getByRole('button', { name: /Games/ })).toHaveTextContent(/45 min/);
+  });
 });
 
 test('resumes with its answers after the process is killed', async () => {
@@ -171,9 +196,13 @@ describe('a rerun', () => {
     expect(await phone.repository.read(setupAnswersRecord)).toEqual(exportFixture.records.setup);
   });
 
+  test('stays closed before the PIN', async () => {
+    await openRerun(await createLockedPhone());
+    expect(screen.queryByText(WELCOME, { includeHiddenElements: true })).toBeNull();
+  });
+
   test('opens after the PIN', async () => {
     await openRerun(await createLockedPhone());
-    expect(screen.queryByText(WELCOME)).toBeNull();
     await typePin(TEST_PIN);
     expect(await screen.findByText(WELCOME)).toBeOnTheScreen();
   });

@@ -18,11 +18,14 @@ async function openToday(phone) {
   return phone;
 }
 
-test('shows the next prayer, usage, worship progress and the last-read verse', async () => {
+test.each([
+  ['the next prayer', 'Asr in'],
+  ['usage', '0 min of 45 min'],
+  ['worship progress', '4 of 8'],
+  ['the last-read verse', 'Resume 2:255'],
+])('shows %s', async (_name, text) => {
   await openToday(createPhoneWithData());
-  for (const text of ['Asr in', '0 min of 45 min', '4 of 8', 'Resume 2:255']) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  }
+  expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('worship alone shows the prayers to tick in place of screen time', async () => {
@@ -36,12 +39,40 @@ test('screen time appears once a limit is set, whatever the goals were', async (
   expect(screen.getByText('Screen time')).toBeOnTheScreen();
 });
 
-test('screen time alone leads with the time left, and asks for no location', async () => {
+test.each([
+  [20, '40 min left within your limits'],
+  [60, 'You have reached today’s limits'],
+])('screen time alone, after %d of 60 social minutes and all game minutes, leads with "%s"', async (minutes, text) => {
   const phone = createPhoneWithGoal('screenTime', { limits: storageFixture.limits });
-  phone.screenGuard.seedUsage('2027-01-15', { social: 20 * MINUTE_MS, games: 50 * MINUTE_MS });
+  phone.screenGuard.seedUsage('2027-01-15', { social: minutes * MINUTE_MS, games: 50 * MINUTE_MS });
   await openToday(phone);
-  expect(screen.getByText('40 min left within your limits')).toBeOnTheScreen();
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('screen time alone asks for no location', async () => {
+  await openToday(createPhoneWithGoal('screenTime'));
   expect(screen.queryByText('Set your location')).toBeNull();
+});
+
+test('screen time alone shows no total without usage access', async () => {
+  const phone = createPhoneWithGoal('screenTime');
+  phone.permissions.setGranted('usageAccess', false);
+  await openToday(phone);
+  expect(screen.getByText('–')).toBeOnTheScreen();
+});
+
+test('the notice of an unfinished setup leads to the wizard', async () => {
+  await openToday(createPhoneWithGoal('worship', { 'setup-progress': storageFixture['setup-progress'] }));
+  await pressControl('button', /Setup is not finished/);
+  expect(screen).toHavePathname('/setup');
+});
+
+test('the notice of paused protection leads to its permissions', async () => {
+  const phone = createPhoneWithGoal('protection', { protectionSettings: storageFixture.protectionSettings });
+  phone.permissions.setGranted('overlay', false);
+  await openToday(phone);
+  await pressControl('button', /Review permissions/);
+  expect(screen).toHavePathname('/protection/setup');
 });
 
 test('protection alone leads with its state', async () => {
@@ -68,14 +99,18 @@ test.each([
   expect(screen).toHavePathname(pathname);
 });
 
-test('reads the same keys after ten years as on the first day, and lists none', async () => {
+test('reads the same keys after ten years as on the first day', async () => {
   async function listReads(dayCount: number) {
-    const phone = createPhoneWithData(createHistory(dayCount));
-    const listKeys = jest.spyOn(phone.keyValueStore, 'listKeys');
-    await openToday(phone);
+    const phone = await openToday(createPhoneWithData(createHistory(dayCount)));
     screen.unmount();
-    expect(listKeys).not.toHaveBeenCalled();
     return phone.keyValueStore.readKeys.sort();
   }
   expect(await listReads(3653)).toEqual(await listReads(0));
+});
+
+test('never lists the stored keys', async () => {
+  const phone = createPhoneWithData();
+  const listKeys = jest.spyOn(phone.keyValueStore, 'listKeys');
+  await openToday(phone);
+  expect(listKeys).not.toHaveBeenCalled();
 });

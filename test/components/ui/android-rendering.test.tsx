@@ -1,26 +1,18 @@
-import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions, TextInput } from 'react-native';
 import { Rect } from 'react-native-svg';
 
-import { AppProviders } from '@/components/app/AppProviders';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { DuskSurface } from '@/components/ui/DuskSurface';
 import { Fab } from '@/components/ui/Fab';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { flushUpdates } from '@/test/support/render-app';
-import { createTestPhone } from '@/test/support/test-phone';
+import { flushUpdates, renderWithProviders } from '@/test/support/render-app';
 
 function setWindow(changes) {
   const dimensions = { ...Dimensions.get('window'), ...changes };
   Dimensions.set({ window: dimensions, screen: dimensions });
-}
-
-async function renderWithProviders(element) {
-  jest.useFakeTimers();
-  render(<AppProviders services={createTestPhone()}>{element}</AppProviders>);
-  await flushUpdates();
 }
 
 test.each([

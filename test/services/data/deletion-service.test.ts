@@ -95,10 +95,14 @@ test('cancels the alarms', async () => {
   expect(phone.notifications.listAlarms()).toEqual([]);
 });
 
-test("clears the guard's policy and totals", async () => {
-  spendMinutesInApp(phone, SAMPLE_APPS.instagram, 1.5);
+test("clears the guard's policy", async () => {
   await deleteAllData(phone);
   expect(phone.screenGuard.getPolicy()).toBeNull();
+});
+
+test("clears the guard's totals", async () => {
+  spendMinutesInApp(phone, SAMPLE_APPS.instagram, 1.5);
+  await deleteAllData(phone);
   expect(await phone.screenGuard.getDailyUsage('2027-01-01', '2027-01-31')).toEqual([]);
 });
 

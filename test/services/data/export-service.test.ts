@@ -1,12 +1,13 @@
 import { SAMPLE_APPS } from '@/dev/fakes/guard/sample-apps';
 import { getSession } from '@/services/account/session';
 import { deleteAllData } from '@/services/data/deletion-service';
-import { parseExport } from '@/services/data/export-format';
+import { MAXIMUM_FILE_BYTES, parseExport } from '@/services/data/export-format';
 import { createExportText, shareExport } from '@/services/data/export-service';
 import { setPin } from '@/services/pin/pin-service';
 import { readStoredPin } from '@/services/pin/pin-storage';
 import { bookmarksRecord } from '@/services/quran/reading-marks';
 import exportFixture from '@/test/fixtures/data/export-v1.json';
+import storageFixture from '@/test/fixtures/data/storage-v1.json';
 import { TEST_PIN } from '@/test/services/pin/pin-fixtures';
 import { signInAs, TEST_EMAIL } from '@/test/support/account';
 import { createPhoneWithData, importText } from '@/test/support/stored-data';
@@ -17,12 +18,26 @@ async function exportDocument(phone) {
   return JSON.parse(await createExportText(phone));
 }
 
-test('shares one versioned file, without the records that describe only this phone', async () => {
+test('shares one JSON file that is named after the date', async () => {
+  const phone = createPhoneWithData();
+  const shareFile = jest.spyOn(phone.files, 'shareFile');
+  await shareExport(phone);
+  expect(shareFile.mock.calls).toEqual([
+    ['export/jeda-2027-01-15.json', { mimeType: 'application/json', title: 'Export data' }],
+  ]);
+});
+
+test('the shared file is versioned, and lacks the records that describe only this phone', async () => {
   const phone = createPhoneWithData();
   await shareExport(phone);
-  const [{ path, text }] = phone.files.sharedFiles as [{ path: string; text: string }];
-  expect(path).toBe('export/jeda-2027-01-15.json');
+  const [{ text }] = phone.files.sharedFiles;
   expect(JSON.parse(text)).toEqual({ ...exportFixture, appVersion: phone.system.getAppVersion() });
+});
+
+test('does not depend on the order in which the records were stored', async () => {
+  const reversedFixture = Object.fromEntries(Object.entries(storageFixture).reverse());
+  const text = await createExportText(createPhoneWithData(reversedFixture));
+  expect(text).toBe(await createExportText(createPhoneWithData()));
 });
 
 test('holds no PIN hash, token or email', async () => {
@@ -56,10 +71,18 @@ test('includes the backup of a damaged record', async () => {
   expect((await exportDocument(phone)).backups).toEqual({ 'backup/1/bookmarks': '"damaged"' });
 });
 
-test('a damaged record that was never read becomes a backup, and the export stays importable', async () => {
-  const text = await createExportText(createPhoneWithData({ 'worship-day/2020-01-01': 7 }));
-  expect(JSON.parse(text).backups).toEqual({ 'worship-day/2020-01-01': '7' });
-  expect((await parseExport(text)).records).toEqual({});
+describe('a damaged record that was never read', () => {
+  const DAMAGED_RECORDS = { 'worship-day/2020-01-01': 7 };
+
+  test('becomes a backup', async () => {
+    const { backups } = await exportDocument(createPhoneWithData(DAMAGED_RECORDS));
+    expect(backups).toEqual({ 'worship-day/2020-01-01': '7' });
+  });
+
+  test('leaves the export importable', async () => {
+    const text = await createExportText(createPhoneWithData(DAMAGED_RECORDS));
+    expect((await parseExport(text)).records).toEqual({});
+  });
 });
 
 test('keeps only the latest file on the phone', async () => {
@@ -70,9 +93,13 @@ test('keeps only the latest file on the phone', async () => {
   expect(phone.files.listPaths()).toEqual(['export/jeda-2027-01-16.json']);
 });
 
-test('reports an export that is too large to import', async () => {
-  const phone = createPhoneWithData({ 'backup/1/chat': 'x'.repeat(20_000_000) });
-  expect(await shareExport(phone)).toEqual({ isImportable: false });
+test.each([
+  [0, true],
+  [1, false],
+])('an export that is %d bytes above the import limit has isImportable %s', async (excessBytes, isImportable) => {
+  const createPhone = (length: number) => createPhoneWithData({ 'backup/1/chat': 'x'.repeat(length) });
+  const freeBytes = MAXIMUM_FILE_BYTES - (await createExportText(createPhone(0))).length;
+  expect(await shareExport(createPhone(freeBytes + excessBytes))).toEqual({ isImportable });
 });
 
 test('export, delete and import give back identical data', async () => {

@@ -2,7 +2,12 @@ import { ApiError } from '@/services/api/api-error';
 import { getLimits } from '@/services/limits/current-limits';
 import { AuthorizationRequiredError } from '@/services/pin/authorization';
 import { suggestLimits, SUGGESTION_TIMEOUT_MS } from '@/services/setup/limit-suggestion';
-import { listSetupPermissions, listSetupSteps, listVendorSettings } from '@/services/setup/setup-plan';
+import {
+  isLocationRequested,
+  listSetupPermissions,
+  listSetupSteps,
+  listVendorSettings,
+} from '@/services/setup/setup-plan';
 import { DEFAULT_ANSWERS, setupProgressRecord } from '@/services/setup/setup-records';
 import {
   acceptLimits,
@@ -47,6 +52,17 @@ test.each<[string, boolean, Goal, string[]]>([
   ['Xiaomi', true, 'worship', ['autostart']],
 ])('%s (autostart %s) with the goal %s needs %j', (manufacturer, hasVendorAutostart, goal, settings) => {
   expect(listVendorSettings([goal], { manufacturer, hasVendorAutostart } as GuardStatus)).toEqual(settings);
+});
+
+test.each([
+  ['before any answer', null, null, false],
+  ['while the goals are being chosen', null, { goals: ['worship'], step: 'audience' }, false],
+  ['from the permissions step on', null, { goals: ['worship'], step: 'permissions' }, true],
+  ['after setup for worship', { goals: ['worship'] }, null, true],
+  ['after setup for screen time', { goals: ['screenTime'] }, null, false],
+  ['in a rerun that dropped worship', { goals: ['worship'] }, { goals: ['screenTime'], step: 'limits' }, false],
+])('whether the location is requested %s', (_name, answers, progress, isRequested) => {
+  expect(isLocationRequested(answers, progress)).toBe(isRequested);
 });
 
 describe('suggested limits', () => {

@@ -1,7 +1,7 @@
-import { number } from 'yup';
+import { number, object } from 'yup';
 
 import { createFakeKeyValueStore, createMemoryStorage } from '@/dev/fakes/key-value-store';
-import { NewerSchemaError } from '@/services/storage/migrations';
+import { migrateEntries, NewerSchemaError } from '@/services/storage/migrations';
 import { defineRecord, defineRecordFamily } from '@/services/storage/records';
 import { createRepository } from '@/services/storage/repository';
 
@@ -51,6 +51,81 @@ test('a damaged value is reported once', async () => {
   await repository.read(counterRecord);
   await repository.read(counterRecord);
   expect(listener.mock.calls).toEqual([[{ type: 'damaged', key: 'counter', backupKey: 'backup/1/counter' }]]);
+});
+
+test('a value with an unknown field is not damaged', async () => {
+  const { repository, store } = createFixture();
+  await store.setEntries([['point', '{"x":1,"y":2}']]);
+  expect(await repository.read(defineRecord('point', object({ x: number() }), {}))).toEqual({ x: 1, y: 2 });
+});
+
+test('a second damaged value does not overwrite the backup of the first', async () => {
+  const { repository, store } = createFixture();
+  for (const text of ['{', '[']) {
+    await store.setEntries([['counter', text]]);
+    await repository.read(counterRecord);
+  }
+  expect(await repository.readBackups()).toEqual({ 'backup/1/counter': '{', 'backup/2/counter': '[' });
+});
+
+test('readAll moves a value that is not JSON to a backup key', async () => {
+  const { repository, store } = createFixture();
+  await store.setEntries([['counter', '{']]);
+  await repository.readAll();
+  expect(await repository.readBackups()).toEqual({ 'backup/1/counter': '{' });
+});
+
+test('a damaged value leaves only the flag for its notice among the records', async () => {
+  const { repository, store } = createFixture();
+  await store.setEntries([['counter', '{']]);
+  await repository.read(counterRecord);
+  expect(await repository.readAll()).toEqual({ 'unreported-damage': true });
+});
+
+test('an update that returns the same value writes nothing', async () => {
+  const { repository, store } = createFixture();
+  await repository.update(counterRecord, (count) => count);
+  expect(store.writtenKeys).not.toContain('counter');
+});
+
+test.each([
+  [
+    'update',
+    (repository) => repository.update(dayFamily.getRecord('1'), () => 1),
+    { type: 'changed', name: 'day', key: 'day/1' },
+  ],
+  [
+    'remove',
+    (repository) => repository.remove(dayFamily.getRecord('1')),
+    { type: 'changed', name: 'day', key: 'day/1' },
+  ],
+  ['replaceAll', (repository) => repository.replaceAll({}), { type: 'replaced' }],
+  ['clear', (repository) => repository.clear(), { type: 'replaced' }],
+])('%s notifies the subscribers', async (_name, runOperation, expectedEvent) => {
+  const { repository } = createFixture();
+  const listener = jest.fn();
+  repository.subscribe(listener);
+  await runOperation(repository);
+  expect(listener.mock.calls).toEqual([[expectedEvent]]);
+});
+
+test('replaceAll leaves only the new records, the kept records and the backups', async () => {
+  const { repository, store } = createFixture();
+  await store.setEntries(['counter', 'day/1', 'backup/1/counter'].map((key) => [key, '1']));
+  await repository.replaceAll({ 'day/2': 2 }, [counterRecord]);
+  expect([...(await store.listKeys())].sort()).toEqual(['backup/1/counter', 'counter', 'day/2', 'schemaVersion']);
+});
+
+test('the version is read once', async () => {
+  const { repository, store } = createFixture();
+  await repository.read(counterRecord);
+  await repository.read(counterRecord);
+  expect(store.readKeys).toEqual(['schemaVersion', 'counter', 'counter']);
+});
+
+test('a migration that was already applied is skipped', () => {
+  const migrations = [({ counter }) => ({ counter: counter + 1 }), ({ counter }) => ({ counter: counter * 10 })];
+  expect(migrateEntries({ counter: 5 }, 2, migrations)).toEqual({ counter: 50 });
 });
 
 test('a family lists its ids in order', async () => {
