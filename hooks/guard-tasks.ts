@@ -27,6 +27,14 @@ export function useGuardTasks(): void {
       services.screenGuard.subscribeToEvents(() => void collectGuardEvents(services).catch(services.system.logError)),
     [services],
   );
+  // A sync restores a damaged setting.
+  useEffect(
+    () =>
+      services.repository.subscribe((event) => {
+        if (event.type === 'damaged') syncGuardPolicy(services).catch(services.system.logError);
+      }),
+    [services],
+  );
   useForegroundTask(collectGuardEvents);
   useForegroundTask(archiveUsage);
   useForegroundTask(storeDueSteps);

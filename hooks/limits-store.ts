@@ -4,7 +4,8 @@ import { useIsFocused } from 'expo-router';
 
 import { GUARD_STATUS_INTERVAL_MS } from '@/constants/refresh';
 import { toWholeMinutes } from '@/services/activity/activity-service';
-import { listCategorizedApps, type CategorizedApp } from '@/services/limits/app-categories';
+import { getAppAssignments, type AppAssignments } from '@/services/limits/app-categories';
+import { listInstalledApps, type ListedApp } from '@/services/limits/app-list';
 import { getLimits } from '@/services/limits/current-limits';
 import {
   appChoicesRecord,
@@ -49,10 +50,14 @@ export function useLimitUsage(): UseQueryResult<Record<LimitCategory, LimitUsage
   );
 }
 
-export function useCategorizedApps(): UseQueryResult<CategorizedApp[]> {
-  return useServiceQuery(['apps'], listCategorizedApps, {
+export function useInstalledApps(): UseQueryResult<ListedApp[]> {
+  return useServiceQuery(['installed-apps'], listInstalledApps, { isLive: true });
+}
+
+/** Separate from `useInstalledApps`, so that a change of category does not query Android's package manager again. */
+export function useAppAssignments(): UseQueryResult<AppAssignments> {
+  return useServiceQuery(['app-assignments'], getAppAssignments, {
     dependsOn: [appChoicesRecord, appsReviewedAtRecord],
-    isLive: true,
   });
 }
 

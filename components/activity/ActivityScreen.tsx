@@ -56,7 +56,7 @@ export function ActivityScreen(): ReactElement {
             onPress={() => setWeeksBefore(weeksBefore + 1)}
           />
           <LiveRegion style={styles.headerTexts}>
-            <Text variant="numeral" align="center">
+            <Text variant="numeral" align="center" maxFontSizeMultiplier={1}>
               {formatDuration(selectedDay.totalMinutes, t)}
             </Text>
             <Text variant="secondary" align="center">{`${dayName} · ${weekRange}`}</Text>

@@ -19,11 +19,14 @@ const BAR_WIDTH = 26;
 const AXIS_WIDTH = 28;
 const LABEL_HEIGHT = 16;
 const INTERVAL_COUNT = 4;
+const SHORT_INTERVALS_MINUTES = [15, 30];
 
 /** Returns the minutes between grid lines: the smallest round interval at which `maximumMinutes` fits. */
 function getGridInterval(maximumMinutes: number): number {
   const minimumInterval = maximumMinutes / INTERVAL_COUNT;
-  return minimumInterval <= 15 ? 15 : Math.ceil(minimumInterval / 60) * 60;
+  return (
+    SHORT_INTERVALS_MINUTES.find((interval) => interval >= minimumInterval) ?? Math.ceil(minimumInterval / 60) * 60
+  );
 }
 
 function StackedBar({

@@ -8,13 +8,19 @@ import { Text } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { createStylesHook, useTheme } from '@/hooks/theme-provider';
-import type { CategorizedApp } from '@/services/limits/app-categories';
+import type { InstalledApp, LimitCategory } from '@/types/guard';
 
-export function AppRow({ app, onPress }: { app: CategorizedApp; onPress: () => void }): ReactElement {
+interface AppRowProps {
+  app: InstalledApp;
+  category: LimitCategory | null;
+  isNew: boolean;
+  onPress: () => void;
+}
+
+export function AppRow({ app: { label, iconUri }, category, isNew, onPress }: AppRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const { category, iconUri } = app;
   const icon = (
     <View aria-hidden style={styles.icon}>
       {iconUri ? <Image source={{ uri: iconUri }} style={styles.icon} /> : <Icon name="box" size={28} />}
@@ -22,7 +28,7 @@ export function AppRow({ app, onPress }: { app: CategorizedApp; onPress: () => v
   );
   const categoryMark = (
     <>
-      {app.isNew && <Chip label={t('limits.apps.new')} />}
+      {isNew && <Chip label={t('limits.apps.new')} />}
       <View style={styles.category}>
         {category && <View style={[styles.dot, { backgroundColor: colors[category] }]} />}
         <Text variant="secondary" style={styles.categoryName}>
@@ -33,14 +39,7 @@ export function AppRow({ app, onPress }: { app: CategorizedApp; onPress: () => v
     </>
   );
   return (
-    <Row
-      title={app.label}
-      leading={icon}
-      trailing={categoryMark}
-      hasWideTrailing
-      onPress={onPress}
-      style={styles.row}
-    />
+    <Row title={label} leading={icon} trailing={categoryMark} hasWideTrailing onPress={onPress} style={styles.row} />
   );
 }
 

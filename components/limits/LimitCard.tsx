@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -28,6 +29,7 @@ interface LimitCardProps {
 export function LimitCard({ category, limit, appCount }: LimitCardProps): ReactElement {
   const { t, language } = useTranslation();
   const { showSnackbar } = useSnackbar();
+  const isFontLarge = useIsFontLarge();
   const [isEditing, setIsEditing] = useState(false);
   const saveMinutes = useServiceMutation(setDailyMinutes);
   const { dailyMinutes, usedMinutes, isReached, therapy } = limit;
@@ -47,7 +49,7 @@ export function LimitCard({ category, limit, appCount }: LimitCardProps): ReactE
   return (
     <Card stripeColor={category} style={styles.card}>
       <View style={styles.header}>
-        <View style={styles.texts}>
+        <View style={isFontLarge ? styles.stackedTexts : styles.texts}>
           <Text variant="cardTitle">{t(`common.categories.${category}`)}</Text>
           <Text variant="secondary">{details.join(' · ')}</Text>
         </View>
@@ -92,8 +94,15 @@ export function LimitCard({ category, limit, appCount }: LimitCardProps): ReactE
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: 10, paddingBottom: 14 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   texts: { flex: 1 },
+  stackedTexts: { width: '100%' },
   editButton: { marginEnd: -SPACING.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -9,8 +9,9 @@ import { PermissionBanner } from '@/components/ui/PermissionBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useCategorizedApps, useLimitUsage } from '@/hooks/limits-store';
+import { useAppAssignments, useInstalledApps, useLimitUsage } from '@/hooks/limits-store';
 import { useTranslation } from '@/hooks/preferences-provider';
+import { getAppCategory, isAppNew } from '@/services/limits/app-categories';
 import { LIMIT_CATEGORIES } from '@/types/limits';
 
 import { LimitCard } from './LimitCard';
@@ -19,8 +20,10 @@ import { LimitsStatusBanner } from './LimitsStatusBanner';
 export function LimitsScreen(): ReactElement {
   const { t } = useTranslation();
   const limitUsage = useLimitUsage();
-  const apps = useCategorizedApps().data;
-  const newAppCount = apps?.filter((app) => app.isNew).length ?? 0;
+  const apps = useInstalledApps().data;
+  const assignments = useAppAssignments().data;
+  const appCategories = assignments && apps?.map((app) => getAppCategory(app, assignments));
+  const newAppCount = (assignments && apps?.filter((app) => isAppNew(app, assignments)).length) ?? 0;
   const newAppsMark = (
     <>
       {newAppCount > 0 && <Chip label={t('limits.apps.newCount', { count: newAppCount })} />}
@@ -37,7 +40,7 @@ export function LimitsScreen(): ReactElement {
               key={category}
               category={category}
               limit={limits[category]}
-              appCount={apps?.filter((app) => app.category === category).length}
+              appCount={appCategories?.filter((appCategory) => appCategory === category).length}
             />
           ))}
           <Group>
@@ -45,6 +48,7 @@ export function LimitsScreen(): ReactElement {
               icon="grid"
               title={t('limits.apps.title')}
               trailing={newAppsMark}
+              hasWideTrailing={newAppCount > 0}
               onPress={() => router.push('/limits/apps')}
             />
             <Row

@@ -53,7 +53,7 @@ export function TherapyGroup({ category, limit }: { category: LimitCategory; lim
             icon="flag"
             title={t('limits.therapy.goal')}
             value={formatLimit(therapy.targetMinutes, t)}
-            onPress={() => setIsEditingTarget(true)}
+            onPress={canLower ? () => setIsEditingTarget(true) : undefined}
           />
         )}
         {therapy && nextStep && (
@@ -83,7 +83,7 @@ export function TherapyGroup({ category, limit }: { category: LimitCategory; lim
         <DurationDialog
           title={t('limits.therapy.goal')}
           description={t('limits.therapy.goalHint', { limit: currentLimit })}
-          initialMinutes={therapy?.targetMinutes ?? halfLimitMinutes}
+          initialMinutes={lastStep?.dailyMinutes ?? halfLimitMinutes}
           getError={getTargetError}
           onSet={(targetMinutes) =>
             saveTherapy({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DuskSurface } from '@/components/ui/DuskSurface';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -18,6 +19,7 @@ const ILLUSTRATION_BAR_HEIGHTS = [64, 52, 40, 28];
 
 export function TherapyScreen(): ReactElement {
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const limitUsage = useLimitUsage();
   return (
     <Page title={t('limits.therapy.title')}>
@@ -31,11 +33,13 @@ export function TherapyScreen(): ReactElement {
                   {t('limits.therapy.explanation')}
                 </Text>
               </View>
-              <View style={styles.bars}>
-                {ILLUSTRATION_BAR_HEIGHTS.map((height) => (
-                  <View key={height} style={[styles.bar, { height }]} />
-                ))}
-              </View>
+              {!isFontLarge && (
+                <View style={styles.bars}>
+                  {ILLUSTRATION_BAR_HEIGHTS.map((height) => (
+                    <View key={height} style={[styles.bar, { height }]} />
+                  ))}
+                </View>
+              )}
             </DuskSurface>
             {LIMIT_CATEGORIES.map((category) => (
               <TherapyGroup key={category} category={category} limit={limits[category]} />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import type { IconName } from '@/components/ui/Icon';
+import { StarEmblem } from '@/components/ui/StarEmblem';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
-
-import { StarEmblem } from '@/components/ui/StarEmblem';
 
 export interface StepHeadingProps {
   icon: IconName;
@@ -15,9 +15,10 @@ export interface StepHeadingProps {
 
 /** The centred heading of one step in a PIN or protection flow. */
 export function StepHeading({ icon, title, description }: StepHeadingProps): ReactElement {
+  const isFontLarge = useIsFontLarge();
   return (
     <View style={styles.heading}>
-      <StarEmblem icon={icon} size={64} />
+      {!isFontLarge && <StarEmblem icon={icon} size={64} />}
       <Text variant="pageTitle" role="heading" align="center">
         {title}
       </Text>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StarEmblem } from '@/components/ui/StarEmblem';
 import { GuardScreenLayout } from '@/components/reminder/GuardScreenLayout';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Button } from '@/components/ui/Button';
+import { useIsFontLarge } from '@/components/ui/font-scale';
+import { StarEmblem } from '@/components/ui/StarEmblem';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -15,6 +16,7 @@ const TAAWWUDH = 'أَعُوذُ بِاللَّهِ مِنَ الشَّيْطَ�
 
 export function BlockScreen({ request }: { request: Extract<GuardRequest, { type: 'block' }> }): ReactElement {
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const exit = useServiceMutation(({ screenGuard }) => screenGuard.finishRequest(request.id, 'leaveContent'), {
     getErrorMessage: () => t('protection.block.failed'),
   });
@@ -24,14 +26,14 @@ export function BlockScreen({ request }: { request: Extract<GuardRequest, { type
       title={t('protection.block.title')}
       footer={
         <>
-          <Text variant="secondary" align="center" style={styles.note}>
+          <Text variant="secondary" align="center" maxFontSizeMultiplier={1.3} style={styles.note}>
             {t('protection.block.note')}
           </Text>
           <Button icon="arrow-left" label={t('common.back')} onPress={() => exit.mutate()} />
         </>
       }
     >
-      <StarEmblem icon="eye-off" size={148} />
+      {!isFontLarge && <StarEmblem icon="eye-off" size={148} />}
       <View style={styles.phrase}>
         <ArabicText align="center">{TAAWWUDH}</ArabicText>
         <Text variant="row" color="primary" align="center">

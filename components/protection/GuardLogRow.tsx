@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +9,7 @@ import { RADII, SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useServices } from '@/hooks/services-provider';
 import { createStylesHook } from '@/hooks/theme-provider';
-import { formatDate, formatDuration, formatTime } from '@/services/localization/formatting';
+import { formatDate, formatDuration, formatLimit, formatTime } from '@/services/localization/formatting';
 import type { Translator } from '@/services/localization/translator';
 import type { GuardLogEntry } from '@/services/protection/protection-records';
 import { DAY_MS, MINUTE_MS, toLocalDate } from '@/utils/local-date';
@@ -20,6 +21,10 @@ const ENTRY_ICONS: Record<GuardLogEntry['type'], IconName> = {
   uninstallGuardDisabled: 'anchor',
   pinLockout: 'lock',
   pinReset: 'key',
+  protectionDisabled: 'shield-off',
+  limitRaised: 'trending-up',
+  settingRestored: 'rotate-ccw',
+  settingLost: 'alert-triangle',
 };
 
 function formatShift(shiftMs: number, t: Translator): string {
@@ -35,6 +40,7 @@ export function GuardLogRow({ entry }: { entry: GuardLogEntry }): ReactElement {
   const styles = useStyles();
   const { clock } = useServices();
   const { t, language } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const timeZone = clock.getTimeZone();
   const formatInstant = (epochMs: number): { date: string; time: string } => ({
     date: formatDate(toLocalDate(epochMs, timeZone), language, 'short'),
@@ -42,7 +48,15 @@ export function GuardLogRow({ entry }: { entry: GuardLogEntry }): ReactElement {
   });
 
   const getTexts = (): { title: string; description?: string } => {
-    const { type, feature = 'protection', startedAt = entry.at, permission, shiftMs = 0 } = entry;
+    const {
+      type,
+      feature = 'protection',
+      startedAt = entry.at,
+      permission,
+      shiftMs = 0,
+      category,
+      dailyMinutes,
+    } = entry;
     switch (type) {
       case 'notRunning':
         return {
@@ -56,6 +70,13 @@ export function GuardLogRow({ entry }: { entry: GuardLogEntry }): ReactElement {
         };
       case 'clockChanged':
         return { title: t('protection.log.clockChanged'), description: formatShift(shiftMs, t) };
+      case 'limitRaised': {
+        const limit = dailyMinutes ? formatLimit(dailyMinutes, t) : t('common.off');
+        return {
+          title: t(dailyMinutes ? 'protection.log.limitRaised' : 'protection.log.limitDisabled'),
+          description: category && `${t(`common.categories.${category}`)}: ${limit}`,
+        };
+      }
       default:
         return { title: t(`protection.log.${type}.title`), description: t(`protection.log.${type}.description`) };
     }
@@ -69,13 +90,17 @@ export function GuardLogRow({ entry }: { entry: GuardLogEntry }): ReactElement {
       {...getTexts()}
       style={styles.row}
       leading={
-        <View style={styles.badge}>
-          <Icon name={ENTRY_ICONS[entry.type]} size={18} color="onWarningContainer" />
+        <View style={[styles.badge, !entry.isReviewed && styles.newBadge]}>
+          <Icon
+            name={ENTRY_ICONS[entry.type]}
+            size={18}
+            color={entry.isReviewed ? 'onSurfaceVariant' : 'onWarningContainer'}
+          />
         </View>
       }
       trailing={
         <Text variant="caption" align="right">
-          {`${date}\n${time}`}
+          {[date, time].join(isFontLarge ? ', ' : '\n')}
         </Text>
       }
     />
@@ -89,5 +114,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.group,
     backgroundColor: colors.surfaceContainerLow,
   },
-  badge: { padding: 10, borderRadius: 20, backgroundColor: colors.warningContainer },
+  badge: { padding: 10, borderRadius: 20, backgroundColor: colors.surfaceContainer },
+  newBadge: { backgroundColor: colors.warningContainer },
 }));

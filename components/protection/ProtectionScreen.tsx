@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PinGroup } from '@/components/pin/PinGroup';
 import { Banner } from '@/components/ui/Banner';
 import { Group } from '@/components/ui/Group';
+import { PermissionBanner } from '@/components/ui/PermissionBanner';
 import { QueryView } from '@/components/ui/QueryView';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Row } from '@/components/ui/Row';
@@ -13,8 +14,9 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useIsPermissionGranted } from '@/hooks/permissions-store';
+import { useIsPinSet } from '@/hooks/pin-store';
 import { useTranslation } from '@/hooks/preferences-provider';
-import { useProtectionStatus, useSetUninstallGuardEnabled } from '@/hooks/protection-store';
+import { useProtectionStatus, useSetUninstallGuardEnabled, useUnreviewedEntryCount } from '@/hooks/protection-store';
 import { useServiceMutation } from '@/hooks/service-mutation';
 import { SENSITIVITIES } from '@/services/protection/protection-records';
 import { setProtectionEnabled, setSensitivity } from '@/services/protection/protection-service';
@@ -25,6 +27,10 @@ import { ProtectionHeroCard } from './ProtectionHeroCard';
 /** The disclosure comes before every request for the permissions, so each way to turn protection on leads there. */
 function openSetup(): void {
   router.push('/protection/setup');
+}
+
+function openGuardLog(): void {
+  router.push('/protection/log');
 }
 
 function StateBanner({ state }: Pick<ProtectionStatus, 'state'>): ReactElement | null {
@@ -54,9 +60,27 @@ function StateBanner({ state }: Pick<ProtectionStatus, 'state'>): ReactElement |
       );
     case 'unsupported':
       return <Banner tone="neutral" icon="info" title={t('protection.unsupportedNote')} />;
-    default:
+    case 'on':
+      return <PermissionBanner permission="notifications" title={t('protection.noPauseNotice')} />;
+    case 'off':
       return null;
   }
+}
+
+/** Stays until the log is marked as read, which needs the PIN. */
+function GuardLogBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const isPinSet = useIsPinSet();
+  const unreviewedCount = useUnreviewedEntryCount();
+  if (!isPinSet || unreviewedCount === 0) return null;
+  return (
+    <Banner
+      tone="primary"
+      icon="list"
+      title={t('protection.log.notice', { count: unreviewedCount })}
+      action={{ label: t('protection.log.open'), onPress: openGuardLog }}
+    />
+  );
 }
 
 function ScannerSettings({ status: { state, sensitivity } }: { status: ProtectionStatus }): ReactElement {
@@ -106,7 +130,7 @@ function ParentGroup(): ReactElement {
         icon="list"
         title={t('protection.log.title')}
         description={t('protection.log.summary')}
-        onPress={() => router.push('/protection/log')}
+        onPress={openGuardLog}
       />
     </Group>
   );
@@ -120,6 +144,7 @@ export function ProtectionScreen(): ReactElement {
         <ScrollContent>
           <ProtectionHeroCard state={status.state} />
           <StateBanner state={status.state} />
+          <GuardLogBanner />
           {status.state !== 'unsupported' && <ScannerSettings status={status} />}
           <PinGroup />
           <ParentGroup />

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 
@@ -17,14 +18,15 @@ interface GuardScreenLayoutProps {
 /** The frame of the reminder, prayer pause and block screens. Back does not leave them, so the footer never scrolls away. */
 export function GuardScreenLayout({ label, title, footer, children }: GuardScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFontLarge = useIsFontLarge();
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.header}>
-          <Text variant="sectionLabel" align="center">
+        <View style={[styles.header, isFontLarge && styles.compactHeader]}>
+          <Text variant="sectionLabel" align="center" maxFontSizeMultiplier={1.3}>
             {label}
           </Text>
-          <Text variant="pageTitle" role="heading" align="center">
+          <Text variant="pageTitle" role="heading" align="center" maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
         </View>
@@ -39,6 +41,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.headerGutter },
   header: { gap: SPACING.sm, marginTop: 36 },
+  compactHeader: { gap: 0, marginTop: SPACING.md },
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: SPACING.sm },
   footer: {
     gap: SPACING.sm,

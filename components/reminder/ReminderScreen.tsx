@@ -64,7 +64,7 @@ export function ReminderScreen({ request }: { request: ReminderRequest }): React
           onPress={() => continueApp.mutate(request)}
         />
       ) : (
-        <Text color="onSurfaceVariant" align="center">
+        <Text color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.5}>
           {isComplete ? details && t('reminder.graceUsed') : t('reminder.hint')}
         </Text>
       )}
@@ -77,10 +77,10 @@ export function ReminderScreen({ request }: { request: ReminderRequest }): React
         <ArabicText size={Math.min(52, height * 0.062)} align="center">
           {phrase.arabic}
         </ArabicText>
-        <Text variant="pageTitle" color="primary" align="center" aria-live="polite">
+        <Text variant="pageTitle" color="primary" align="center" maxFontSizeMultiplier={1.3} aria-live="polite">
           {phrase.transliteration}
         </Text>
-        <Text color="onSurfaceVariant" align="center" style={styles.meaning}>
+        <Text color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.3} style={styles.meaning}>
           {phrase.meaning[language]}
         </Text>
       </View>

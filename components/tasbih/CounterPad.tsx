@@ -61,7 +61,7 @@ export function CounterPad({ tasbih }: { tasbih: Tasbih }): ReactElement {
                 {count === 0 ? t('tasbih.tapHint') : t('tasbih.progress', { ...round, target: tasbih.target })}
               </Text>
               {count > 0 && (
-                <Text variant="caption" color={textColor} maxFontSizeMultiplier={1.3}>
+                <Text variant="caption" color={textColor} maxFontSizeMultiplier={1.1}>
                   {t(isComplete ? 'tasbih.roundComplete' : 'tasbih.round', { ...round })}
                 </Text>
               )}

@@ -9,6 +9,7 @@ export const protection = {
     unsupported: { title: 'Protection is unavailable', description: 'It needs Android 11 or newer.' },
   },
   permissionNeeded: 'Protection paused — permission needed',
+  noPauseNotice: 'No notice if protection pauses',
   reviewPermissions: 'Review permissions',
   stalled: {
     title: 'Still waiting?',
@@ -64,6 +65,13 @@ export const protection = {
   log: {
     title: 'Guard log',
     summary: 'Interruptions, clock changes and PIN lockouts',
+    notice_one: '{{count}} new entry in the guard log',
+    notice_other: '{{count}} new entries in the guard log',
+    open: 'See what happened',
+    newCount_one: '{{count}} new',
+    newCount_other: '{{count}} new',
+    markRead: 'Mark as read',
+    earlier: 'Earlier',
     empty: {
       title: 'Nothing to report',
       description:
@@ -80,5 +88,13 @@ export const protection = {
     uninstallGuardDisabled: { title: 'The uninstall guard was turned off', description: 'In the phone’s Settings' },
     pinLockout: { title: 'The PIN was locked', description: 'After five wrong tries' },
     pinReset: { title: 'The PIN was reset', description: 'With an emailed code' },
+    protectionDisabled: { title: 'Protection was turned off', description: 'With the PIN' },
+    limitRaised: 'A limit was raised',
+    limitDisabled: 'A limit was turned off',
+    settingRestored: {
+      title: 'A damaged setting was restored',
+      description: 'Limits and protection stay as they were',
+    },
+    settingLost: { title: 'A damaged setting was reset', description: 'Please check the limits and protection' },
   },
 };

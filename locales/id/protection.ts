@@ -12,6 +12,7 @@ export const protection: Translation<typeof source> = {
     unsupported: { title: 'Perlindungan tidak tersedia', description: 'Perlu Android 11 atau yang lebih baru.' },
   },
   permissionNeeded: 'Perlindungan dijeda — perlu izin',
+  noPauseNotice: 'Tidak ada pemberitahuan jika perlindungan terhenti',
   reviewPermissions: 'Periksa izin',
   stalled: {
     title: 'Masih menunggu?',
@@ -67,6 +68,11 @@ export const protection: Translation<typeof source> = {
   log: {
     title: 'Catatan penjagaan',
     summary: 'Gangguan, perubahan jam, dan PIN terkunci',
+    notice_other: '{{count}} catatan penjagaan baru',
+    open: 'Lihat catatan',
+    newCount_other: '{{count}} baru',
+    markRead: 'Tandai sudah dibaca',
+    earlier: 'Sebelumnya',
     empty: {
       title: 'Belum ada catatan',
       description:
@@ -82,5 +88,13 @@ export const protection: Translation<typeof source> = {
     uninstallGuardDisabled: { title: 'Pengaman hapus aplikasi dimatikan', description: 'Lewat Setelan ponsel' },
     pinLockout: { title: 'PIN terkunci', description: 'Setelah lima kali salah' },
     pinReset: { title: 'PIN diatur ulang', description: 'Dengan kode dari email' },
+    protectionDisabled: { title: 'Perlindungan dimatikan', description: 'Dengan PIN' },
+    limitRaised: 'Batas waktu dinaikkan',
+    limitDisabled: 'Batas waktu dimatikan',
+    settingRestored: {
+      title: 'Pengaturan yang rusak dipulihkan',
+      description: 'Batas waktu dan perlindungan tidak berubah',
+    },
+    settingLost: { title: 'Pengaturan yang rusak diatur ulang', description: 'Periksa batas waktu dan perlindungan' },
   },
 };

@@ -1,4 +1,4 @@
-import { countBy, isEqual, mapValues, pick, sum } from 'es-toolkit';
+import { countBy, groupBy, isEqual, mapValues, pick, sum, uniqBy } from 'es-toolkit';
 
 import type { AppServices } from '@/types/app-services';
 import type { DailyUsage, GuardEvent } from '@/types/guard';
@@ -100,13 +100,14 @@ export async function addWorshipTime({ clock, repository }: AppServices, duratio
 
 /** Stores the reminder outcomes among `events`. An event that is already stored is ignored. */
 export async function storeReminderEvents({ clock, repository }: AppServices, events: GuardEvent[]): Promise<void> {
-  for (const event of events) {
-    if (event.type !== 'reminderEnded') continue;
-    const reminder = pick(event, ['id', 'at', 'category', 'tapCount', 'outcome']);
-    await repository.update(activityDays.getRecord(toLocalDate(event.at, clock.getTimeZone())), (day) =>
-      day.reminders.some(({ id }) => id === reminder.id)
-        ? day
-        : { ...day, reminders: [...day.reminders, reminder].slice(-MAXIMUM_DAILY_REMINDER_COUNT) },
-    );
+  const reminders = events
+    .filter((event) => event.type === 'reminderEnded')
+    .map((event) => pick(event, ['id', 'at', 'category', 'tapCount', 'outcome']));
+  const remindersByDate = groupBy(reminders, (reminder) => toLocalDate(reminder.at, clock.getTimeZone()));
+  for (const [date, newReminders] of Object.entries(remindersByDate)) {
+    await repository.update(activityDays.getRecord(date), (day) => ({
+      ...day,
+      reminders: uniqBy([...day.reminders, ...newReminders], ({ id }) => id).slice(-MAXIMUM_DAILY_REMINDER_COUNT),
+    }));
   }
 }

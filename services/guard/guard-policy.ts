@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { mapValues, pick } from 'es-toolkit';
 
 import { getPackageCategories } from '@/services/limits/app-categories';
-import { getLimits } from '@/services/limits/current-limits';
+import { getLimitsOnDate } from '@/services/limits/current-limits';
 import { DEFAULT_SYSTEM_CATEGORIES } from '@/services/limits/default-categories';
 import { listTherapySteps } from '@/services/limits/therapy';
 import { getTranslator } from '@/services/localization/translator';
@@ -12,28 +12,29 @@ import { getProtectionPolicy } from '@/services/protection/protection-policy';
 import { gracesRecord } from '@/services/reminder/reminder-records';
 import type { AppServices } from '@/types/app-services';
 import type { GuardPolicy } from '@/types/guard';
+import type { StoredRecord } from '@/types/storage';
 import { getToday } from '@/utils/local-date';
 import { defineSingleton } from '@/utils/singleton';
 
 import { createGuardLabels } from './guard-labels';
+import { reconcileGuardSettings, removeSettingsCopy, type GuardSettings } from './guard-settings';
 
 const getPolicyMutex = defineSingleton((_services: AppServices) => new Mutex());
 
-async function buildGuardPolicy(services: AppServices): Promise<GuardPolicy> {
-  const [limits, packageCategories, graces, prayerPauses, protection, { language }] = await Promise.all([
-    getLimits(services),
-    getPackageCategories(services),
+async function buildGuardPolicy(services: AppServices, settings: GuardSettings): Promise<GuardPolicy> {
+  const [graces, prayerPauses, protection, { language }] = await Promise.all([
     services.repository.read(gracesRecord),
     listPrayerPauses(services),
-    getProtectionPolicy(services),
+    getProtectionPolicy(services, settings.protection),
     getPreferences(services),
   ]);
+  const today = getToday(services.clock);
   return {
     version: 1,
-    packageCategories,
+    packageCategories: getPackageCategories(settings.appChoices),
     systemCategories: DEFAULT_SYSTEM_CATEGORIES,
-    limitSchedules: mapValues(limits, (limit) => [
-      { fromDate: getToday(services.clock), dailyMinutes: limit.dailyMinutes },
+    limitSchedules: mapValues(getLimitsOnDate(settings.limits, today), (limit) => [
+      { fromDate: today, dailyMinutes: limit.dailyMinutes },
       ...listTherapySteps(limit),
     ]),
     graceDeadlines: mapValues(graces, (grace) => grace && pick(grace, ['bootCount', 'untilElapsedMs'])),
@@ -43,30 +44,49 @@ async function buildGuardPolicy(services: AppServices): Promise<GuardPolicy> {
   };
 }
 
-/**
- * Clears the guard and then runs `deleteRecords`, with no sync in between that would restore the old policy. When
- * `deleteRecords` fails, the guard enforces the remaining records again.
- */
-export function clearGuard(services: AppServices, deleteRecords: () => Promise<void>): Promise<void> {
+async function sendGuardPolicy(services: AppServices): Promise<void> {
+  const settings = await reconcileGuardSettings(services);
+  await services.screenGuard.setPolicy(await buildGuardPolicy(services, settings));
+}
+
+/** Sends the current settings to the guard. Calls are serialized, so an older policy never replaces a newer one. */
+export function syncGuardPolicy(services: AppServices): Promise<void> {
+  return getPolicyMutex(services).runExclusive(() => sendGuardPolicy(services));
+}
+
+/** Updates `record` and sends the new policy. A lost `record` is restored first, so `updateValue` gets its last value. */
+export function updateGuardSetting<Value>(
+  services: AppServices,
+  record: StoredRecord<Value>,
+  updateValue: (value: Value) => Value,
+): Promise<void> {
   return getPolicyMutex(services).runExclusive(async () => {
-    await services.screenGuard.clearData();
+    if ((await services.repository.read(record)) === record.defaultValue) await reconcileGuardSettings(services);
+    await services.repository.update(record, updateValue);
+    await sendGuardPolicy(services);
+  });
+}
+
+/**
+ * Runs `replaceRecords` with no sync in between, and restores no record that it removes. When it fails, the guard
+ * enforces the remaining records again.
+ */
+export function replaceGuardSettings(services: AppServices, replaceRecords: () => Promise<void>): Promise<void> {
+  return getPolicyMutex(services).runExclusive(async () => {
+    await removeSettingsCopy(services);
     try {
-      await deleteRecords();
+      await replaceRecords();
     } catch (error) {
-      await services.screenGuard.setPolicy(await buildGuardPolicy(services));
+      await sendGuardPolicy(services);
       throw error;
     }
   });
 }
 
-/** Runs `replaceRecords` with no sync in between. Call `syncGuardPolicy` afterwards. */
-export function replaceGuardSettings(services: AppServices, replaceRecords: () => Promise<void>): Promise<void> {
-  return getPolicyMutex(services).runExclusive(replaceRecords);
-}
-
-/** Sends the current settings to the guard. Calls are serialized, so an older policy never replaces a newer one. */
-export function syncGuardPolicy(services: AppServices): Promise<void> {
-  return getPolicyMutex(services).runExclusive(async () =>
-    services.screenGuard.setPolicy(await buildGuardPolicy(services)),
-  );
+/** Clears the guard and then runs `deleteRecords`, as `replaceGuardSettings` does. */
+export function clearGuard(services: AppServices, deleteRecords: () => Promise<void>): Promise<void> {
+  return replaceGuardSettings(services, async () => {
+    await services.screenGuard.clearData();
+    await deleteRecords();
+  });
 }

@@ -1,22 +1,15 @@
-import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { updateGuardSetting } from '@/services/guard/guard-policy';
 import { isAuthorized, requireAuthorization } from '@/services/pin/authorization';
 import type { AppServices } from '@/types/app-services';
-import type { LimitCategory } from '@/types/guard';
 
-import { appChoicesRecord, appsReviewedAtRecord } from './limits-records';
-
-export interface AppChoice {
-  packageName: string;
-  category: LimitCategory | null;
-}
+import { appChoicesRecord, appsReviewedAtRecord, type AppChoice } from './limits-records';
 
 export async function setAppCategory(services: AppServices, newChoice: AppChoice): Promise<void> {
   await requireAuthorization(services, 'changeAppCategory');
-  await services.repository.update(appChoicesRecord, (choices) => [
+  await updateGuardSetting(services, appChoicesRecord, (choices) => [
     ...choices.filter((choice) => choice.packageName !== newChoice.packageName),
     newChoice,
   ]);
-  await syncGuardPolicy(services);
 }
 
 /** Does nothing while the PIN is locked, so that a child cannot hide a new app from the parent by opening the list. */

@@ -2,48 +2,34 @@ import type { AppServices } from '@/types/app-services';
 import type { GuardPolicy, InstalledApp, LimitCategory } from '@/types/guard';
 
 import { DEFAULT_PACKAGE_CATEGORIES, DEFAULT_SYSTEM_CATEGORIES } from './default-categories';
-import { appChoicesRecord, appsReviewedAtRecord } from './limits-records';
+import { appChoicesRecord, appsReviewedAtRecord, type AppChoice } from './limits-records';
 
-export interface CategorizedApp extends InstalledApp {
-  category: LimitCategory | null;
-  isNew: boolean;
+export interface AppAssignments {
+  packageCategories: GuardPolicy['packageCategories'];
+  reviewedAt: number | null;
 }
 
-export async function getPackageCategories({ repository }: AppServices): Promise<GuardPolicy['packageCategories']> {
-  const choices = await repository.read(appChoicesRecord);
+export function getPackageCategories(choices: AppChoice[]): GuardPolicy['packageCategories'] {
   return {
     ...DEFAULT_PACKAGE_CATEGORIES,
     ...Object.fromEntries(choices.map(({ packageName, category }) => [packageName, category])),
   };
 }
 
-/** Lists the launchable apps by name, each with the category that the guard gives it. */
-export async function listCategorizedApps(services: AppServices): Promise<CategorizedApp[]> {
-  const [apps, packageCategories, reviewedAt] = await Promise.all([
-    services.screenGuard.getInstalledApps(),
-    getPackageCategories(services),
-    services.repository.read(appsReviewedAtRecord),
-  ]);
-  const collator = new Intl.Collator();
-  return apps
-    .map((app) => {
-      const listedCategory = packageCategories[app.packageName];
-      const declaredCategory = (app.systemCategory && DEFAULT_SYSTEM_CATEGORIES[app.systemCategory]) ?? null;
-      const category = listedCategory === undefined ? declaredCategory : listedCategory;
-      return { ...app, category, isNew: reviewedAt !== null && app.installedAt > reviewedAt };
-    })
-    .sort((first, second) => collator.compare(first.label, second.label));
+export async function getAppAssignments({ repository }: AppServices): Promise<AppAssignments> {
+  return {
+    packageCategories: getPackageCategories(await repository.read(appChoicesRecord)),
+    reviewedAt: await repository.read(appsReviewedAtRecord),
+  };
 }
 
-function normalizeName(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+/** Returns the category that the guard gives `app`. */
+export function getAppCategory(app: InstalledApp, { packageCategories }: AppAssignments): LimitCategory | null {
+  const listedCategory = packageCategories[app.packageName];
+  if (listedCategory !== undefined) return listedCategory;
+  return (app.systemCategory && DEFAULT_SYSTEM_CATEGORIES[app.systemCategory]) ?? null;
 }
 
-/** Keeps the apps whose name contains `query`, ignoring case, accents, spaces and punctuation. */
-export function filterApps(apps: CategorizedApp[], query: string): CategorizedApp[] {
-  const normalizedQuery = normalizeName(query);
-  return apps.filter((app) => normalizeName(app.label).includes(normalizedQuery));
+export function isAppNew(app: InstalledApp, { reviewedAt }: AppAssignments): boolean {
+  return reviewedAt !== null && app.installedAt > reviewedAt;
 }

@@ -46,6 +46,8 @@ export const appChoicesRecord = defineRecord(
   [],
 );
 
+export type AppChoice = (typeof appChoicesRecord.defaultValue)[number];
+
 /** When the app list was last seen. Apps installed later are marked as new. */
 export const appsReviewedAtRecord = defineRecord('apps-reviewed-at', number().nullable().defined(), null);
 

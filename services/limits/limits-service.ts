@@ -1,7 +1,8 @@
 import { mapValues } from 'es-toolkit';
 
-import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { updateGuardSetting } from '@/services/guard/guard-policy';
 import { requireAuthorization } from '@/services/pin/authorization';
+import { logProtectedChange } from '@/services/protection/guard-log';
 import type { AppServices } from '@/types/app-services';
 import type { LimitCategory } from '@/types/guard';
 import type { Therapy, UsageLimit } from '@/types/limits';
@@ -19,14 +20,18 @@ export interface TherapyChange {
   plan: Pick<Therapy, 'targetMinutes' | 'stepMinutes'> | null;
 }
 
-async function updateLimits(
+function updateLimits(
   services: AppServices,
   updateLimit: (limit: UsageLimit, category: LimitCategory) => UsageLimit,
 ): Promise<void> {
-  await services.repository.update(limitsRecord, (storedLimits) =>
+  return updateGuardSetting(services, limitsRecord, (storedLimits) =>
     mapValues(getLimitsOnDate(storedLimits, getToday(services.clock)), updateLimit),
   );
-  await syncGuardPolicy(services);
+}
+
+/** 0 is no limit, and so higher than any other value. */
+function isLimitRaised(previousMinutes: number, dailyMinutes: number): boolean {
+  return (dailyMinutes || Infinity) > (previousMinutes || Infinity);
 }
 
 /** A changed limit restarts its therapy week, or ends the therapy when the limit is no longer above the target. */
@@ -35,14 +40,17 @@ export async function setDailyMinutes(
   minutesByCategory: Partial<Record<LimitCategory, number>>,
 ): Promise<void> {
   await requireAuthorization(services, 'changeLimit');
+  const raisedLimits: { category: LimitCategory; dailyMinutes: number }[] = [];
   await updateLimits(services, (limit, category) => {
     const dailyMinutes = minutesByCategory[category] ?? limit.dailyMinutes;
     if (dailyMinutes === limit.dailyMinutes) return limit;
+    if (isLimitRaised(limit.dailyMinutes, dailyMinutes)) raisedLimits.push({ category, dailyMinutes });
     const { therapy } = limit;
     if (!therapy || findTherapyTargetProblem(dailyMinutes, therapy.targetMinutes))
       return { dailyMinutes, therapy: null };
     return { dailyMinutes, therapy: { ...therapy, lastStepDate: getToday(services.clock) } };
   });
+  for (const raisedLimit of raisedLimits) await logProtectedChange(services, { type: 'limitRaised', ...raisedLimit });
 }
 
 /** Changing a running therapy keeps the date of its next step. */

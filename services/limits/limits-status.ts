@@ -1,12 +1,10 @@
+import { isRecentRun } from '@/services/guard/guard-liveness';
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import type { AppServices } from '@/types/app-services';
-import { SECOND_MS } from '@/utils/local-date';
 
 import { hasAnyLimit } from './current-limits';
 import { autostartVisitedRecord } from './limits-records';
-
-const MAXIMUM_POLL_AGE_MS = 10 * SECOND_MS;
 
 /** What keeps the limits or the prayer pause from working, or from working reliably. */
 export type LimitsProblem =
@@ -26,8 +24,7 @@ export async function getLimitsStatus(services: AppServices): Promise<LimitsStat
   if (!(await isEnforcementNeeded(services))) return 'noLimits';
   if (!(await permissions.isGranted('overlay'))) return 'overlay';
   const { lastPollAt, wasActivityStartBlocked, hasVendorAutostart } = await screenGuard.getStatus();
-  // After the clock is set back, an old poll lies in the future.
-  if (lastPollAt === null || Math.abs(clock.getNowMs() - lastPollAt) > MAXIMUM_POLL_AGE_MS) return 'notRunning';
+  if (!isRecentRun(clock, lastPollAt)) return 'notRunning';
   if (wasActivityStartBlocked) return 'backgroundActivityStart';
   if (hasVendorAutostart && !(await repository.read(autostartVisitedRecord))) return 'autostart';
   if (!(await permissions.isGranted('battery'))) return 'battery';

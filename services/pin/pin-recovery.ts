@@ -1,6 +1,6 @@
 import { verifyPinResetCode } from '@/services/account/account-service';
 import { getAccount } from '@/services/account/session';
-import { logPinEvent } from '@/services/protection/guard-log';
+import { logGuardEvent } from '@/services/protection/guard-log';
 import type { AppServices } from '@/types/app-services';
 
 import { beginAuthorization, requireAuthorization } from './authorization';
@@ -51,7 +51,7 @@ export async function resetPin(
   // Created first, so that a PIN that breaks a rule does not use up the code.
   const newStoredPin = createStoredPin(services, newPin, storedPin);
   await verifyPinResetCode(services, account.email, code);
-  await logPinEvent(services, 'pinReset');
+  await logGuardEvent(services, { type: 'pinReset' });
   await updateStoredPin(services, () => newStoredPin);
   beginAuthorization(services);
 }

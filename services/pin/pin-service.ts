@@ -1,4 +1,4 @@
-import { logPinEvent } from '@/services/protection/guard-log';
+import { logGuardEvent } from '@/services/protection/guard-log';
 import type { AppServices } from '@/types/app-services';
 
 import { beginAuthorization, endAuthorization, hasCurrentEntry, requireAuthorization } from './authorization';
@@ -92,6 +92,6 @@ export async function enterPin(services: AppServices, pin: string): Promise<PinE
     return entry.updatedPin;
   });
   if (result === 'accepted') beginAuthorization(services);
-  if (result === 'lockedOut') await logPinEvent(services, 'pinLockout');
+  if (result === 'lockedOut') await logGuardEvent(services, { type: 'pinLockout' });
   return result;
 }

@@ -1,7 +1,7 @@
 import type { AppServices } from '@/types/app-services';
 import type { ProtectionPolicy } from '@/types/guard';
 
-import { protectionSettingsRecord, type Sensitivity } from './protection-records';
+import type { ProtectionSettings, Sensitivity } from './protection-records';
 
 export const POLICY_BY_SENSITIVITY: Record<Sensitivity, ProtectionPolicy> = {
   low: { threshold: 0.9, blockedClasses: ['Porn', 'Hentai'] },
@@ -9,8 +9,10 @@ export const POLICY_BY_SENSITIVITY: Record<Sensitivity, ProtectionPolicy> = {
   high: { threshold: 0.6, blockedClasses: ['Porn', 'Hentai', 'Sexy'] },
 };
 
-/** Returns null while protection is off. */
-export async function getProtectionPolicy({ repository }: AppServices): Promise<ProtectionPolicy | null> {
-  const { isEnabled, sensitivity } = await repository.read(protectionSettingsRecord);
-  return isEnabled ? POLICY_BY_SENSITIVITY[sensitivity] : null;
+/** Returns null while protection is off, and below Android 11, where an import can turn on a setting that has no switch. */
+export async function getProtectionPolicy(
+  { screenGuard }: AppServices,
+  { isEnabled, sensitivity }: ProtectionSettings,
+): Promise<ProtectionPolicy | null> {
+  return isEnabled && (await screenGuard.getStatus()).isProtectionSupported ? POLICY_BY_SENSITIVITY[sensitivity] : null;
 }

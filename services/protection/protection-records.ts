@@ -2,6 +2,7 @@ import { array, boolean, number, object, string, type InferType } from 'yup';
 
 import { defineRecord, defineRecordFamily, instantSchema } from '@/services/storage/records';
 import type { GuardPermission } from '@/types/guard';
+import { LIMIT_CATEGORIES } from '@/types/limits';
 
 /** From the weakest to the strongest. */
 export const SENSITIVITIES = ['low', 'medium', 'high'] as const;
@@ -19,6 +20,8 @@ export const protectionSettingsRecord = defineRecord(
   object({ isEnabled: boolean().required(), sensitivity: string().oneOf(SENSITIVITIES).required() }),
   { isEnabled: false, sensitivity: 'medium' },
 );
+
+export type ProtectionSettings = typeof protectionSettingsRecord.defaultValue;
 
 const blockEventSchema = object({
   id: idSchema,
@@ -44,13 +47,21 @@ const guardLogEntrySchema = object({
       'uninstallGuardDisabled',
       'pinLockout',
       'pinReset',
+      'protectionDisabled',
+      'limitRaised',
+      'settingRestored',
+      'settingLost',
     ] as const)
     .required(),
+  isReviewed: boolean(),
   // Each of these is present when the `GuardEvent` of the same `type` has it.
   feature: string().oneOf(['limits', 'protection'] as const),
   startedAt: instantSchema.optional(),
   permission: string().oneOf(PROTECTION_PERMISSIONS),
   shiftMs: number(),
+  // These belong to `limitRaised`, whose `dailyMinutes` is 0 when the limit was turned off.
+  category: string().oneOf(LIMIT_CATEGORIES),
+  dailyMinutes: number().integer().min(0),
 });
 
 export type GuardLogEntry = InferType<typeof guardLogEntrySchema>;

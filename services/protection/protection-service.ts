@@ -1,14 +1,15 @@
-import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { updateGuardSetting } from '@/services/guard/guard-policy';
 import { requireAuthorization } from '@/services/pin/authorization';
 import type { AppServices } from '@/types/app-services';
 
+import { logProtectedChange } from './guard-log';
 import { protectionSettingsRecord, SENSITIVITIES, type Sensitivity } from './protection-records';
 
 /** Turning protection off requires the PIN. */
 export async function setProtectionEnabled(services: AppServices, isEnabled: boolean): Promise<void> {
   if (!isEnabled) await requireAuthorization(services, 'disableProtection');
-  await services.repository.update(protectionSettingsRecord, (settings) => ({ ...settings, isEnabled }));
-  await syncGuardPolicy(services);
+  await updateGuardSetting(services, protectionSettingsRecord, (settings) => ({ ...settings, isEnabled }));
+  if (!isEnabled) await logProtectedChange(services, { type: 'protectionDisabled' });
 }
 
 /** Lowering the sensitivity requires the PIN. */
@@ -17,8 +18,7 @@ export async function setSensitivity(services: AppServices, sensitivity: Sensiti
   if (SENSITIVITIES.indexOf(sensitivity) < SENSITIVITIES.indexOf(currentSettings.sensitivity)) {
     await requireAuthorization(services, 'lowerSensitivity');
   }
-  await services.repository.update(protectionSettingsRecord, (settings) => ({ ...settings, sensitivity }));
-  await syncGuardPolicy(services);
+  await updateGuardSetting(services, protectionSettingsRecord, (settings) => ({ ...settings, sensitivity }));
 }
 
 /** Turning the uninstall guard on opens Android's confirmation, so read the `deviceAdmin` permission afterwards. */

@@ -1,10 +1,8 @@
+import { isRecentRun } from '@/services/guard/guard-liveness';
 import type { AppServices } from '@/types/app-services';
 import type { GuardPermission } from '@/types/guard';
-import { SECOND_MS } from '@/utils/local-date';
 
 import { PROTECTION_PERMISSIONS, protectionSettingsRecord, type Sensitivity } from './protection-records';
-
-const MAXIMUM_FRAME_AGE_MS = 10 * SECOND_MS;
 
 export interface ProtectionStatus {
   /** `waiting` is on and permitted, but without a recent frame: it is starting, or Android has stopped the service. */
@@ -26,9 +24,7 @@ export async function getProtectionStatus(services: AppServices): Promise<Protec
     if (!isProtectionSupported) return 'unsupported';
     if (!isEnabled) return 'off';
     if (missingPermissions.length > 0) return 'paused';
-    if (lastFrameAt === null) return 'waiting';
-    // The absolute value also rejects an old frame that lies in the future after the clock was set back.
-    return Math.abs(services.clock.getNowMs() - lastFrameAt) <= MAXIMUM_FRAME_AGE_MS ? 'on' : 'waiting';
+    return isRecentRun(services.clock, lastFrameAt) ? 'on' : 'waiting';
   };
   return { state: getState(), sensitivity, missingPermissions };
 }

@@ -14,9 +14,5 @@ const graceSchema = object({
 export const gracesRecord = defineRecord(
   'graces',
   object(createKeyedObject(LIMIT_CATEGORIES, () => graceSchema)).required(),
-  {
-    social: undefined,
-    messaging: undefined,
-    games: undefined,
-  },
+  createKeyedObject(LIMIT_CATEGORIES, () => undefined),
 );

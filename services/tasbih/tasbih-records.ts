@@ -1,6 +1,7 @@
 import { number, object, string, type InferType } from 'yup';
 
 import { defineRecord, defineRecordFamily, localDateSchema } from '@/services/storage/records';
+import { createKeyedObject } from '@/utils/keyed-object';
 
 export const TASBIH_PHRASE_IDS = ['tasbih', 'tahmid', 'takbir', 'tahlil', 'istighfar', 'salawat'] as const;
 export type TasbihPhraseId = (typeof TASBIH_PHRASE_IDS)[number];
@@ -14,14 +15,7 @@ const countSchema = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).requi
 const tasbihSchema = object({
   phraseId: string().oneOf(TASBIH_PHRASE_IDS).required(),
   target: targetSchema,
-  counts: object({
-    tasbih: countSchema,
-    tahmid: countSchema,
-    takbir: countSchema,
-    tahlil: countSchema,
-    istighfar: countSchema,
-    salawat: countSchema,
-  }).required(),
+  counts: object(createKeyedObject(TASBIH_PHRASE_IDS, () => countSchema)).required(),
   /** The taps of all phrases on the date of the latest change. Other dates are in `tasbihDays`. */
   dayTotal: object({ date: localDateSchema, count: countSchema }).nullable().defined(),
 }).required();
@@ -33,7 +27,7 @@ export type DayTotal = NonNullable<Tasbih['dayTotal']>;
 export const tasbihRecord = defineRecord('tasbih', tasbihSchema, {
   phraseId: 'tasbih',
   target: 33,
-  counts: { tasbih: 0, tahmid: 0, takbir: 0, tahlil: 0, istighfar: 0, salawat: 0 },
+  counts: createKeyedObject(TASBIH_PHRASE_IDS, () => 0),
   dayTotal: null,
 });
 

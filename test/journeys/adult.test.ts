@@ -62,16 +62,27 @@ test('a grace that cannot be saved stays available', async () => {
   expect(await isGraceAvailable(phone, 'social')).toBe(true);
 });
 
-test('importing an earlier export renews neither the usage nor the grace', async () => {
-  const phone = await createPhoneAtLimit();
-  const exportText = await createExportText(phone);
-  await continueWithGrace(phone, phone.screenGuard.getRequest());
-  phone.screenGuard.openJeda();
-  phone.clock.advance(10 * MINUTE_MS);
-  await importText(phone, exportText);
-  phone.screenGuard.openApp(SAMPLE_APPS.instagram.packageName);
+describe('importing an export from before the grace', () => {
+  let phone;
 
-  expect([phone.screenGuard.getRequest()?.type, await isGraceAvailable(phone, 'social')]).toEqual(['reminder', false]);
+  beforeEach(async () => {
+    phone = await createPhoneAtLimit();
+    const exportText = await createExportText(phone);
+    await continueWithGrace(phone, phone.screenGuard.getRequest());
+    phone.screenGuard.openJeda();
+    phone.clock.advance(10 * MINUTE_MS);
+    await importText(phone, exportText);
+  });
+
+  test('does not renew the usage', () => {
+    phone.screenGuard.openApp(SAMPLE_APPS.instagram.packageName);
+
+    expect(phone.screenGuard.getRequest()?.type).toBe('reminder');
+  });
+
+  test('does not renew the grace', async () => {
+    expect(await isGraceAvailable(phone, 'social')).toBe(false);
+  });
 });
 
 test('usage after a corrected clock is archived', async () => {

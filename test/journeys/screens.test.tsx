@@ -5,6 +5,7 @@ import { readdirSync } from 'node:fs';
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { deleteAllData } from '@/services/data/deletion-service';
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
+import { getLimits } from '@/services/limits/current-limits';
 import { setDailyMinutes } from '@/services/limits/limits-service';
 import { enterPin, getPinStatus } from '@/services/pin/pin-service';
 import { updateStoredPin } from '@/services/pin/pin-storage';
@@ -67,6 +68,25 @@ describe('a child’s phone', () => {
     expect(await enterPin(phone, '730194')).toBe('wrong');
   });
 
+  test('the keypad tells the parent that the child is linking an email', async () => {
+    await signInAs(phone, 'child@example.com');
+    await renderApp('/pin/recovery', phone);
+    await pressButton('Link child@example.com');
+
+    expect(screen.getByText('To choose which email can reset the PIN')).toBeOnTheScreen();
+  });
+
+  test('an entry approves only the action that the keypad names', async () => {
+    await renderApp('/pin/setup', phone);
+    await typePin('730194');
+    await typePin('730194');
+    act(() => router.push('/setup'));
+    await flushUpdates();
+    await typePin(TEST_PIN);
+
+    expect(await enterPin(phone, '730194')).toBe('wrong');
+  });
+
   test('the keypad closes when the app is left', async () => {
     await renderApp('/setup', phone);
     await leaveAndReturn();
@@ -109,14 +129,23 @@ describe('a child’s phone', () => {
     expect(screen.getByText(/Some saved data was damaged/)).toBeOnTheScreen();
   });
 
-  test('Today stops showing a limit whose record was damaged', async () => {
+  test('Today keeps a limit whose record is found damaged while the app is open', async () => {
     await renderApp('/', phone);
-    expect(screen.getByText(/30 min/)).toBeOnTheScreen();
     phone.storage.setItem('app/limits', '{');
-    await act(() => syncGuardPolicy(phone));
+    await act(() => getLimits(phone));
     await flushUpdates();
 
-    expect(screen.queryByText(/30 min/)).not.toBeOnTheScreen();
+    expect(screen.getByText(/30 min/)).toBeOnTheScreen();
+  });
+
+  test('the parent still finds the damage after the child has seen its notice', async () => {
+    phone.storage.setItem('app/limits', '{');
+    await renderApp('/', phone);
+    screen.unmount();
+    await renderApp('/guard/protection', restartPhone(phone));
+    await pressButton(/1 new entry in the guard log/);
+
+    expect(screen.getByText('A damaged setting was restored')).toBeOnTheScreen();
   });
 });
 

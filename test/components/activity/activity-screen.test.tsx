@@ -27,6 +27,22 @@ test('acceptance check 11: the bars per category sum to the recorded minutes', a
   expect(screen.getByText('2 h 23 min')).toBeOnTheScreen();
 });
 
+test.each([
+  [60, '45m'],
+  [61, '90m'],
+  [241, '8h'],
+])('a day of %i minutes gets an axis with the label %s', async (minutes, expectedLabel) => {
+  const phone = createTestPhone();
+  phone.screenGuard.seedUsage('2027-01-14', { games: minutes * MINUTE_MS });
+  await renderApp('/guard/activity', phone);
+  expect(screen.getByText(expectedLabel, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('the current week has no next week', async () => {
+  await renderSampleWeek();
+  expect(screen.getByRole('button', { name: 'Next 7 days' })).toBeDisabled();
+});
+
 test('selecting a day shows its total', async () => {
   await renderSampleWeek();
   fireEvent.press(screen.getByRole('radio', { name: /^Saturday/ }));

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { loadSampleWeek } from '@/dev/sample-week';
 import { getLimits } from '@/services/limits/current-limits';
 import { setDailyMinutes, setTherapy } from '@/services/limits/limits-service';
-import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { renderApp } from '@/test/support/render-app';
 import { pressControl } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 import { DAY_MS } from '@/utils/local-date';
@@ -76,12 +76,39 @@ test('a therapy goal of 0h00 is explained and cannot be set', async () => {
   expect(screen.getByRole('button', { name: 'Set' })).toBeDisabled();
 });
 
-test('a reassigned app shows its new category', async () => {
-  await renderApp('/limits/apps');
-  await pressControl('button', /Chrome/);
-  fireEvent.press(screen.getAllByRole('radio', { name: 'Games' }).at(-1));
-  await flushUpdates();
-  expect(screen.getByRole('button', { name: /Chrome/ })).toHaveTextContent(/Games/);
+test('a goal after the previous one was reached starts from a valid value', async () => {
+  const phone = await createPhoneWithSocialLimit(60);
+  await setTherapy(phone, { category: 'social', plan: { targetMinutes: 50, stepMinutes: 10 } });
+  phone.clock.advance(7 * DAY_MS);
+  await renderApp('/limits/therapy', phone);
+  await pressControl('button', /Goal/);
+  expect(screen.getByRole('button', { name: 'Set' })).toBeEnabled();
+});
+
+test('a limit that ends the therapy says so', async () => {
+  const phone = await createPhoneWithSocialLimit(10);
+  await setTherapy(phone, { category: 'social', plan: { targetMinutes: 5, stepMinutes: 5 } });
+  await renderApp('/guard', phone);
+  await pressControl('button', 'Social media limit');
+  adjustWheel('Minutes', 'decrement');
+  await pressControl('button', 'Set');
+  expect(screen.getByText(/Therapy mode is off/)).toBeOnTheScreen();
+});
+
+describe('the sample week', () => {
+  beforeEach(async () => {
+    const phone = createTestPhone();
+    await loadSampleWeek(phone);
+    await renderApp('/guard', phone);
+  });
+
+  test('a card shows the usage and the number of apps', () => {
+    expect(screen.getByText('42 min used · 4 apps')).toBeOnTheScreen();
+  });
+
+  test('only the category at its limit is marked', () => {
+    expect(screen.getAllByText('Limit reached')).toHaveLength(1);
+  });
 });
 
 test('Today shows usage against each limit', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { getTranslator } from '@/services/localization/translator';
@@ -10,7 +10,7 @@ import { setProtectionEnabled } from '@/services/protection/protection-service';
 import { enterWrongPins, setUpLockedPin, TEST_PIN, WRONG_PIN } from '@/test/services/pin/pin-fixtures';
 import { signInAs, TEST_EMAIL } from '@/test/support/account';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
-import { pressButton } from '@/test/support/screen-actions';
+import { pressButton, pressControl } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 
 import { typePin } from './keypad-helpers';
@@ -24,11 +24,17 @@ beforeEach(() => {
 describe('setting a PIN', () => {
   beforeEach(() => renderApp('/pin/setup', phone));
 
-  test('a confirmed PIN is saved and the recovery link is offered', async () => {
+  test('a confirmed PIN is saved', async () => {
     await typePin(TEST_PIN);
     await typePin(TEST_PIN);
 
-    expect(await enterPin(phone, TEST_PIN)).toBe('accepted');
+    expect([await enterPin(phone, WRONG_PIN), await enterPin(phone, TEST_PIN)]).toEqual(['wrong', 'accepted']);
+  });
+
+  test('a confirmed PIN is followed by the offer of a recovery link', async () => {
+    await typePin(TEST_PIN);
+    await typePin(TEST_PIN);
+
     expect(screen.getByText('Sign in and link')).toBeOnTheScreen();
   });
 
@@ -46,6 +52,13 @@ describe('setting a PIN', () => {
     expect((await getPinStatus(phone)).isSet).toBe(false);
   });
 
+  test('Start over discards the first PIN', async () => {
+    await typePin(TEST_PIN);
+    await pressButton('Start over');
+
+    expect(screen.getByText('Choose a new PIN')).toBeOnTheScreen();
+  });
+
   test('the delete key removes one digit', async () => {
     await typePin('482');
     await pressButton('Delete the last digit');
@@ -60,8 +73,7 @@ describe('the prompt', () => {
   async function openPrompt() {
     await setProtectionEnabled(phone, true);
     await renderApp('/guard/protection', phone);
-    fireEvent.press(screen.getByRole('switch', { name: /Block explicit images/ }));
-    await flushUpdates();
+    await pressControl('switch', /Block explicit images/);
   }
 
   beforeEach(() => setUpLockedPin(phone));
@@ -168,6 +180,13 @@ describe('just after an entry', () => {
   });
 
   test('removing the PIN asks for it again', async () => {
+    await pressButton(/Remove PIN/);
+    await pressButton('Remove');
+
+    expect(screen.getByText('To remove the PIN')).toBeOnTheScreen();
+  });
+
+  test('a removed PIN can be set again', async () => {
     await pressButton(/Remove PIN/);
     await pressButton('Remove');
     await typePin(TEST_PIN);

@@ -1,10 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { GUARD_STATUS_INTERVAL_MS } from '@/constants/refresh';
 import type { FakePhone } from '@/dev/fakes/fake-phone';
+import { logGuardEvent, markGuardLogReviewed } from '@/services/protection/guard-log';
 import { storeProtectionEvents } from '@/services/protection/protection-events';
 import { setProtectionEnabled } from '@/services/protection/protection-service';
-import { pressButton } from '@/test/support/screen-actions';
+import { typePin } from '@/test/components/pin/keypad-helpers';
+import { setUpLockedPin, TEST_PIN } from '@/test/services/pin/pin-fixtures';
 import { flushUpdates, renderApp, renderGuard } from '@/test/support/render-app';
+import { pressButton, pressControl } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 import { DAY_MS } from '@/utils/local-date';
 
@@ -16,12 +20,7 @@ beforeEach(() => {
   phone = createTestPhone();
 });
 
-async function pressSwitch(name: RegExp) {
-  fireEvent.press(screen.getByRole('switch', { name }));
-  await flushUpdates();
-}
-
-async function showExplicitContent() {
+async function showBlockedContent() {
   await setProtectionEnabled(phone, true);
   phone.screenGuard.openApp(BROWSER_PACKAGE);
   phone.screenGuard.showContent(0.95);
@@ -31,7 +30,7 @@ describe('turning protection on', () => {
   beforeEach(async () => {
     phone = createTestPhone({ grantedPermissions: [] });
     await renderApp('/guard/protection', phone);
-    await pressSwitch(/Block explicit images/);
+    await pressControl('switch', /Block explicit images/);
   });
 
   test('the disclosure comes before any permission', () => {
@@ -70,6 +69,31 @@ test('a revoked permission shows the paused message', async () => {
   expect(screen.getByText('Protection paused — permission needed')).toBeOnTheScreen();
 });
 
+test('the screen asks for notifications while protection is on', async () => {
+  await setProtectionEnabled(phone, true);
+  phone.permissions.setGranted('notifications', false);
+  await renderApp('/guard/protection', phone);
+
+  expect(screen.getByText('No notice if protection pauses')).toBeOnTheScreen();
+});
+
+test('the status leaves "on" when frames stop while the screen is open', async () => {
+  await setProtectionEnabled(phone, true);
+  await renderApp('/guard/protection', phone);
+  act(() => phone.screenGuard.setServiceRunning(false));
+  act(() => phone.clock.advance(60_000));
+  await flushUpdates(GUARD_STATUS_INTERVAL_MS);
+
+  expect(screen.getByText('Waiting for the screen check')).toBeOnTheScreen();
+});
+
+test('a chosen sensitivity is selected', async () => {
+  await renderApp('/guard/protection', phone);
+  await pressControl('radio', /High/);
+
+  expect(screen.getByRole('radio', { name: /High/ })).toBeChecked();
+});
+
 test('below Android 11 the screen says that protection is unavailable', async () => {
   phone.screenGuard.setDeviceProfile({ isProtectionSupported: false });
   await renderApp('/guard/protection', phone);
@@ -79,7 +103,7 @@ test('below Android 11 the screen says that protection is unavailable', async ()
 });
 
 test('a block while Jeda was closed is in today’s count', async () => {
-  await showExplicitContent();
+  await showBlockedContent();
   phone.screenGuard.openJeda();
   await renderApp('/guard/protection', phone);
   await flushUpdates();
@@ -89,7 +113,7 @@ test('a block while Jeda was closed is in today’s count', async () => {
 
 test('the uninstall guard switch follows device admin', async () => {
   await renderApp('/guard/protection', phone);
-  await pressSwitch(/Uninstall guard/);
+  await pressControl('switch', /Uninstall guard/);
 
   expect(phone.permissions.hasPermission('deviceAdmin')).toBe(false);
   expect(screen.getByRole('switch', { name: /Uninstall guard/ })).not.toBeChecked();
@@ -97,7 +121,7 @@ test('the uninstall guard switch follows device admin', async () => {
 
 describe('the block screen', () => {
   beforeEach(async () => {
-    await showExplicitContent();
+    await showBlockedContent();
     await renderGuard(phone);
   });
 
@@ -130,5 +154,44 @@ describe('the guard log', () => {
 
     const descriptions = screen.getAllByText(/^(Back by|From) /).map((text) => text.props.children);
     expect(descriptions).toEqual(['Back by 2 days', 'From 15 Jan, 13:30']);
+  });
+
+  test.each([
+    [120, 'A limit was raised', 'Games: 2h00'],
+    [0, 'A limit was turned off', 'Games: Off'],
+  ])('a limit that became %i minutes is described', async (dailyMinutes, title, description) => {
+    await logGuardEvent(phone, { type: 'limitRaised', category: 'games', dailyMinutes });
+    await renderApp('/protection/log', phone);
+
+    expect([title, description].map((text) => screen.queryAllByText(text).length)).toEqual([1, 1]);
+  });
+
+  test('it separates the new entries from the earlier ones', async () => {
+    await logGuardEvent(phone, { type: 'pinLockout' });
+    await markGuardLogReviewed(phone);
+    await logGuardEvent(phone, { type: 'pinReset' });
+    await renderApp('/protection/log', phone);
+
+    const texts = screen.getAllByText(/^(1 new|Earlier|The PIN was)/).map((text) => text.props.children);
+    expect(texts).toEqual(['1 new', 'The PIN was reset', 'Earlier', 'The PIN was locked']);
+  });
+
+  test('marking it as read with the PIN ends its notice', async () => {
+    await setUpLockedPin(phone);
+    await logGuardEvent(phone, { type: 'pinLockout' });
+    await renderApp('/guard/protection', phone);
+    await pressButton(/1 new entry in the guard log/);
+    await pressButton('Mark as read');
+    await typePin(TEST_PIN);
+    await pressButton('Back');
+
+    expect(screen.queryByText(/new entr/)).toBeNull();
+  });
+
+  test('it has no notice without a PIN', async () => {
+    await logGuardEvent(phone, { type: 'uninstallGuardDisabled' });
+    await renderApp('/guard/protection', phone);
+
+    expect(screen.queryByText(/new entr/)).toBeNull();
   });
 });

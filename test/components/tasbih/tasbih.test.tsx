@@ -37,31 +37,44 @@ test('each multiple of the target has a distinct haptic', async () => {
   expect(phone.system.haptics).toEqual([...roundHaptics, ...roundHaptics]);
 });
 
-test('reset keeps the day’s total', async () => {
-  await renderApp('/worship/tasbih');
-  await tapCounter(5);
-  await pressControl('button', 'Reset');
-  expect(getCounter()).toHaveAccessibleName('Count: 0');
-  expect(screen.getByText('Today’s total: 5')).toBeOnTheScreen();
+describe('after a reset', () => {
+  beforeEach(async () => {
+    await renderApp('/worship/tasbih');
+    await tapCounter(5);
+    await pressControl('button', 'Reset');
+  });
+
+  test('the count is 0', () => {
+    expect(getCounter()).toHaveAccessibleName('Count: 0');
+  });
+
+  test('the day’s total is kept', () => {
+    expect(screen.getByText('Today’s total: 5')).toBeOnTheScreen();
+  });
+
+  test('Undo keeps the taps made since', async () => {
+    await tapCounter(2);
+    await pressControl('button', 'Undo');
+    expect(getCounter()).toHaveAccessibleName('Count: 7');
+  });
 });
 
-test('undoing a reset keeps the taps made since', async () => {
-  await renderApp('/worship/tasbih');
-  await tapCounter(5);
-  await pressControl('button', 'Reset');
-  await tapCounter(2);
-  await pressControl('button', 'Undo');
-  expect(getCounter()).toHaveAccessibleName('Count: 7');
-});
+describe('with a second phrase', () => {
+  beforeEach(async () => {
+    await renderApp('/worship/tasbih');
+    await tapCounter(5);
+    await pressControl('button', /Change the dhikr/);
+    await pressControl('radio', /Astaghfirullāh/);
+    await tapCounter(2);
+  });
 
-test('each phrase has its own count', async () => {
-  await renderApp('/worship/tasbih');
-  await tapCounter(5);
-  await pressControl('button', /Change the dhikr/);
-  await pressControl('radio', /Astaghfirullāh/);
-  await tapCounter(2);
-  expect(getCounter()).toHaveAccessibleName('Count: 2');
-  expect(screen.getByText('Today’s total: 7')).toBeOnTheScreen();
+  test('the phrase has its own count', () => {
+    expect(getCounter()).toHaveAccessibleName('Count: 2');
+  });
+
+  test('the day’s total covers both phrases', () => {
+    expect(screen.getByText('Today’s total: 7')).toBeOnTheScreen();
+  });
 });
 
 test('the preset 99 becomes the target', async () => {
@@ -83,30 +96,42 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('midnight restarts the total and keeps the count', async () => {
-  const phone = await renderApp('/worship/tasbih');
-  await tapCounter(5);
-  await advanceClock(phone, 10 * HOUR_MS);
-  await tapCounter(1);
-  expect(getCounter()).toHaveAccessibleName('Count: 6');
-  expect(screen.getByText('Today’s total: 1')).toBeOnTheScreen();
+describe('after midnight', () => {
+  beforeEach(async () => {
+    const phone = await renderApp('/worship/tasbih');
+    await tapCounter(5);
+    await advanceClock(phone, 10 * HOUR_MS);
+    await tapCounter(1);
+  });
+
+  test('the count continues', () => {
+    expect(getCounter()).toHaveAccessibleName('Count: 6');
+  });
+
+  test('the day’s total restarts', () => {
+    expect(screen.getByText('Today’s total: 1')).toBeOnTheScreen();
+  });
+
+  test('the last seven days list both totals', async () => {
+    await pressControl('button', /Last 7 days/);
+    expect(screen.getByLabelText('Today: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/15 January: 5$/)).toBeOnTheScreen();
+  });
 });
 
-test('the last seven days include the total from before midnight', async () => {
-  const phone = await renderApp('/worship/tasbih');
-  await tapCounter(5);
-  await advanceClock(phone, 10 * HOUR_MS);
-  await tapCounter(1);
-  await pressControl('button', /Last 7 days/);
-  expect(screen.getByLabelText('Today: 1')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/15 January: 5$/)).toBeOnTheScreen();
-});
+describe('after a failed write', () => {
+  beforeEach(async () => {
+    const phone = await renderApp('/worship/tasbih');
+    await tapCounter(2);
+    phone.keyValueStore.isWriteFailing = true;
+    await tapCounter(3);
+  });
 
-test('a failed write rolls the count back and tells the user', async () => {
-  const phone = await renderApp('/worship/tasbih');
-  await tapCounter(2);
-  phone.keyValueStore.isWriteFailing = true;
-  await tapCounter(3);
-  expect(getCounter()).toHaveAccessibleName('Count: 2');
-  expect(screen.getByText(/was not saved/)).toBeOnTheScreen();
+  test('the count is rolled back', () => {
+    expect(getCounter()).toHaveAccessibleName('Count: 2');
+  });
+
+  test('the user is told', () => {
+    expect(screen.getByText(/was not saved/)).toBeOnTheScreen();
+  });
 });

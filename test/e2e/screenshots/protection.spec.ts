@@ -10,6 +10,9 @@ defineScreenshots('protection', async ({ page, t, capture }) => {
   const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
   await openPreview(page, '/guard/protection', { grantedPermissions: ['usageAccess'] });
   await capture('protection-off');
+  await pressButton(t('protection.log.title'));
+  await capture('protection-log-empty');
+  await pressButton(t('common.back'));
   await page.getByRole('switch', { name: t('protection.toggle.title') }).click();
   await capture('protection-disclosure');
   await pressButton(t('protection.setup.disclosure.agree'));
@@ -39,7 +42,23 @@ defineScreenshots('protection', async ({ page, t, capture }) => {
     clock.setWallClock(clock.getNowMs() + 3 * 3_600_000);
   });
   await pressButton(t('protection.log.title'));
+  await pressButton(t('protection.log.markRead'));
+  await page.getByText(t('protection.log.markRead')).waitFor({ state: 'hidden' });
+  await page.evaluate(() => localStorage.setItem('app/protectionSettings', '{'));
+  await page.reload();
+  await page.getByText(t('protection.log.settingRestored.title')).waitFor();
+  await page.reload();
+  await page.getByText(t('protection.log.settingRestored.title')).waitFor();
   await capture('protection-log');
+
+  await page.goto('/guard/protection');
+  await page.getByText(t('protection.states.on.title')).waitFor();
+  await page.evaluate(() => {
+    window.phone.screenGuard.setServiceRunning(false);
+    window.phone.clock.advance(60_000);
+  });
+  await page.getByText(t('protection.stalled.title')).waitFor();
+  await capture('protection-waiting');
 
   await page.evaluate(() => window.phone.screenGuard.setDeviceProfile({ isProtectionSupported: false }));
   await page.goto('/guard/protection');
@@ -61,6 +80,10 @@ defineScreenshots('pin', async ({ page, t, capture }) => {
   await pressButton(t('pin.recovery.skip'));
   await page.getByText(t('protection.limitations')).scrollIntoViewIfNeeded();
   await capture('pin-settings');
+
+  await pressButton(t('pin.remove.title'));
+  await capture('pin-remove');
+  await pressButton(t('common.cancel'));
 
   await pressButton(t('pin.change'));
   await typePin(page, '482');
@@ -90,4 +113,7 @@ defineScreenshots('pin', async ({ page, t, capture }) => {
   await capture('pin-lockout');
   await pressButton(t('pin.forgot.action'));
   await capture('pin-forgot');
+  await page.reload();
+  await page.getByText(t('protection.log.notice', { count: 1 })).waitFor();
+  await capture('protection-log-notice');
 });

@@ -1,8 +1,16 @@
-import { addWorshipTime, archiveUsage, getActivityWeek } from '@/services/activity/activity-service';
+import { range } from 'es-toolkit';
+
+import { activityDays } from '@/services/activity/activity-records';
+import {
+  addWorshipTime,
+  archiveUsage,
+  getActivityWeek,
+  storeReminderEvents,
+} from '@/services/activity/activity-service';
 import { collectGuardEvents } from '@/services/guard/guard-events';
 import { createTestPhone } from '@/test/support/test-phone';
 import { createPhoneAtLimit } from '@/test/support/usage';
-import { MINUTE_MS } from '@/utils/local-date';
+import { DAY_MS, MINUTE_MS } from '@/utils/local-date';
 
 async function getDay(phone, date = '2027-01-15') {
   return (await getActivityWeek(phone, date)).at(-1);
@@ -53,4 +61,37 @@ test('an outcome that is collected twice at once is stored once', async () => {
   phone.screenGuard.goHome();
   await Promise.all([collectGuardEvents(phone), collectGuardEvents(phone)]);
   expect((await getDay(phone)).outcomeCounts.abandoned).toBe(1);
+});
+
+test('a day shows the larger of the stored and the guard’s total of each category', async () => {
+  const phone = createTestPhone();
+  await phone.repository.update(activityDays.getRecord('2027-01-14'), (day) => ({
+    ...day,
+    durationsMs: { ...day.durationsMs, social: 50 * MINUTE_MS, games: 10 * MINUTE_MS },
+  }));
+  phone.screenGuard.seedUsage('2027-01-14', { social: 20 * MINUTE_MS, games: 30 * MINUTE_MS });
+  expect((await getDay(phone, '2027-01-14')).minutes).toEqual({ worship: 0, social: 50, messaging: 0, games: 30 });
+});
+
+test('archiving asks the guard only for the days since the previous run', async () => {
+  const phone = createTestPhone();
+  await archiveUsage(phone);
+  phone.clock.advance(DAY_MS);
+  const getDailyUsage = jest.spyOn(phone.screenGuard, 'getDailyUsage');
+  await archiveUsage(phone);
+  expect(getDailyUsage.mock.calls).toEqual([['2027-01-15', '2027-01-16']]);
+});
+
+test('worship time within one day writes one record', async () => {
+  const phone = createTestPhone();
+  await addWorshipTime(phone, MINUTE_MS);
+  expect(await phone.repository.listIds(activityDays)).toEqual(['2027-01-15']);
+});
+
+test('a full day of reminders drops its first', async () => {
+  const phone = createTestPhone();
+  const reminder = { at: phone.clock.getNowMs(), type: 'reminderEnded', category: 'games', tapCount: 0 };
+  const events = range(1001).map((index) => ({ ...reminder, id: `${index}`, outcome: index ? 'closed' : 'grace' }));
+  await storeReminderEvents(phone, events);
+  expect((await getDay(phone)).outcomeCounts).toEqual({ closed: 1000, grace: 0, abandoned: 0 });
 });

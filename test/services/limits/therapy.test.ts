@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { SAMPLE_APPS } from '@/dev/fakes/guard/sample-apps';
 import { getLimits, storeDueSteps } from '@/services/limits/current-limits';
 import { setDailyMinutes, setTherapy } from '@/services/limits/limits-service';
-import { applyDueSteps } from '@/services/limits/therapy';
+import { applyDueSteps, listTherapySteps } from '@/services/limits/therapy';
 import { createTestPhone } from '@/test/support/test-phone';
 import { spendMinutesInApp } from '@/test/support/usage';
 import { addDays, DAY_MS } from '@/utils/local-date';
@@ -99,4 +99,51 @@ test('the limit on a date does not depend on the days on which Jeda was opened',
 
 test.each([-5, 7, 725])('a limit of %i minutes is not on the wheel and is refused', async (dailyMinutes) => {
   await expect(setDailyMinutes(createTestPhone(), { games: dailyMinutes })).rejects.toThrow('games.dailyMinutes');
+});
+
+test('the limit on a date is the last step that the guard was given for it', () => {
+  const property = fc.property(
+    fc.integer({ min: 2, max: 144 }),
+    fc.integer({ min: -30, max: 400 }),
+    (units, dayOffset) => {
+      const therapy = { targetMinutes: 5, stepMinutes: 15, stepDays: 7, lastStepDate: '2027-01-15' };
+      const limit = { dailyMinutes: 5 * units, therapy };
+      const date = addDays(therapy.lastStepDate, dayOffset);
+      const dueStep = listTherapySteps(limit).findLast((step) => step.fromDate <= date) ?? limit;
+      expect(applyDueSteps(limit, date).dailyMinutes).toBe(dueStep.dailyMinutes);
+    },
+  );
+  fc.assert(property, { seed: 1 });
+});
+
+test('a new goal after the previous one was reached starts a full week', async () => {
+  const phone = await createPhoneInTherapy();
+  phone.clock.advance(40 * DAY_MS);
+  await setTherapy(phone, { category: 'social', plan: { targetMinutes: 10, stepMinutes: 10 } });
+  expect(await getSocialLimit(phone)).toMatchObject({ dailyMinutes: 30, therapy: { lastStepDate: '2027-02-24' } });
+});
+
+test('a limit above the goal keeps the therapy', async () => {
+  const phone = await createPhoneInTherapy();
+  await setDailyMinutes(phone, { social: 45 });
+  phone.clock.advance(7 * DAY_MS);
+  expect((await getSocialLimit(phone)).dailyMinutes).toBe(35);
+});
+
+test.each([
+  ['limit', (phone) => setDailyMinutes(phone, { games: 45 })],
+  ['therapy', (phone) => setTherapy(phone, { category: 'games', plan: null })],
+])('changing the %s of another category keeps the date of the next step', async (_name, changeGames) => {
+  const phone = await createPhoneInTherapy();
+  phone.clock.advance(6 * DAY_MS);
+  await changeGames(phone);
+  phone.clock.advance(DAY_MS);
+  expect((await getSocialLimit(phone)).dailyMinutes).toBe(50);
+});
+
+test('nothing is written while no step is due', async () => {
+  const phone = await createPhoneInTherapy();
+  const setEntries = jest.spyOn(phone.keyValueStore, 'setEntries');
+  await storeDueSteps(phone);
+  expect(setEntries).not.toHaveBeenCalled();
 });

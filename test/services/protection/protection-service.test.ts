@@ -1,7 +1,11 @@
 import type { FakePhone } from '@/dev/fakes/fake-phone';
-import { getProtectionPolicy } from '@/services/protection/protection-policy';
+import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import { PROTECTION_PERMISSIONS } from '@/services/protection/protection-records';
-import { setProtectionEnabled, setSensitivity } from '@/services/protection/protection-service';
+import {
+  setProtectionEnabled,
+  setSensitivity,
+  setUninstallGuardEnabled,
+} from '@/services/protection/protection-service';
 import { getProtectionStatus } from '@/services/protection/protection-status';
 import { createTestPhone, restartPhone } from '@/test/support/test-phone';
 import { DAY_MS, MINUTE_MS } from '@/utils/local-date';
@@ -16,7 +20,7 @@ beforeEach(async () => {
 const getState = async (services = phone) => (await getProtectionStatus(services)).state;
 
 test('protection is off on a new phone', async () => {
-  expect(await getProtectionPolicy(createTestPhone())).toBeNull();
+  expect(await getProtectionStatus(createTestPhone())).toMatchObject({ state: 'off', sensitivity: 'medium' });
 });
 
 test.each([
@@ -82,4 +86,18 @@ test('protection is unsupported below Android 11', async () => {
   phone.screenGuard.setDeviceProfile({ isProtectionSupported: false });
 
   expect(await getState()).toBe('unsupported');
+});
+
+test('a setting that is on below Android 11 does not reach the guard', async () => {
+  phone.screenGuard.setDeviceProfile({ isProtectionSupported: false });
+  await syncGuardPolicy(phone);
+
+  expect(phone.screenGuard.getPolicy()?.protection).toBeNull();
+});
+
+test('turning the uninstall guard on requests device admin', async () => {
+  phone.permissions.setGranted('deviceAdmin', false);
+  await setUninstallGuardEnabled(phone, true);
+
+  expect(phone.permissions.hasPermission('deviceAdmin')).toBe(true);
 });
