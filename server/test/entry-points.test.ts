@@ -68,11 +68,16 @@ describe('production entry', () => {
 });
 
 describe('development entry', () => {
-  test('creates and migrates a missing database, and answers with a model that labels itself as a fake', async () => {
+  test('answers with a model that labels itself as a fake', async () => {
+    const baseUrl = await spawnEntryPoint('dev/main.ts', { DATABASE_URL: databaseUrl }).waitForBaseUrl();
+    expect(await (await postQuestion(baseUrl)).json()).toMatchObject({ answer: expect.stringContaining('fake model') });
+  });
+
+  test('creates and migrates a missing database', async () => {
     const DATABASE_URL = generateDatabaseUrl();
     onTestFinished(() => dropDatabase(DATABASE_URL));
     const baseUrl = await spawnEntryPoint('dev/main.ts', { DATABASE_URL }).waitForBaseUrl();
-    expect(await (await postQuestion(baseUrl)).json()).toMatchObject({ answer: expect.stringContaining('fake model') });
+    expect((await postQuestion(baseUrl)).status).toBe(200);
   });
 
   test('prints one line and exits when PostgreSQL is unreachable', async () => {

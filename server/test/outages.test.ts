@@ -67,7 +67,16 @@ describe('SMTP outage', () => {
     expect([response.statusCode, response.json().code]).toEqual([503, 'mail_unavailable']);
   });
 
-  test('mail resumes without a restart, and failed requests have not used up the limit', async () => {
+  test('mail resumes without a restart', async () => {
+    const { proxy, mailbox, server } = await startBehindProxy();
+    proxy.stopListening();
+    await server.post('/auth/code', { email: EMAIL });
+    await proxy.resumeListening();
+    await server.post('/auth/code', { email: EMAIL });
+    expect(mailbox.messages).toHaveLength(1);
+  });
+
+  test('failed requests have not used up the limit of the email', async () => {
     const { proxy, server } = await startBehindProxy();
     proxy.stopListening();
     await countStatusCodes(5, () => server.post('/auth/code', { email: EMAIL }));

@@ -95,10 +95,9 @@ function areVersesSent(prose: string, passages: Passage[]): boolean {
 /** Requires each name in `sentence` to belong to a passage, and each number to a passage that the sentence names. */
 function areNamesAndNumbersSent(sentence: string, passages: Passage[]): boolean {
   const textWithoutVerses = sentence.replace(VERSE_PATTERN, '');
-  const hasNumbers = /\d/.test(textWithoutVerses);
 
   function findNumbers(pattern: RegExp): number[] {
-    const matches = hasNumbers ? [...textWithoutVerses.matchAll(pattern)] : [];
+    const matches = [...textWithoutVerses.matchAll(pattern)];
     return matches.flatMap(([, numberList = '']) => expandNumbers(numberList, passages.length));
   }
 
@@ -127,9 +126,14 @@ function areNamesAndNumbersSent(sentence: string, passages: Passage[]): boolean 
   );
 }
 
+/** Most sentences name no source, and this test costs a fraction of `areNamesAndNumbersSent`. */
+function hasNameOrNumber(sentence: string): boolean {
+  return [/\d/, ...SURAH_NAME_PATTERNS, ...COLLECTION_NAME_PATTERNS].some((pattern) => sentence.search(pattern) !== -1);
+}
+
 /** Returns whether `prose` names, in English or Indonesian, a verse, surah or hadith that is not in `passages`. */
 export function hasUnsentReference(prose: string, passages: Passage[]): boolean {
   const text = normalizeText(prose);
-  const sentences = text.split(SENTENCE_BOUNDARY_PATTERN);
+  const sentences = text.split(SENTENCE_BOUNDARY_PATTERN).filter(hasNameOrNumber);
   return !areVersesSent(text, passages) || !sentences.every((sentence) => areNamesAndNumbersSent(sentence, passages));
 }

@@ -2,7 +2,7 @@ import type { Context } from '../context.js';
 import { ApiError } from '../http/api-error.js';
 import type { Language } from '../http/schemas.js';
 import { enqueuePushMessage } from '../push/push-messages.js';
-import { consumeRateLimit, refundRateLimit } from '../rate-limit/rate-limiter.js';
+import { consumeRateLimits, type Quota, refundRateLimits } from '../rate-limit/rate-limiter.js';
 import { composeCodeMail } from './code-mail.js';
 import { type CodePurpose, consumeCode, deleteCodes, generateCode, storeCode } from './email-codes.js';
 import { createSession } from './sessions.js';
@@ -29,17 +29,16 @@ export async function sendCode(
   context: Context,
   { email, purpose, language, addressSubject }: CodeRequest,
 ): Promise<void> {
-  await consumeRateLimit(context, 'codePerAddress', addressSubject);
-  await consumeRateLimit(context, 'codePerEmail', email);
+  const addressQuota: Quota = { name: 'codePerAddress', subject: addressSubject };
+  const emailQuota: Quota = { name: 'codePerEmail', subject: email };
+  await consumeRateLimits(context, [addressQuota, emailQuota]);
   const code = generateCode();
   try {
     await context.mailer.sendMail(composeCodeMail(email, code, purpose, language));
   } catch (error) {
-    await refundRateLimit(context, 'codePerEmail', email);
     // A rejected recipient still counts for the address, which bounds the probing of recipients.
-    if (error instanceof ApiError && error.code === 'mail_unavailable') {
-      await refundRateLimit(context, 'codePerAddress', addressSubject);
-    }
+    const isOutage = error instanceof ApiError && error.code === 'mail_unavailable';
+    await refundRateLimits(context, isOutage ? [addressQuota, emailQuota] : [emailQuota]);
     throw error;
   }
   // Stored after delivery: a failed request keeps the previous code valid and grants no new attempts.

@@ -1,10 +1,11 @@
 import type { FastifyPluginAsyncTypebox } from '@fastify/type-provider-typebox';
+import type { FastifyRequest } from 'fastify';
 import { Type } from 'typebox';
 
 import type { Context } from '../context.js';
 import { ApiError } from '../http/api-error.js';
 import { BEARER_SECURITY, EMPTY_RESPONSES, ERROR_RESPONSES, LanguageSchema } from '../http/schemas.js';
-import { consumeRateLimit, getAddressSubject } from '../rate-limit/rate-limiter.js';
+import { consumeRateLimits, getAddressSubject } from '../rate-limit/rate-limiter.js';
 import { deleteAccount, sendCode, signIn } from './accounts.js';
 import { CODE_LENGTH, CODE_PURPOSES, consumeCode } from './email-codes.js';
 import { deleteSession, requireSession } from './sessions.js';
@@ -29,6 +30,10 @@ const SessionSchema = Type.Object({
 });
 
 export const authRoutes: FastifyPluginAsyncTypebox<{ context: Context }> = async (app, { context }) => {
+  function limitVerification(request: FastifyRequest): Promise<void> {
+    return consumeRateLimits(context, [{ name: 'verificationPerAddress', subject: getAddressSubject(request) }]);
+  }
+
   app.addHook('preValidation', async (request) => {
     const body = request.body as { email?: unknown } | null | undefined;
     if (typeof body?.email === 'string') body.email = body.email.trim().toLowerCase();
@@ -62,7 +67,7 @@ export const authRoutes: FastifyPluginAsyncTypebox<{ context: Context }> = async
       },
     },
     async (request) => {
-      await consumeRateLimit(context, 'verificationPerAddress', getAddressSubject(request));
+      await limitVerification(request);
       return signIn(context, request.body.email, request.body.code);
     },
   );
@@ -79,7 +84,7 @@ export const authRoutes: FastifyPluginAsyncTypebox<{ context: Context }> = async
     },
     async (request, reply) => {
       const { email, code } = request.body;
-      await consumeRateLimit(context, 'verificationPerAddress', getAddressSubject(request));
+      await limitVerification(request);
       if (!(await consumeCode(context, { email, code, purpose: 'pinReset' }))) throw new ApiError('invalid_code');
       return reply.code(204).send(null);
     },

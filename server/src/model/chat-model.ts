@@ -1,9 +1,9 @@
-import OpenAI from 'openai';
 import { Type } from 'typebox';
 import { Compile } from 'typebox/compile';
 
 import type { ModelConfig } from '../config.js';
 import { ApiError } from '../http/api-error.js';
+import { postJson } from '../http/post-json.js';
 
 /** Below the app's timeout of 20 s. */
 const MODEL_TIMEOUT_MS = 18_000;
@@ -22,7 +22,6 @@ export interface ChatModel {
 
 const OptionalTextSchema = Type.Optional(Type.Union([Type.String(), Type.Null()]));
 
-// The SDK types the response body but does not validate it.
 const completionValidator = Compile(
   Type.Object({
     choices: Type.Array(
@@ -45,24 +44,18 @@ function extractText(completion: unknown): string {
 
 /** Creates a client of a Chat Completions endpoint. It sends only `model` and `messages`, which all of them accept. */
 export function createChatCompletionsModel(config: ModelConfig, timeoutMs = MODEL_TIMEOUT_MS): ChatModel {
-  // logLevel overrides OPENAI_LOG, whose debug level prints request bodies.
-  const client = new OpenAI({
-    baseURL: config.MODEL_BASE_URL,
-    apiKey: config.MODEL_API_KEY,
-    maxRetries: 0,
-    logLevel: 'off',
-  });
+  const url = new URL(config.MODEL_BASE_URL);
+  url.pathname = url.pathname.replace(/\/?$/, '/chat/completions');
   return {
     async completePrompt({ instructions, data }, signal) {
-      // The SDK's timeout option stops at the response headers; this signal also covers the body.
       const timeout = new AbortController();
       const timer = setTimeout(() => timeout.abort(), timeoutMs);
-      const messages: OpenAI.ChatCompletionMessageParam[] = [
+      const messages = [
         { role: 'system', content: instructions },
         { role: 'user', content: JSON.stringify(data) },
       ];
-      const completion = await client.chat.completions
-        .create({ model: config.MODEL_NAME, messages }, { signal: AbortSignal.any([signal, timeout.signal]) })
+      const body = { model: config.MODEL_NAME, messages };
+      const completion = await postJson(url, config.MODEL_API_KEY, body, AbortSignal.any([signal, timeout.signal]))
         .catch((cause: unknown) => {
           throw new ApiError(timeout.signal.aborted ? 'model_timeout' : 'model_failed', { cause });
         })

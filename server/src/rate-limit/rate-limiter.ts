@@ -4,49 +4,50 @@ import { sql } from 'kysely';
 
 import { computeKeyedHash, type Context } from '../context.js';
 import { ApiError } from '../http/api-error.js';
-import type { RateLimitName } from './rate-limits.js';
+import type { RateLimitName, RateLimitWindow } from './rate-limits.js';
 
-function computeCounterKey(context: Context, name: RateLimitName, subject: string, durationMs: number): string {
-  return computeKeyedHash(context, 'rate-limit', name, String(durationMs), subject);
+/** The limit `name` applied to one `subject`: an email, an account or an address. */
+export interface Quota {
+  name: RateLimitName;
+  subject: string;
+}
+
+function listCounters(context: Context, quotas: Quota[]): (RateLimitWindow & { keyHash: string })[] {
+  return quotas.flatMap(({ name, subject }) =>
+    context.rateLimits[name].map((window) => ({
+      ...window,
+      keyHash: computeKeyedHash(context, 'rate-limit', name, String(window.durationMs), subject),
+    })),
+  );
 }
 
 /**
- * Counts one request of `subject` in each fixed window of the limit `name`, and throws `rate_limited` at the first
- * window that is full. The windows after it are not charged, so rejected retries do not use up a daily quota.
+ * Counts one request in each fixed window of `quotas`, in one statement, and throws `rate_limited` at the first window
+ * that is full. The windows after it are not charged, so rejected retries do not use up a daily or shared quota.
+ * The statement locks its counters in order. To rule out deadlocks, all callers must list two limits in the same order.
  */
-export async function consumeRateLimit(context: Context, name: RateLimitName, subject: string): Promise<void> {
+export async function consumeRateLimits(context: Context, quotas: Quota[]): Promise<void> {
   const now = context.getTime();
-  const isExpired = sql`rate_limit.expires_at <= ${new Date(now)}`;
-  for (const { maxRequestCount, durationMs } of context.rateLimits[name]) {
-    const counter = await context.database
-      .insertInto('rate_limit')
-      .values({
-        key_hash: computeCounterKey(context, name, subject, durationMs),
-        request_count: 1,
-        expires_at: new Date(now + durationMs),
-      })
-      .onConflict((conflict) =>
-        conflict.column('key_hash').doUpdateSet({
-          request_count: sql`case when ${isExpired} then 1 else rate_limit.request_count + 1 end`,
-          expires_at: sql`case when ${isExpired} then excluded.expires_at else rate_limit.expires_at end`,
-        }),
-      )
-      .returning(['request_count', 'expires_at'])
-      .executeTakeFirstOrThrow();
-    if (counter.request_count > maxRequestCount) {
-      throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil((counter.expires_at.getTime() - now) / 1000) });
-    }
-  }
+  const counters = listCounters(context, quotas);
+  const { rows } = await sql<{ retry_at: Date | null }>`select consume_rate_limits(
+    ${counters.map(({ keyHash }) => keyHash)},
+    ${counters.map(({ maxRequestCount }) => maxRequestCount)},
+    ${counters.map(({ durationMs }) => durationMs)},
+    ${new Date(now)}
+  ) as retry_at`.execute(context.database);
+  const retryAt = rows[0]?.retry_at;
+  if (retryAt) throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil((retryAt.getTime() - now) / 1000) });
 }
 
-/** Reverts one successful `consumeRateLimit` call. */
-export async function refundRateLimit(context: Context, name: RateLimitName, subject: string): Promise<void> {
-  const keys = context.rateLimits[name].map(({ durationMs }) => computeCounterKey(context, name, subject, durationMs));
-  await context.database
-    .updateTable('rate_limit')
-    .set({ request_count: sql`greatest(request_count - 1, 0)` })
-    .where('key_hash', 'in', keys)
-    .execute();
+/** Reverts one successful `consumeRateLimits` call. Each statement locks one counter, so it cannot deadlock. */
+export async function refundRateLimits(context: Context, quotas: Quota[]): Promise<void> {
+  for (const { keyHash } of listCounters(context, quotas)) {
+    await context.database
+      .updateTable('rate_limit')
+      .set({ request_count: sql`greatest(request_count - 1, 0)` })
+      .where('key_hash', '=', keyHash)
+      .execute();
+  }
 }
 
 /** Returns the client's IPv4 address, or the /64 prefix of its IPv6 address, since one subscriber holds a whole /64. */

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations.js';
 
-interface RateLimitWindow {
+export interface RateLimitWindow {
   maxRequestCount: number;
   durationMs: number;
 }

@@ -124,11 +124,16 @@ describe('POST /auth/verify', () => {
 });
 
 describe('POST /auth/verify-pin-reset', () => {
-  test('accepts a pinReset code without creating a session', async () => {
+  test('accepts a pinReset code', async () => {
     const server = await startServer();
     const code = await server.requestCode(EMAIL, 'pinReset');
-    const response = await server.post('/auth/verify-pin-reset', { email: EMAIL, code });
-    expect([response.statusCode, await readRows('session')]).toEqual([204, []]);
+    expect((await server.post('/auth/verify-pin-reset', { email: EMAIL, code })).statusCode).toBe(204);
+  });
+
+  test('creates no session', async () => {
+    const server = await startServer();
+    await server.post('/auth/verify-pin-reset', { email: EMAIL, code: await server.requestCode(EMAIL, 'pinReset') });
+    expect(await readRows('session')).toEqual([]);
   });
 
   test('rejects a signIn code', async () => {

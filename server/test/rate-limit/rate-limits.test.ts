@@ -78,6 +78,12 @@ describe('model calls', () => {
     expect(counts).toEqual({ 200: 3, 429: 2 });
   });
 
+  test('calls that the limit of an address rejects do not use up the daily total', async () => {
+    const server = await startServer({ environment: { MODEL_DAILY_CALL_LIMIT: '5' } });
+    await countStatusCodes(10, () => server.post('/assistant', SAMPLE_QUESTION));
+    expect((await server.post('/assistant', SAMPLE_QUESTION, { remoteAddress: '192.0.2.1' })).statusCode).toBe(200);
+  });
+
   test('the daily total resets after a day', async () => {
     const server = await startServer({ environment: { MODEL_DAILY_CALL_LIMIT: '1' } });
     await server.post('/assistant', SAMPLE_QUESTION);
