@@ -1,13 +1,14 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
+import { searchCollection } from '@/services/hadith/collection-search';
 import {
   countHadith,
-  filterHadith,
+  findHadithByNumber,
   formatSharedHadith,
   getDailyHadith,
   listHadith,
 } from '@/services/hadith/hadith-content';
-import type { HadithCollection, HadithRow } from '@/types/hadith';
+import type { HadithCollection, HadithRow, HadithSummary } from '@/types/hadith';
 
 import { useToday } from './clock-store';
 import { usePreferences, useTranslation } from './preferences-provider';
@@ -23,23 +24,36 @@ export function useDailyHadith(): UseQueryResult<HadithRow> {
   return useServiceQuery(['hadith', 'daily', today], ({ contentDatabase }) => getDailyHadith(contentDatabase, today));
 }
 
-export function useHadithList(collection: HadithCollection): UseQueryResult<HadithRow[]> {
-  return useServiceQuery(['hadith', 'list', collection], ({ contentDatabase }) =>
-    listHadith(contentDatabase, collection),
+export function useHadithList(collection: HadithCollection): UseQueryResult<HadithSummary[]> {
+  const { translationLanguage } = usePreferences();
+  return useServiceQuery(['hadith', 'list', collection, translationLanguage], ({ contentDatabase }) =>
+    listHadith(contentDatabase, collection, translationLanguage),
+  );
+}
+
+/** Null when `collection` has no such number. While the next hadith loads, the previous one stays. */
+export function useHadith(collection: HadithCollection, number: number): UseQueryResult<HadithRow | null> {
+  return useServiceQuery(
+    ['hadith', 'text', collection, number],
+    ({ contentDatabase }) => findHadithByNumber(contentDatabase, collection, number),
+    { placeholderData: keepPreviousData },
   );
 }
 
 /** The rows of `hadiths`, which is all of `collection`, that match `query`. A blank query matches every row. */
 export function useHadithMatches(
   collection: HadithCollection,
-  hadiths: HadithRow[],
+  hadiths: HadithSummary[],
   query: string,
-): UseQueryResult<HadithRow[]> {
+): UseQueryResult<HadithSummary[]> {
   const { translationLanguage } = usePreferences();
   return useServiceQuery(
     ['hadith', 'matches', collection, translationLanguage, query],
-    async ({ contentDatabase }) =>
-      query === '' ? hadiths : filterHadith(contentDatabase, hadiths, query, translationLanguage),
+    async ({ contentDatabase }) => {
+      if (query === '') return hadiths;
+      const numbers = await searchCollection(contentDatabase, collection, query, translationLanguage);
+      return numbers.flatMap((number) => hadiths.find((hadith) => hadith.number === number) ?? []);
+    },
     { placeholderData: (previousMatches) => previousMatches ?? hadiths },
   );
 }

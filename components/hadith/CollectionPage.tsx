@@ -15,9 +15,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/layout';
 import { useHadithList, useHadithMatches } from '@/hooks/hadith-store';
-import { usePreferences, useTranslation } from '@/hooks/preferences-provider';
+import { useTranslation } from '@/hooks/preferences-provider';
 import { MAXIMUM_QUERY_LENGTH } from '@/services/search/search-index';
-import type { HadithCollection, HadithRow, HadithTheme } from '@/types/hadith';
+import type { HadithCollection, HadithSummary, HadithTheme } from '@/types/hadith';
 
 import { openHadith } from './hadith-route';
 import { TranslationNotice } from './TranslationNotice';
@@ -25,9 +25,8 @@ import { TranslationText } from './TranslationText';
 
 const SEARCH_DELAY_MS = 150;
 
-function HadithListRow({ hadith }: { hadith: HadithRow }): ReactElement {
+function HadithListRow({ hadith }: { hadith: HadithSummary }): ReactElement {
   const { t, language } = useTranslation();
-  const { translationLanguage } = usePreferences();
   const title = hadith[`title_${language}`];
   const details = compact([hadith.theme && t(`hadith.themes.${hadith.theme}`), hadith[`narrator_${language}`]]);
   return (
@@ -36,7 +35,7 @@ function HadithListRow({ hadith }: { hadith: HadithRow }): ReactElement {
       <View style={styles.texts}>
         <Text variant="cardTitle">{title}</Text>
         <TranslationText variant="secondary" numberOfLines={2}>
-          {hadith[`trans_${translationLanguage}`]}
+          {hadith.excerpt}
         </TranslationText>
         <Text variant="caption" color="primary" numberOfLines={1}>
           {details.join(' · ')}
@@ -46,7 +45,13 @@ function HadithListRow({ hadith }: { hadith: HadithRow }): ReactElement {
   );
 }
 
-function SearchableList({ collection, hadiths }: { collection: HadithCollection; hadiths: HadithRow[] }): ReactElement {
+function SearchableList({
+  collection,
+  hadiths,
+}: {
+  collection: HadithCollection;
+  hadiths: HadithSummary[];
+}): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [query] = useDebounce(text.trim(), SEARCH_DELAY_MS);

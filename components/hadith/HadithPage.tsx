@@ -13,7 +13,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StarBadge } from '@/components/ui/StarBadge';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
-import { useHadithList, useShareHadith } from '@/hooks/hadith-store';
+import { useHadith, useHadithList, useShareHadith } from '@/hooks/hadith-store';
 import { usePreferences, useTranslation } from '@/hooks/preferences-provider';
 import { useReaderSettings } from '@/hooks/reading-store';
 import { createStylesHook } from '@/hooks/theme-provider';
@@ -25,6 +25,11 @@ import { TranslationText } from './TranslationText';
 
 /** Hadith are longer than most verses, so their Arabic is one step smaller than the Qur'an reader's. */
 const ARABIC_SIZE_RATIO = 0.9;
+
+interface HadithPageProps {
+  collection: HadithCollection;
+  number: number;
+}
 
 function HadithText({ hadith }: { hadith: HadithRow }): ReactElement {
   const styles = useStyles();
@@ -61,9 +66,13 @@ function HadithText({ hadith }: { hadith: HadithRow }): ReactElement {
   );
 }
 
-function HadithPager({ hadiths, index }: { hadiths: HadithRow[]; index: number }): ReactElement {
+function HadithPager({ collection, number }: HadithPageProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { data: hadiths } = useHadithList(collection);
+  if (!hadiths) return null;
+
+  const index = hadiths.findIndex((hadith) => hadith.number === number);
   const showHadith = (newIndex: number): void => router.setParams({ number: String(hadiths[newIndex]?.number) });
   return (
     <View style={styles.pager}>
@@ -88,24 +97,24 @@ function HadithPager({ hadiths, index }: { hadiths: HadithRow[]; index: number }
   );
 }
 
-export function HadithPage({ collection, number }: { collection: HadithCollection; number: number }): ReactElement {
+export function HadithPage({ collection, number }: HadithPageProps): ReactElement {
   const { t } = useTranslation();
   const shareHadith = useShareHadith();
-  const listQuery = useHadithList(collection);
-  const hadith = listQuery.data?.find((row) => row.number === number);
-  if (listQuery.data && !hadith) return <MissingHadithPage />;
+  const hadithQuery = useHadith(collection, number);
+  const hadith = hadithQuery.data;
+  if (hadith === null) return <MissingHadithPage />;
 
   return (
     <Page
       title={t(`hadith.collections.${collection}.title`)}
       actions={hadith && <IconButton icon="share-2" label={t('common.share')} onPress={() => shareHadith(hadith)} />}
     >
-      <QueryView query={listQuery}>
-        {(hadiths) =>
+      <QueryView query={hadithQuery}>
+        {() =>
           hadith && (
             <>
               <HadithText key={hadith.number} hadith={hadith} />
-              <HadithPager hadiths={hadiths} index={hadiths.indexOf(hadith)} />
+              <HadithPager collection={collection} number={number} />
             </>
           )
         }

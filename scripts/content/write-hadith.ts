@@ -1,14 +1,16 @@
 import path from 'node:path';
 
 import type { Database } from 'better-sqlite3';
+import { uniq } from 'es-toolkit';
 import * as yup from 'yup';
+
+import { markWordStarts, splitHadithWords } from '@/services/hadith/hadith-words';
+import { HADITH_COLLECTIONS, HADITH_THEMES, type HadithRow } from '@/types/hadith';
 
 import { arabicTextSchema, assertUniqueKeys, localizedTextSchema, readSourceFiles } from './text-sources';
 import { transliterateText } from './transliteration';
 
 const HADITH_DIRECTORY = path.join(__dirname, '../../content/hadith');
-const COLLECTIONS = ['arbain', 'riyad', 'qudsi'];
-const THEMES = ['time', 'speech', 'gaze', 'prayer', 'dhikr', 'quran', 'family', 'character'];
 
 const hadithSchema = yup
   .object({
@@ -23,16 +25,16 @@ const hadithSchema = yup
 
 const hadithFileSchema = yup
   .object({
-    collection: yup.string().required().oneOf(COLLECTIONS),
+    collection: yup.string().required().oneOf(HADITH_COLLECTIONS),
     theme: yup
       .string()
-      .oneOf(THEMES)
+      .oneOf(HADITH_THEMES)
       .when('collection', { is: 'riyad', then: (schema) => schema.required() }),
     hadiths: yup.array(hadithSchema).required().min(1),
   })
   .noUnknown();
 
-const CREATE_TABLE_SQL = `
+const CREATE_TABLES_SQL = `
   CREATE TABLE hadith (
     id INTEGER PRIMARY KEY,
     collection TEXT NOT NULL,
@@ -49,6 +51,15 @@ const CREATE_TABLE_SQL = `
     trans_id TEXT NOT NULL,
     trans_en TEXT NOT NULL,
     UNIQUE (collection, number)
+  );
+  CREATE TABLE hadith_words (
+    id INTEGER PRIMARY KEY,
+    collection TEXT NOT NULL,
+    number INTEGER NOT NULL,
+    heading TEXT NOT NULL,
+    arabic TEXT NOT NULL,
+    trans_id TEXT NOT NULL,
+    trans_en TEXT NOT NULL
   )`;
 
 const INSERT_SQL = `
@@ -57,8 +68,25 @@ const INSERT_SQL = `
     @text_ar, @translit, @trans_id, @trans_en
   )`;
 
+/** Fills `hadith_words` with each hadith's distinct normalized words, so that a search normalizes only its query. */
+function writeHadithWords(database: Database): void {
+  const joinWords = (...texts: string[]): string => markWordStarts(uniq(texts.flatMap(splitHadithWords))).join('');
+  const insertStatement = database.prepare('INSERT INTO hadith_words VALUES (?, ?, ?, ?, ?, ?, ?)');
+  for (const row of database.prepare<[], HadithRow>('SELECT * FROM hadith').all()) {
+    insertStatement.run(
+      row.id,
+      row.collection,
+      row.number,
+      joinWords(row.title_en, row.title_id, row.narrator_en, row.narrator_id),
+      joinWords(row.text_ar, row.translit),
+      joinWords(row.trans_id),
+      joinWords(row.trans_en),
+    );
+  }
+}
+
 /**
- * Creates the `hadith` table from the JSON files in `sourceDirectory`. `id` is the display order and changes when
+ * Creates the hadith tables from the JSON files in `sourceDirectory`. `id` is the display order and changes when
  * entries are added; `(collection, number)` is the stable key.
  */
 export function writeHadith(database: Database, sourceDirectory: string = HADITH_DIRECTORY): void {
@@ -84,7 +112,10 @@ export function writeHadith(database: Database, sourceDirectory: string = HADITH
     sourceDirectory,
   );
 
-  database.exec(CREATE_TABLE_SQL);
+  database.exec(CREATE_TABLES_SQL);
   const insertStatement = database.prepare(INSERT_SQL);
-  database.transaction(() => rows.forEach((row) => insertStatement.run(row)))();
+  database.transaction(() => {
+    rows.forEach((row) => insertStatement.run(row));
+    writeHadithWords(database);
+  })();
 }

@@ -3,12 +3,13 @@ import path from 'node:path';
 import type { Database } from 'better-sqlite3';
 import * as yup from 'yup';
 
+import { MATSURAT_PERIODS, type MatsuratPeriod } from '@/types/matsurat';
+
 import { arabicTextSchema, assertUniqueKeys, localizedTextSchema, readSourceFiles } from './text-sources';
 import { transliterateText } from './transliteration';
 
 const MATSURAT_DIRECTORY = path.join(__dirname, '../../content/matsurat');
 const SURAH_COUNT = 114;
-const PERIODS = ['morning', 'evening'] as const;
 
 const versesSchema = yup
   .object({
@@ -39,7 +40,6 @@ const itemSchema = yup
   .test('has-wording', '${path} has eveningWording but no wording', (item) => !item.eveningWording || !!item.wording);
 
 type MatsuratItem = yup.InferType<typeof itemSchema>;
-type Period = (typeof PERIODS)[number];
 
 const CREATE_TABLES_SQL = `
   CREATE TABLE matsurat_item (
@@ -68,7 +68,11 @@ const INSERT_SQL = `
     @text_ar, @translit, @trans_id, @trans_en
   )`;
 
-function buildItemRow(item: MatsuratItem, period: Period, position: number): Record<string, string | number | null> {
+function buildItemRow(
+  item: MatsuratItem,
+  period: MatsuratPeriod,
+  position: number,
+): Record<string, string | number | null> {
   const wording = period === 'evening' ? (item.eveningWording ?? item.wording) : item.wording;
   return {
     period,
@@ -98,7 +102,7 @@ export function writeMatsurat(database: Database, sourceDirectory: string = MATS
     items.map((item) => item.id),
     sourceDirectory,
   );
-  const rows = PERIODS.flatMap((period) => items.map((item, index) => buildItemRow(item, period, index + 1)));
+  const rows = MATSURAT_PERIODS.flatMap((period) => items.map((item, index) => buildItemRow(item, period, index + 1)));
 
   database.exec(CREATE_TABLES_SQL);
   const insertStatement = database.prepare(INSERT_SQL);

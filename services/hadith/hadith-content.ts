@@ -1,24 +1,37 @@
-import { uniq } from 'es-toolkit';
-
 import { getTranslator } from '@/services/localization/translator';
-import { searchHadith } from '@/services/search/hadith-search';
 import type { ContentDatabase, TranslationLanguage } from '@/types/content';
-import { HADITH_COLLECTIONS, type HadithCollection, type HadithRow } from '@/types/hadith';
-import { normalizeArabic, normalizeDigits } from '@/utils/arabic';
-import { removeLatinDiacritics } from '@/utils/diacritics';
+import { HADITH_COLLECTIONS, type HadithCollection, type HadithRow, type HadithSummary } from '@/types/hadith';
 import { countDaysBetween, type LocalDate } from '@/utils/local-date';
 
-/** More than the hadith of all collections, because the ranking is filtered by collection afterwards. */
-const RANKING_LIMIT = 500;
-const NUMBER_QUERY = /^(?:hadith|hadits?|hadis)? ?(?:no|nomor|number|ke)? ?(\d+)$/;
 const ROTATION_START_DATE = '1970-01-01';
+/** More than the two lines of a list row hold, also on a tablet. */
+const EXCERPT_LENGTH = 400;
 
 export function isHadithCollection(value: unknown): value is HadithCollection {
   return HADITH_COLLECTIONS.some((collection) => collection === value);
 }
 
-export function listHadith(database: ContentDatabase, collection: HadithCollection): Promise<HadithRow[]> {
-  return database.queryRows('SELECT * FROM hadith WHERE collection = ? ORDER BY id', [collection]);
+export function listHadith(
+  database: ContentDatabase,
+  collection: HadithCollection,
+  language: TranslationLanguage,
+): Promise<HadithSummary[]> {
+  return database.queryRows(
+    `SELECT collection, number, theme, title_id, title_en, narrator_id, narrator_en,
+       substr(trans_${language}, 1, ${EXCERPT_LENGTH}) AS excerpt
+     FROM hadith WHERE collection = ? ORDER BY id`,
+    [collection],
+  );
+}
+
+export async function findHadithByNumber(
+  database: ContentDatabase,
+  collection: HadithCollection,
+  number: number,
+): Promise<HadithRow | null> {
+  const sql = 'SELECT * FROM hadith WHERE collection = ? AND number = ?';
+  const [hadith] = await database.queryRows<HadithRow>(sql, [collection, number]);
+  return hadith ?? null;
 }
 
 export function countHadith(database: ContentDatabase): Promise<{ collection: HadithCollection; count: number }[]> {
@@ -34,42 +47,6 @@ export async function getDailyHadith(database: ContentDatabase, date: LocalDate)
   );
   if (!hadith) throw new Error(`the content database has no hadith for date ${date}`);
   return hadith;
-}
-
-/** Splits `text` into lowercase words without diacritics, apostrophes or punctuation. */
-function splitWords(text: string): string[] {
-  const letters = removeLatinDiacritics(normalizeArabic(normalizeDigits(text)).toLowerCase()).replace(/['‘’]/g, '');
-  return letters.match(/[a-z\d\u0621-\u064a]+/g) ?? [];
-}
-
-function hasWordPrefixes(texts: string[], prefixes: string[]): boolean {
-  const words = splitWords(texts.join(' '));
-  return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
-}
-
-/**
- * Returns the rows of `hadiths` that match `query`: by number; or else by title or narrator, then by the search index's
- * ranking, then by word prefixes in the text, which find a word that is still being typed.
- */
-export async function filterHadith(
-  database: ContentDatabase,
-  hadiths: HadithRow[],
-  query: string,
-  language: TranslationLanguage,
-): Promise<HadithRow[]> {
-  const words = splitWords(query);
-  if (words.length === 0) return [];
-  const number = NUMBER_QUERY.exec(words.join(' '))?.[1];
-  if (number) return hadiths.filter((hadith) => hadith.number === Number(number));
-
-  const results = await searchHadith(database, query, { language, limit: RANKING_LIMIT });
-  return uniq([
-    ...hadiths.filter((row) => hasWordPrefixes([row.title_en, row.title_id, row.narrator_en, row.narrator_id], words)),
-    ...results.flatMap((result) =>
-      hadiths.filter((row) => row.collection === result.collection && row.number === result.number),
-    ),
-    ...hadiths.filter((row) => hasWordPrefixes([row[`trans_${language}`], row.translit, row.text_ar], words)),
-  ]);
 }
 
 /** Returns the text that is shared, all in `language`. It carries the notice about the translation. */

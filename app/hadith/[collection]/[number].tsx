@@ -7,6 +7,6 @@ import { isHadithCollection } from '@/services/hadith/hadith-content';
 
 export default function HadithRoute(): ReactElement {
   const { collection, number } = useLocalSearchParams();
-  if (!isHadithCollection(collection)) return <MissingHadithPage />;
+  if (!isHadithCollection(collection) || !Number.isInteger(Number(number))) return <MissingHadithPage />;
   return <HadithPage collection={collection} number={Number(number)} />;
 }

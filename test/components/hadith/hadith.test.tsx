@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listHadith } from '@/services/hadith/hadith-content';
+import { findHadithByNumber, getDailyHadith } from '@/services/hadith/hadith-content';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
 import { pressControl } from '@/test/support/screen-actions';
 
@@ -10,9 +10,20 @@ async function searchList(query) {
   await flushUpdates();
 }
 
-test('a collection leads to its list, and a row to the hadith', async () => {
+test('a collection leads to its list', async () => {
   await renderApp('/worship/hadith');
   await pressControl('button', 'Arbain Nawawi');
+  expect(screen).toHavePathname('/hadith/arbain');
+});
+
+test('the hadith of the day opens its page', async () => {
+  const phone = await renderApp('/worship/hadith');
+  await pressControl('button', /Hadith of the day/);
+  expect(screen).toHavePathname(`/hadith/riyad/${(await getDailyHadith(phone.contentDatabase, '2027-01-15')).number}`);
+});
+
+test('a row leads to its hadith', async () => {
+  await renderApp('/hadith/arbain');
   await pressControl('button', '1. Deeds depend on intentions');
   expect(screen).toHavePathname('/hadith/arbain/1');
 });
@@ -27,6 +38,12 @@ test('searching narrows the list', async () => {
   await searchList('angry');
   expect(screen.getByRole('button', { name: /^16\./ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^1\./ })).toBeNull();
+});
+
+test('a number that the collection lacks finds nothing', async () => {
+  await renderApp('/hadith/arbain');
+  await searchList('97');
+  expect(screen.getByText('No hadith found')).toBeOnTheScreen();
 });
 
 test('a search without results offers the whole list', async () => {
@@ -46,7 +63,7 @@ test('a theme hides the hadith of other themes', async () => {
 
 test('the detail shows the Arabic, transliteration, translation, narrator and source', async () => {
   const phone = await renderApp('/hadith/arbain/1');
-  const [hadith] = await listHadith(phone.contentDatabase, 'arbain');
+  const hadith = await findHadithByNumber(phone.contentDatabase, 'arbain', 1);
   for (const column of ['text_ar', 'translit', 'trans_en', 'narrator_en', 'source_en'] as const) {
     expect(screen.getByText(hadith![column])).toBeOnTheScreen();
   }
@@ -56,6 +73,14 @@ test('the next hadith skips the numbers that the selection omits', async () => {
   await renderApp('/hadith/qudsi/1');
   await pressControl('button', 'Next hadith');
   expect(screen.getByRole('heading', { name: 'Do not curse time' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['1', 'Previous hadith'],
+  ['42', 'Next hadith'],
+])('Arbain %s has no %s', async (number, name) => {
+  await renderApp(`/hadith/arbain/${number}`);
+  expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
 test('the shared text cites the hadith and carries the notice', async () => {
