@@ -2,7 +2,8 @@ import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { formatTime } from '@/services/localization/formatting';
-import { type City, searchCities } from '@/services/prayer/city-search';
+import { searchCities } from '@/services/prayer/city-search';
+import type { City } from '@/services/prayer/city-table';
 import { toHijriDate } from '@/services/prayer/hijri-date';
 import {
   applyPrayerSettingsChanges,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import type { Database } from 'better-sqlite3';
-import { countBy, keyBy, sortBy, uniq } from 'es-toolkit';
+import { compact, countBy, keyBy, sortBy, uniq } from 'es-toolkit';
 
 import { createCitySearchKey, splitCityWords } from '@/services/prayer/city-name';
 
@@ -15,6 +15,10 @@ const MINIMUM_CAPITAL_POPULATION = 20_000;
 const CAPITAL_FEATURE_CODES = ['PPLC', 'PPLA', 'PPLA2'];
 /** Capitalized names in Latin script. Excludes airport codes and GeoNames' lower-case machine transliterations. */
 const ALIAS_PATTERN = /^\p{Lu}\p{Ll}[\p{Script=Latin} '’-]+$/u;
+/** A key's weight is its city's population in hundreds plus this, so that the weight of a hamlet is not 0. */
+const BASE_WEIGHT = 10;
+/** A name weighs this many times as much as an alias. */
+const NAME_WEIGHT_FACTOR = 5;
 
 const SCHEMA = `
   CREATE TABLE country (code TEXT PRIMARY KEY, name_en TEXT NOT NULL, name_id TEXT NOT NULL) WITHOUT ROWID;
@@ -27,7 +31,7 @@ const SCHEMA = `
     latitude_e4 INTEGER NOT NULL, longitude_e4 INTEGER NOT NULL, population INTEGER NOT NULL
   );
   CREATE TABLE city_search_key (
-    search_key TEXT NOT NULL, city_id INTEGER NOT NULL, is_alias INTEGER NOT NULL, PRIMARY KEY (search_key, city_id)
+    search_key TEXT NOT NULL, city_id INTEGER NOT NULL, weight INTEGER NOT NULL, PRIMARY KEY (search_key, city_id)
   ) WITHOUT ROWID;
 `;
 
@@ -99,11 +103,16 @@ function createRegionNamer(cities: SourceCity[]): (city: SourceCity) => string {
   };
 }
 
-/** Lists the keys besides the full name: each alias, and the name from each later word ("Aceh" finds Banda Aceh). */
+/**
+ * Lists the keys besides the full name: each alias, the name from each later word ("Aceh" finds Banda Aceh), and the
+ * Indonesian province whose capital it is ("Bali" finds Denpasar).
+ */
 function listAliasKeys(city: SourceCity): string[] {
   const words = splitCityWords(city.name);
   const suffixes = words.slice(1).map((_, wordIndex) => words.slice(wordIndex + 1));
-  return [...suffixes, ...city.aliases.map(splitCityWords)].map(createCitySearchKey).filter((key) => key.length > 2);
+  const isProvincialCapital = city.countryCode === 'ID' && city.featureCode === 'PPLA';
+  const aliases = compact([...city.aliases, isProvincialCapital && INDONESIAN_PROVINCES[city.provinceCode]]);
+  return [...suffixes, ...aliases.map(splitCityWords)].map(createCitySearchKey).filter((key) => key.length > 2);
 }
 
 function writeCountries(database: Database, cities: SourceCity[]): void {
@@ -138,8 +147,9 @@ export function writeCities(database: Database): void {
     cities.forEach((city, cityId) => {
       const coordinates = [city.latitude, city.longitude].map((degrees) => Math.round(degrees * 1e4));
       insertCity.run(cityId, city.name, getRegionId(city), ...coordinates, city.population);
-      insertSearchKey.run(createCitySearchKey(splitCityWords(city.name)), cityId, 0);
-      listAliasKeys(city).forEach((key) => insertSearchKey.run(key, cityId, 1));
+      const weight = Math.round(city.population / 100) + BASE_WEIGHT;
+      insertSearchKey.run(createCitySearchKey(splitCityWords(city.name)), cityId, NAME_WEIGHT_FACTOR * weight);
+      listAliasKeys(city).forEach((key) => insertSearchKey.run(key, cityId, weight));
     });
   })();
 }

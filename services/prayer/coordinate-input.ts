@@ -36,11 +36,19 @@ export function parseCoordinate(input: string, axis: CoordinateAxis): ParsedCoor
   return { degrees: magnitude * (hemisphereSign ?? (sign === '-' ? -1 : 1)) };
 }
 
-/** Splits a pair pasted from a map, such as "-6.17, 106.83". Returns null unless both halves are valid. */
+function isCoordinate(input: string, axis: CoordinateAxis): boolean {
+  return 'degrees' in parseCoordinate(input, axis);
+}
+
+/** Splits a pair pasted from a map, such as "(-6.17, 106.83)". Null unless exactly one separator gives valid halves. */
 export function splitCoordinatePair(input: string): Record<CoordinateAxis, string> | null {
-  const [latitude, longitude, extra] = input.trim().split(/;\s*|,\s+|(?<=\.\d+),|(?<=[\dNS])\s+(?=[-\d])/);
-  if (latitude === undefined || longitude === undefined || extra !== undefined) return null;
-  const isValid =
-    'degrees' in parseCoordinate(latitude, 'latitude') && 'degrees' in parseCoordinate(longitude, 'longitude');
-  return isValid ? { latitude, longitude } : null;
+  const text = input.replace(/[()]/g, '').trim();
+  // "-6,17" is one number with a decimal comma.
+  const isSingle = isCoordinate(text, 'latitude') || isCoordinate(text, 'longitude');
+  if (isSingle || text.length > 2 * MAXIMUM_INPUT_LENGTH) return null;
+  const [pair = null, otherPair] = Array.from(text.matchAll(/[\s,;]+/g), ({ 0: separator, index }) => ({
+    latitude: text.slice(0, index),
+    longitude: text.slice(index + separator.length),
+  })).filter(({ latitude, longitude }) => isCoordinate(latitude, 'latitude') && isCoordinate(longitude, 'longitude'));
+  return otherPair ? null : pair;
 }

@@ -1,10 +1,13 @@
+import { isEqual } from 'es-toolkit';
+
 import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import type { AppServices } from '@/types/app-services';
 import type { Coordinates } from '@/types/location';
 
-import { type City, findNearestCity } from './city-search';
+import type { City } from './city-table';
 import { calculateDistanceKm } from './distance';
-import { type PrayerLocation, prayerSettingsRecord } from './prayer-records';
+import { findNearestCity } from './nearest-city';
+import { isKnownTimeZone, type PrayerLocation, prayerSettingsRecord } from './prayer-records';
 
 const POSITION_TIMEOUT_MS = 15_000;
 const MOVE_THRESHOLD_KM = 10;
@@ -13,6 +16,11 @@ const MAXIMUM_NAMING_DISTANCE_KM = 50;
 
 export type LocateResult =
   { status: 'found'; location: PrayerLocation } | { status: 'denied' | 'disabled' | 'timeout' };
+
+/** A phone with old time-zone data lacks names such as Europe/Kyiv. The location then follows the phone's zone. */
+function getCityTimeZone({ timeZone }: City): string | null {
+  return isKnownTimeZone(timeZone) ? timeZone : null;
+}
 
 /** Names `coordinates` from the city table. A GPS location follows the phone's time zone, and a manual one the city's. */
 export async function describeCoordinates(
@@ -28,12 +36,13 @@ export async function describeCoordinates(
     name: isNearCity ? city.name : null,
     countryCode: city?.countryCode ?? null,
     source,
-    timeZone: city && source === 'manual' ? city.timeZone : null,
+    timeZone: city && source === 'manual' ? getCityTimeZone(city) : null,
   };
 }
 
-export function toManualLocation({ latitude, longitude, name, countryCode, timeZone }: City): PrayerLocation {
-  return { latitude, longitude, name, countryCode, timeZone, source: 'manual' };
+export function toManualLocation(city: City): PrayerLocation {
+  const { latitude, longitude, name, countryCode } = city;
+  return { latitude, longitude, name, countryCode, timeZone: getCityTimeZone(city), source: 'manual' };
 }
 
 export function getLocationName({ name, latitude, longitude }: PrayerLocation): string {
@@ -55,18 +64,17 @@ export async function locatePhone(services: AppServices): Promise<LocateResult> 
  * more than 10 km. It needs no authorization, because the user does not choose the result.
  */
 export async function refreshGpsLocation(services: AppServices): Promise<void> {
-  const { location: storedLocation } = await services.repository.read(prayerSettingsRecord);
-  if (storedLocation?.source === 'manual' || !(await services.permissions.isGranted('location'))) return;
-  const result = await locatePhone(services);
-  if (result.status !== 'found') return;
+  const { repository, permissions } = services;
+  const { location: storedLocation } = await repository.read(prayerSettingsRecord);
+  if (storedLocation?.source === 'manual' || !(await permissions.isGranted('location'))) return;
+  const position = await services.location.getCurrentPosition(POSITION_TIMEOUT_MS);
+  if (position.status !== 'found') return;
+  if (storedLocation && calculateDistanceKm(storedLocation, position.coordinates) <= MOVE_THRESHOLD_KM) return;
 
-  const updatedSettings = await services.repository.update(prayerSettingsRecord, (settings) => {
-    // The user may have chosen a city, or deleted all data, while the fix was pending.
-    const { location } = settings;
-    const isOutdated = location
-      ? location.source === 'gps' && calculateDistanceKm(location, result.location) > MOVE_THRESHOLD_KM
-      : !storedLocation;
-    return isOutdated ? { ...settings, location: result.location } : settings;
-  });
+  const location = await describeCoordinates(services, position.coordinates, 'gps');
+  // The user may have chosen a city, or deleted all data, while the fix was pending.
+  const updatedSettings = await repository.update(prayerSettingsRecord, (settings) =>
+    isEqual(settings.location, storedLocation) ? { ...settings, location } : settings,
+  );
   if (updatedSettings.pauseMinutes > 0) await syncGuardPolicy(services);
 }

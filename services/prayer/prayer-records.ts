@@ -16,7 +16,7 @@ function fillByPrayer<Value>(value: Value): Record<Prayer, Value> {
 }
 
 /** Memoized, because every read of the record validates it and Hermes scans all zone ids for each format. */
-const isKnownTimeZone = memoize((timeZone: string): boolean => {
+export const isKnownTimeZone = memoize((timeZone: string): boolean => {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
   } catch (error) {

@@ -1,18 +1,19 @@
-import Database from 'better-sqlite3';
 import fc from 'fast-check';
 
-import { writeCities } from '@/scripts/content/write-cities';
-import { findNearestCity, searchCities } from '@/services/prayer/city-search';
+import { searchCities } from '@/services/prayer/city-search';
+import { openTestContentDatabase } from '@/test/support/content-database';
 
-const connection = new Database(':memory:');
-writeCities(connection);
-const database = { queryRows: async (sql, parameters = []) => connection.prepare(sql).all(...parameters) };
+const database = openTestContentDatabase();
 
 test.each([
   ['Bandung', 'Bandung', 'ID'],
   ['  bandUNG ', 'Bandung', 'ID'],
   ['Kota Bandung', 'Bandung', 'ID'],
   ['kab. bogor', 'Bogor', 'ID'],
+  ['Kota Administrasi Jakarta Timur', 'Jakarta', 'ID'],
+  ['Kota Bandung, Jawa Barat', 'Bandung', 'ID'],
+  ['Bandung Jabar', 'Bandung', 'ID'],
+  ['Sumatera Barat', 'Padang', 'ID'],
   ['jak', 'Jakarta', 'ID'],
   ['Jogja', 'Yogyakarta', 'ID'],
   ['Solo', 'Surakarta', 'ID'],
@@ -22,19 +23,41 @@ test.each([
   ['Mekah', 'Mecca', 'SA'],
   ['Madinah', 'Medina', 'SA'],
   ['Kota Kinabalu', 'Kota Kinabalu', 'MY'],
+  ['Kota Kinabalu Sabah', 'Kota Kinabalu', 'MY'],
+  ['Kota', 'Kota', 'IN'],
+  ['Sana’a', 'Sanaa', 'YE'],
+  ['Batu', 'Batu', 'ID'],
   ['sao paulo', 'São Paulo', 'BR'],
   ['İstanbul', 'Istanbul', 'TR'],
   ['Hyderabad, Pakistan', 'Hyderabad', 'PK'],
   ['London Canada', 'London', 'CA'],
+  ['London Kana', 'London', 'CA'],
+  ['London CA', 'London', 'CA'],
 ])('"%s" finds %s (%s) first', async (query, name, countryCode) => {
   const [city] = await searchCities(database, query);
   expect(city).toMatchObject({ name, countryCode });
 });
 
-test('cities of one name are ranked by population and told apart by region', async () => {
-  const cities = (await searchCities(database, 'Bandung')).filter((city) => city.name === 'Bandung');
-  expect(cities[0].regionName).toBe('Jawa Barat');
-  expect(new Set(cities.map((city) => city.regionName)).size).toBe(cities.length);
+describe('cities of one name', () => {
+  const listRegions = async (query) =>
+    (await searchCities(database, query)).filter((city) => city.name === 'Bandung').map((city) => city.regionName);
+
+  test('are ranked by population', async () => {
+    expect((await listRegions('Bandung'))[0]).toBe('Jawa Barat');
+  });
+
+  test('are told apart by region', async () => {
+    const regions = await listRegions('Bandung');
+    expect(new Set(regions).size).toBe(regions.length);
+  });
+
+  test('begin with the one whose region has every typed word', async () => {
+    expect((await listRegions('Bandung Jawa Timur'))[0]).toMatch(/Jawa Timur$/);
+  });
+});
+
+test('a province lists its capital', async () => {
+  expect((await searchCities(database, 'Bali')).slice(0, 3).map((city) => city.name)).toContain('Denpasar');
 });
 
 test('a city has its own time zone', async () => {
@@ -52,17 +75,4 @@ test('any text gives at most 30 cities', async () => {
     async (query) => (await searchCities(database, query)).length <= 30,
   );
   await fc.assert(property, { seed: 1 });
-});
-
-test.each([
-  ['central Jakarta', -6.170089, 106.83105, 'Jakarta'],
-  ['southern Jakarta', -6.29, 106.8, 'Jakarta'],
-  ['eastern Bandung', -6.93, 107.66, 'Bandung'],
-  ['Johor Bahru, beside Singapore', 1.47, 103.76, 'Johor Bahru'],
-])('%s is named after its city', async (_description, latitude, longitude, name) => {
-  expect((await findNearestCity(database, { latitude, longitude })).name).toBe(name);
-});
-
-test('the open ocean has no city', async () => {
-  expect(await findNearestCity(database, { latitude: -45, longitude: -130 })).toBeNull();
 });

@@ -1,5 +1,10 @@
 import { FAKE_POSITIONS } from '@/dev/fakes/location';
-import { describeCoordinates, getLocationName, refreshGpsLocation } from '@/services/prayer/location-service';
+import {
+  describeCoordinates,
+  getLocationName,
+  refreshGpsLocation,
+  toManualLocation,
+} from '@/services/prayer/location-service';
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
 import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
 import { JAKARTA_LOCATION, MAKASSAR_LOCATION } from '@/test/support/prayer-locations';
@@ -41,6 +46,18 @@ test('a move of 10.1 km replaces the location', async () => {
   expect(location).toMatchObject(coordinates);
 });
 
+test('a phone that has not moved does not search the city table', async () => {
+  const queryRows = jest.fn();
+  await refreshGpsLocation(await createPrayerPhone({}, { contentDatabase: { queryRows } }));
+  expect(queryRows).not.toHaveBeenCalled();
+});
+
+test('a manual location does not follow the phone', async () => {
+  const phone = await createPrayerPhone({ location: MAKASSAR_LOCATION });
+  await refreshGpsLocation(phone);
+  expect(await readLocation(phone)).toEqual(MAKASSAR_LOCATION);
+});
+
 test('a timeout keeps the last location', async () => {
   const phone = await createPrayerPhone();
   phone.location.position.setValue(FAKE_POSITIONS['No signal']);
@@ -66,6 +83,15 @@ test('typed coordinates take the time zone of the nearest city', async () => {
 test('a position far from any city is named by its coordinates', async () => {
   const location = await describeCoordinates(createTestPhone(), { latitude: -45, longitude: -130 }, 'gps');
   expect(getLocationName(location)).toBe('-45.00, -130.00');
+});
+
+test('a position at sea has the country of the coast, but no name', async () => {
+  const location = await describeCoordinates(createTestPhone(), { latitude: -9.5, longitude: 107.5 }, 'gps');
+  expect(location).toMatchObject({ name: null, countryCode: 'ID' });
+});
+
+test("a city whose time zone the phone does not know follows the phone's", () => {
+  expect(toManualLocation({ ...MAKASSAR_LOCATION, timeZone: 'Asia/Nowhere' }).timeZone).toBeNull();
 });
 
 test('an unknown time zone cannot be stored', async () => {
