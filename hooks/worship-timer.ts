@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@/utils/local-date';
 import { useIsForeground } from './lifecycle-store';
 import { useServices } from './services-provider';
 
-const WORSHIP_PATH_PATTERN = /^\/(prayer|quran|reader|memorize|worship|hadith|matsurat)(\/|$)/;
+const WORSHIP_PATH_PATTERN = /^\/(prayer|prayer-timetable|quran|reader|memorize|worship|hadith|matsurat)(\/|$)/;
 
 /** Counts the time for which a worship screen is focused and visible, and saves it every minute. */
 export function useWorshipTimer(): void {

@@ -12,11 +12,8 @@ import { PRAYER_ICONS } from '@/constants/prayer-icons';
 import { usePrayerTimeFormatter } from '@/hooks/prayer-store';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { useServiceMutation } from '@/hooks/service-mutation';
-import { useRecord } from '@/hooks/service-query';
-import { stopAdhan } from '@/services/adhan/adhan-playback';
-import { endPause } from '@/services/prayer/pause-ending';
-import { setPrayerDone } from '@/services/worship/worship-day-service';
-import { worshipDays } from '@/services/worship/worship-records';
+import { useWorshipDay } from '@/hooks/worship-store';
+import { leavePause } from '@/services/prayer/pause-ending';
 import type { GuardRequest } from '@/types/guard';
 import { createStarPath } from '@/utils/star-path';
 
@@ -31,12 +28,10 @@ export function PrayerPauseScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const formatPrayerTime = usePrayerTimeFormatter();
-  const isExcused = useRecord(worshipDays.getRecord(request.date)).data?.isExcused;
+  const isExcused = useWorshipDay(request.date).data?.isExcused;
   const closeApp = useServiceMutation(({ screenGuard }) => screenGuard.finishRequest(request.id, 'close'));
-  const leavePause = useServiceMutation(async (services) => {
-    stopAdhan(services, { needsFollowUp: false });
-    if (!isExcused) await setPrayerDone(services, request.date, request.prayer, true);
-    await endPause(services, request);
+  const resumeApp = useServiceMutation(async (services) => {
+    await leavePause(services, request);
     await services.screenGuard.finishRequest(request.id, 'continue');
   });
 
@@ -54,8 +49,8 @@ export function PrayerPauseScreen({
             variant="outlined"
             icon="check"
             label={t(isExcused ? 'prayer.pause.excused' : 'prayer.pause.prayed')}
-            isBusy={leavePause.isPending}
-            onPress={() => leavePause.mutate()}
+            isBusy={resumeApp.isPending}
+            onPress={() => resumeApp.mutate()}
           />
         </>
       }

@@ -27,16 +27,17 @@ export function PracticeDialog({ practice, practices, onSaved, onDismiss }: Prac
   const { t } = useTranslation();
   const savePractice = useSavePractice();
   const otherPractices = removePractice(practices, practice.id);
+  const schema = createPracticeFormSchema(otherPractices);
   const { control, handleSubmit } = useForm({
     defaultValues: { title: practice.title },
-    resolver: yupResolver(createPracticeFormSchema(otherPractices)),
+    resolver: yupResolver(schema),
   });
   const { field, fieldState } = useController({ control, name: 'title' });
   const submit = handleSubmit(({ title }) => savePractice.mutate({ ...practice, title }, { onSuccess: onSaved }));
 
   const isNew = practice.title === '';
   const suggestions = SUGGESTION_IDS.map((id) => t(`worship.practices.suggestions.${id}`)).filter((title) =>
-    otherPractices.every((otherPractice) => otherPractice.title !== title),
+    schema.isValidSync({ title }),
   );
 
   function getErrorMessage(): string | undefined {

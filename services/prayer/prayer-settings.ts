@@ -22,7 +22,8 @@ function weakensPrayerPause(current: PrayerSettings, next: PrayerSettings): bool
 /** Saves `changes`. Requires authorization when they weaken the prayer pause. */
 export async function updatePrayerSettings(services: AppServices, changes: PrayerSettingsChanges): Promise<void> {
   const current = await services.repository.read(prayerSettingsRecord);
-  if (weakensPrayerPause(current, applyPrayerSettingsChanges(current, changes))) await requireAuthorization(services);
+  if (weakensPrayerPause(current, applyPrayerSettingsChanges(current, changes)))
+    await requireAuthorization(services, 'changePrayerPause');
   await services.repository.update(prayerSettingsRecord, (settings) => applyPrayerSettingsChanges(settings, changes));
   await syncGuardPolicy(services);
 }

@@ -3,6 +3,7 @@ import { clamp, memoize } from 'es-toolkit';
 
 import { type PrayerCalculation, type PrayerDay, PRAYERS, type PrayerTime } from '@/types/prayer';
 import {
+  addDays,
   countDaysBetween,
   DAY_MS,
   getUtcOffsetMs,
@@ -106,7 +107,10 @@ export function listPrayerTimes(calculation: PrayerCalculation, startMs: number,
 }
 
 export function findNextPrayer(calculation: PrayerCalculation, nowMs: number): PrayerTime {
-  const [nextPrayer] = listPrayerTimes(calculation, nowMs, nowMs + DAY_MS);
-  if (!nextPrayer) throw new Error(`No prayer follows nowMs ${nowMs} in time zone ${calculation.timeZone}`);
-  return nextPrayer;
+  let day = calculatePrayerDay(calculation, toLocalDate(nowMs, calculation.timeZone));
+  // Before Fajr, the previous day's Isha can still be ahead.
+  if (nowMs < day.fajr.getTime()) day = calculatePrayerDay(calculation, addDays(day.date, -1));
+  while (day.isha.getTime() <= nowMs) day = calculatePrayerDay(calculation, addDays(day.date, 1));
+  const prayer = PRAYERS.find((name) => day[name].getTime() > nowMs) ?? 'isha';
+  return { prayer, date: day.date, atMs: day[prayer].getTime() };
 }

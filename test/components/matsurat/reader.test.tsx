@@ -54,6 +54,27 @@ test('switching to the kubra stays on the open item', async () => {
   expect(screen.getByText('17 of 43')).toBeOnTheScreen();
 });
 
+test('the tap that completes an item has its own haptic', async () => {
+  const phone = await renderApp('/matsurat?period=morning');
+  await tapCounter(8);
+  expect(phone.system.haptics.slice(-3)).toEqual(['tap', 'tap', 'success']);
+});
+
+test('the arrows keep the count of an item', async () => {
+  await renderApp('/matsurat?period=morning');
+  await tapCounter(6);
+  await pressControl('button', 'Next');
+  await pressControl('button', 'Previous');
+  expect(getCounter()).toHaveAccessibleName('Count a reading: 1 of 3');
+});
+
+test('"Read again" opens the first item', async () => {
+  await renderApp('/matsurat?period=morning');
+  await tapCounter(SUGHRA_TAP_COUNT);
+  await pressControl('button', 'Read again');
+  expect(screen.getByText('1 of 32')).toBeOnTheScreen();
+});
+
 test('the contents open any item', async () => {
   await renderApp('/matsurat?period=morning');
   await pressControl('button', /^Contents/);

@@ -2,12 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_POSITIONS } from '@/dev/fakes/location';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name })[0]);
-  await flushUpdates();
-}
 
 async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -34,7 +30,7 @@ test('GPS sets the location and returns to the times', async () => {
   expect(screen.getByText('Jakarta · GPS')).toBeOnTheScreen();
 });
 
-test('a refused permission offers the settings and the search', async () => {
+test('a refused permission links to its setting', async () => {
   const phone = await openLocationPage();
   phone.permissions.setRefusingRequests(true);
   await pressButton(/Use my location/);
@@ -63,7 +59,7 @@ test('a city can be found offline', async () => {
   const phone = await openLocationPage();
   phone.network.setOnline(false);
   await typeText('Search for a city', 'makasar');
-  await pressButton(/Sulawesi Selatan/);
+  await pressButton(/^Makassar/);
   expect(screen.getByText('Makassar · Manual')).toBeOnTheScreen();
 });
 

@@ -32,21 +32,42 @@ test('the pause names the prayer and its end', async () => {
   expect(screen.getByText('This pause ends at 15:45')).toBeOnTheScreen();
 });
 
-test('"I have prayed" ticks the prayer and ends the pause without using grace', async () => {
-  const phone = await renderPause(await createPhoneAtAsr());
-  await pressControl('button', 'I have prayed');
-  act(() => openInstagram(phone));
-  expect(phone.screenGuard.getRequest()).toBeNull();
-  expect(phone.screenGuard.getPolicy().graceDeadlines).toEqual({});
-  expect((await phone.repository.read(TODAY_RECORD)).prayers).toEqual(['asr']);
+describe('"I have prayed"', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await renderPause(await createPhoneAtAsr());
+    await pressControl('button', 'I have prayed');
+  });
+
+  test('ticks the prayer', async () => {
+    expect((await phone.repository.read(TODAY_RECORD)).prayers).toEqual(['asr']);
+  });
+
+  test('ends the pause', () => {
+    act(() => openInstagram(phone));
+    expect(phone.screenGuard.getRequest()).toBeNull();
+  });
+
+  test('uses no grace', () => {
+    expect(phone.screenGuard.getPolicy().graceDeadlines).toEqual({});
+  });
 });
 
-test('"Close app" keeps the pause', async () => {
-  const phone = await renderPause(await createPhoneAtAsr());
-  await pressControl('button', 'Close app');
-  expect(phone.screenGuard.getRequest()).toBeNull();
-  act(() => openInstagram(phone));
-  expect(phone.screenGuard.getRequest()).toMatchObject({ type: 'prayerPause' });
+describe('"Close app"', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await renderPause(await createPhoneAtAsr());
+    await pressControl('button', 'Close app');
+  });
+
+  test('closes the screen', () => {
+    expect(phone.screenGuard.getRequest()).toBeNull();
+  });
+
+  test('keeps the pause', () => {
+    act(() => openInstagram(phone));
+    expect(phone.screenGuard.getRequest()).toMatchObject({ type: 'prayerPause' });
+  });
 });
 
 test('on an excused day the pause ends without a tick', async () => {
@@ -72,4 +93,10 @@ test('the row on the Limits screen turns the pause on', async () => {
     prayer: 'asr',
     endsAt: Date.parse('2027-01-15T15:50+07:00'),
   });
+});
+
+test('a pause without a location asks for one', async () => {
+  await renderApp('/guard', await createPrayerPhone({ location: null, pauseMinutes: 15 }, { grantedPermissions: [] }));
+  await pressControl('button', 'Set your location to start it');
+  expect(screen).toHavePathname('/prayer-settings/location');
 });

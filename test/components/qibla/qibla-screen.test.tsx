@@ -29,10 +29,14 @@ test('it works with a manual city and no permission', async () => {
   expect(screen.getByText('Turn 40° left')).toBeOnTheScreen();
 });
 
-test('facing the Qibla is announced with one haptic', async () => {
+test('facing the Qibla replaces the instruction', async () => {
+  await updateCompass(await openQibla(await createPrayerPhone()), { magneticHeading: 294 });
+  expect(screen.getByText('Facing the Qibla')).toBeOnTheScreen();
+});
+
+test('facing the Qibla gives one haptic', async () => {
   const phone = await openQibla(await createPrayerPhone());
   await updateCompass(phone, { magneticHeading: 294 });
-  expect(screen.getByText('Facing the Qibla')).toBeOnTheScreen();
   expect(phone.system.haptics).toEqual(['success']);
 });
 
@@ -55,6 +59,11 @@ test('without a magnetometer the bearing is still shown', async () => {
   await openQibla(phone);
   expect(screen.getByText('Compass not available on this device')).toBeOnTheScreen();
   expect(screen.getByText('Qibla is 295° from north')).toBeOnTheScreen();
+});
+
+test('in Mecca the screen says to follow the nearest mosque', async () => {
+  await openQibla(await createPrayerPhone({ location: { ...MAKASSAR_LOCATION, latitude: 21.4, longitude: 39.85 } }));
+  expect(screen.getByText('You are close to the Kaaba')).toBeOnTheScreen();
 });
 
 test('the sensors stop on another tab', async () => {

@@ -41,12 +41,31 @@ test('correcting an earlier day leaves today unchanged', async () => {
   expect(screen.getByRole('radio', { name: /15 January, 0 of 7/ })).toBeOnTheScreen();
 });
 
-test('the week strip pages back, and never past today', async () => {
+test('the week strip pages back', async () => {
   await renderApp('/worship');
   await pressControl('button', 'Previous week');
   expect(screen.getByRole('radio', { name: / 8 January/ })).toBeChecked();
+});
+
+test('the week strip never pages past today', async () => {
+  await renderApp('/worship');
+  await pressControl('button', 'Previous week');
   await pressControl('button', 'Next week');
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
+});
+
+test('the heading returns from an earlier day to today', async () => {
+  await renderApp('/worship');
+  await pressControl('button', 'Previous week');
+  await pressControl('button', /Back to today/);
+  expect(screen.getByRole('radio', { name: /15 January/ })).toBeChecked();
+});
+
+test('on an earlier day, the Al-Ma’tsurat card marks it done and opens no reader', async () => {
+  await renderApp('/worship');
+  await pressControl('radio', /14 January/);
+  await pressControl('button', /^Morning/);
+  expect(getCheckbox('Morning Al-Ma’tsurat')).toBeChecked();
 });
 
 test('an excused day shows no count of missed prayers', async () => {
@@ -84,11 +103,16 @@ test('a failed write rolls the tick back and tells the user', async () => {
   expect(screen.getByText(/was not saved/)).toBeOnTheScreen();
 });
 
-test('the card on Today shows the progress and opens Worship', async () => {
+test('the card on Today shows the progress', async () => {
   const phone = createTestPhone();
   await setPrayerDone(phone, TODAY, 'fajr', true);
   await renderApp('/', phone);
-  await pressControl('button', /1 of 7/);
+  expect(screen.getByText('1 of 7')).toBeOnTheScreen();
+});
+
+test('the card on Today opens Worship', async () => {
+  await renderApp('/');
+  await pressControl('button', /0 of 7/);
   expect(screen).toHavePathname('/worship');
 });
 

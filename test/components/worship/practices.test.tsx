@@ -75,6 +75,19 @@ test.each([
   expect(await readTitles(phone)).toEqual(['Witr']);
 });
 
+test('a suggestion fills the name', async () => {
+  await renderApp('/worship');
+  await pressControl('button', 'Add a practice');
+  await pressControl('button', 'Witr prayer');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Witr prayer');
+});
+
+test('a practice that is on the list in another case is not suggested', async () => {
+  await renderPractices(['witr PRAYER']);
+  await pressControl('button', 'Add a practice');
+  expect(screen.queryByText('Witr prayer')).toBeNull();
+});
+
 test('a failed save keeps the form open with the typed title', async () => {
   const phone = await renderApp('/worship');
   phone.keyValueStore.isWriteFailing = true;

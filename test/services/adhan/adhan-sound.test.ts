@@ -35,10 +35,14 @@ test.each(['OggS....', 'RIFF....', 'fLaC....', '\0\0\0\x20ftypM4A'])(
   },
 );
 
-test('a file that is not audio is refused and keeps the previous one', async () => {
+test('a file that is not audio is refused', async () => {
+  expect(await pickFile(createTestPhone(), 'general', '%PDF-1.7')).toBe('notAudio');
+});
+
+test('a refused file keeps the previous one', async () => {
   const phone = createTestPhone();
   await pickFile(phone, 'general', 'ID3\x04 first');
-  expect(await pickFile(phone, 'general', '%PDF-1.7')).toBe('notAudio');
+  await pickFile(phone, 'general', '%PDF-1.7');
   expect(await phone.files.readText(await getPath(phone, 'asr'))).toBe('ID3\x04 first');
 });
 

@@ -4,7 +4,7 @@ import { toHijriDate } from '@/services/prayer/hijri-date';
 import { getDefaultAsrSchool, getDefaultMethod } from '@/services/prayer/prayer-methods';
 import { calculatePrayerDay, findNextPrayer, listPrayerTimes } from '@/services/prayer/prayer-times';
 import { ASR_SCHOOLS, PRAYER_METHODS, PRAYERS } from '@/types/prayer';
-import { addDays, listDates, MINUTE_MS, toLocalDate } from '@/utils/local-date';
+import { addDays, DAY_MS, listDates, MINUTE_MS, toLocalDate } from '@/utils/local-date';
 
 const createCalculation = (latitude, longitude, timeZone, method) => ({
   latitude,
@@ -110,6 +110,24 @@ describe('dates and time zones', () => {
       prayer: 'fajr',
       date: '2026-03-02',
     });
+  });
+
+  test('the next prayer is the first listed one, at any latitude and instant', () => {
+    const calculations = fc.constantFrom(JAKARTA, REYKJAVIK, KIRITIMATI, TROMSO, { ...TROMSO, timeZone: 'Asia/Tokyo' });
+    const instants = fc.integer({ min: Date.parse('2027-01-01'), max: Date.parse('2028-01-01') });
+    const property = fc.property(calculations, fc.noBias(instants), (calculation, nowMs) => {
+      expect(findNextPrayer(calculation, nowMs)).toEqual(listPrayerTimes(calculation, nowMs, nowMs + DAY_MS)[0]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 500 });
+  });
+
+  test('a list excludes its start and includes its end', () => {
+    const times = listPrayerTimes(JAKARTA, Date.parse('2026-03-01T12:09+07:00'), Date.parse('2026-03-01T18:15+07:00'));
+    expect(times.map(({ prayer }) => prayer)).toEqual(['asr', 'maghrib']);
+  });
+
+  test('a day is calculated once for equal settings', () => {
+    expect(calculatePrayerDay({ ...JAKARTA }, '2026-03-01')).toBe(calculatePrayerDay({ ...JAKARTA }, '2026-03-01'));
   });
 
   test('seven days hold 35 prayers', () => {

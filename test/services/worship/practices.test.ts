@@ -6,8 +6,11 @@ test('a title is trimmed and its whitespace is collapsed', () => {
   expect(parseTitle(' Dhuha \r\n prayer\t')).toBe('Dhuha prayer');
 });
 
-test.each(['a', '🤲'])('a title may have 60 of %s between spaces, but not 61', (character) => {
+test.each(['a', '🤲'])('a title may have 60 of %s between spaces', (character) => {
   expect(parseTitle(`  ${character.repeat(60)}  `)).toBe(character.repeat(60));
+});
+
+test.each(['a', '🤲'])('a title of 61 of %s is refused', (character) => {
   expect(() => parseTitle(character.repeat(61))).toThrow('title must be at most 60 characters');
 });
 
