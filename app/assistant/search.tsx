@@ -1,11 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SearchTab } from '@/components/search/SearchTab';
 
 export default function SearchRoute(): ReactElement {
   const { query } = useLocalSearchParams<{ query?: string }>();
-  const initialQuery = typeof query === 'string' ? query : '';
-  // The tab stays mounted, so a link with another query must reset it.
-  return <SearchTab key={initialQuery} initialQuery={initialQuery} />;
+  return (
+    <SearchTab
+      linkedQuery={typeof query === 'string' ? query : undefined}
+      onLinkedQueryEdited={() => router.setParams({ query: undefined })}
+    />
+  );
 }

@@ -18,6 +18,8 @@ import { useServices } from '@/hooks/services-provider';
 import { formatSignInNotice } from '@/services/push/push-notice';
 import type { Account } from '@/types/api';
 
+import { EmailAddress } from './EmailAddress';
+
 function SignInNotice(): ReactElement | null {
   const { clock } = useServices();
   const { t, language } = useTranslation();
@@ -50,9 +52,7 @@ export function AccountDetails({ account }: { account: Account }): ReactElement 
         <Text variant="pageTitle" role="heading" style={styles.heroText}>
           {t('account.signedIn')}
         </Text>
-        <Text variant="cardTitle" align="center" style={styles.heroText}>
-          {account.email}
-        </Text>
+        <EmailAddress email={account.email} style={styles.heroText} />
       </DuskSurface>
       <SignInNotice />
       <Group title={t('account.benefits.title')}>

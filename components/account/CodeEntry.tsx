@@ -15,6 +15,7 @@ import { hasApiErrorCode } from '@/services/api/api-error';
 import type { CodePurpose } from '@/types/api';
 
 import { CodeField } from './CodeField';
+import { EmailAddress } from './EmailAddress';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -34,7 +35,9 @@ function ResendButton({ isBusy, onPress }: ResendButtonProps): ReactElement {
   if (seconds <= 0) return <Button variant="text" label={t('account.code.resend')} isBusy={isBusy} onPress={onPress} />;
   return (
     <View style={styles.countdown}>
-      <Text variant="secondary">{t('account.code.resendIn', { seconds })}</Text>
+      <Text variant="secondary" align="center">
+        {t('account.code.resendIn', { seconds })}
+      </Text>
     </View>
   );
 }
@@ -94,9 +97,12 @@ export function CodeEntry({ email, purpose, onSubmit }: CodeEntryProps): ReactEl
       <Text variant="pageTitle" role="heading" align="center">
         {t('account.code.heading')}
       </Text>
-      <Text color="onSurfaceVariant" align="center">
-        {t('account.code.body', { email })}
-      </Text>
+      <View>
+        <Text color="onSurfaceVariant" align="center">
+          {t('account.code.body')}
+        </Text>
+        <EmailAddress email={email} />
+      </View>
       <CodeField code={code} isInvalid={errorMessage !== undefined} onChange={changeCode} />
       <Text variant="secondary" color={errorMessage ? 'error' : 'onSurfaceVariant'} align="center" aria-live="polite">
         {errorMessage ?? t(resendCount > 0 ? 'account.code.resent' : 'account.code.hint')}

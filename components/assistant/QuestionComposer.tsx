@@ -11,6 +11,8 @@ import { MAXIMUM_QUESTION_LENGTH } from '@/services/assistant/chat-records';
 import type { QuestionRequest } from '@/services/assistant/chat-service';
 
 const MAXIMUM_FIELD_HEIGHT = 120;
+/** The note does not scroll, so at full scale it would hide much of the chat. */
+const MAXIMUM_NOTE_FONT_SCALE = 1.3;
 
 interface QuestionComposerProps {
   isBusy: boolean;
@@ -35,7 +37,13 @@ export function QuestionComposer({ isBusy, onAsk }: QuestionComposerProps): Reac
   return (
     <View style={styles.composer}>
       {(isTooLong || !isOnline) && (
-        <Text variant="secondary" color={isTooLong ? 'error' : 'onSurfaceVariant'} align="center" aria-live="polite">
+        <Text
+          variant="secondary"
+          color={isTooLong ? 'error' : 'onSurfaceVariant'}
+          align="center"
+          maxFontSizeMultiplier={MAXIMUM_NOTE_FONT_SCALE}
+          aria-live="polite"
+        >
           {isTooLong ? t('assistant.tooLong', { length, maximum: MAXIMUM_QUESTION_LENGTH }) : t('assistant.offline')}
         </Text>
       )}

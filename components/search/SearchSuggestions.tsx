@@ -63,5 +63,5 @@ export function SearchSuggestions({ onSelect }: { onSelect: (query: string) => v
 }
 
 const styles = StyleSheet.create({
-  topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: SPACING.xs },
+  topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -13,14 +13,31 @@ import { SearchSuggestions } from './SearchSuggestions';
 
 const TYPING_DEBOUNCE_MS = 250;
 
-export function SearchTab({ initialQuery }: { initialQuery: string }): ReactElement {
+interface SearchTabProps {
+  /** Replaces the field's text whenever it changes to a string: the tab stays mounted between links. */
+  linkedQuery?: string;
+  /** Must clear `linkedQuery`, so that another link to the same query is a change too. */
+  onLinkedQueryEdited: () => void;
+}
+
+export function SearchTab({ linkedQuery, onLinkedQueryEdited }: SearchTabProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialQuery);
+  const [text, setText] = useState(linkedQuery ?? '');
   const [query, { flush: flushQuery }] = useDebounce(text.trim(), TYPING_DEBOUNCE_MS);
+  const [previousLinkedQuery, setPreviousLinkedQuery] = useState(linkedQuery);
+  if (linkedQuery !== previousLinkedQuery) {
+    setPreviousLinkedQuery(linkedQuery);
+    if (linkedQuery !== undefined) setText(linkedQuery);
+  }
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    if (linkedQuery !== undefined) onLinkedQueryEdited();
+  }
 
   function selectSuggestion(suggestion: string): void {
     Keyboard.dismiss();
-    setText(suggestion);
+    changeText(suggestion);
   }
 
   return (
@@ -30,7 +47,7 @@ export function SearchTab({ initialQuery }: { initialQuery: string }): ReactElem
           label={t('search.fieldLabel')}
           maxLength={MAXIMUM_QUERY_LENGTH}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           onSubmitEditing={flushQuery}
         />
         {text.length >= MAXIMUM_QUERY_LENGTH && (
@@ -42,7 +59,7 @@ export function SearchTab({ initialQuery }: { initialQuery: string }): ReactElem
       {query === '' ? (
         <SearchSuggestions onSelect={selectSuggestion} />
       ) : (
-        <SearchResults query={query} onClear={() => setText('')} />
+        <SearchResults query={query} onClear={() => changeText('')} />
       )}
     </View>
   );

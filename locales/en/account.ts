@@ -14,7 +14,7 @@ export const account = {
   },
   code: {
     heading: 'Check your email',
-    body: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    body: 'We sent a 6-digit code that works for 10 minutes to',
     label: '6-digit code',
     hint: 'Type or paste it. No email? Look in your spam folder.',
     incomplete: 'Enter all 6 digits',

@@ -17,7 +17,7 @@ export const account: Translation<typeof source> = {
   },
   code: {
     heading: 'Periksa email Anda',
-    body: 'Kode 6 angka sudah dikirim ke {{email}} dan berlaku 10 menit.',
+    body: 'Kode 6 angka yang berlaku 10 menit sudah dikirim ke',
     label: 'Kode 6 angka',
     hint: 'Ketik atau tempel kodenya. Belum ada email? Periksa folder spam.',
     incomplete: 'Lengkapi 6 angka kodenya',

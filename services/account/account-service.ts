@@ -28,7 +28,9 @@ function revokeToken({ api, system }: AppServices, token: string): void {
  */
 export async function signIn(services: AppServices, email: string, code: string): Promise<void> {
   const previousSession = await getSession(services);
-  if (previousSession && (await readStoredPin(services))?.recoveryEmail !== email) await requireAuthorization(services);
+  if (previousSession && (await readStoredPin(services))?.recoveryEmail !== email) {
+    await requireAuthorization(services, 'changeAccount');
+  }
   const session = await services.api.verifyCode({ email, code });
   await updateSession(services, () => session);
   if (previousSession) revokeToken(services, previousSession.token);
@@ -36,7 +38,7 @@ export async function signIn(services: AppServices, email: string, code: string)
 
 /** Signs this phone out, also while it is offline. */
 export async function signOut(services: AppServices): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'changeAccount');
   const session = await getSession(services);
   await updateSession(services, () => null);
   if (session) revokeToken(services, session.token);
@@ -44,7 +46,7 @@ export async function signOut(services: AppServices): Promise<void> {
 
 /** Deletes the account on the server, which signs every phone out. The phone stays signed in if that fails. */
 export async function deleteAccount(services: AppServices): Promise<void> {
-  await requireAuthorization(services);
+  await requireAuthorization(services, 'deleteAccount');
   await runWithToken(services, services.api.deleteAccount);
   await updateSession(services, () => null);
 }

@@ -30,7 +30,7 @@ describe('sign-in', () => {
   test('a pasted code signs in with the normalized email', async () => {
     const phone = await submitEmail(' Aisyah@Example.com ');
     await enterCode(`Your code: ${getTestApi(phone).getLatestCode(TEST_EMAIL)}`);
-    expect(screen.getByText(TEST_EMAIL)).toBeOnTheScreen();
+    expect(await getAccount(phone)).toMatchObject({ email: TEST_EMAIL });
   });
 
   test('a sign-in registers the phone for push', async () => {
@@ -54,8 +54,33 @@ describe('sign-in', () => {
     const phone = await submitEmail();
     phone.network.setOnline(false);
     await enterCode(getTestApi(phone).getLatestCode(TEST_EMAIL));
-    expect(screen.getByText(/could not connect/)).toBeOnTheScreen();
     expect(await getAccount(phone)).toBeNull();
+  });
+
+  test('an unreachable server is explained', async () => {
+    const phone = await submitEmail();
+    phone.network.setOnline(false);
+    await enterCode('000000');
+    expect(screen.getByText(/could not connect/)).toBeOnTheScreen();
+  });
+
+  test('a wrong code is cleared', async () => {
+    await submitEmail();
+    await enterCode('000000');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
+
+  test('Confirm asks for the rest of an incomplete code', async () => {
+    await submitEmail();
+    await enterCode('123');
+    await pressButton('Confirm');
+    expect(screen.getByText('Enter all 6 digits')).toBeOnTheScreen();
+  });
+
+  test('"Use a different email" returns to the form with the address kept', async () => {
+    await submitEmail();
+    await pressButton('Use a different email');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(TEST_EMAIL);
   });
 
   test('Confirm resubmits the code after a connection failure', async () => {
@@ -73,9 +98,13 @@ describe('sign-in', () => {
     expect(screen.getByText('Too many tries. Please try again in 10 min.')).toBeOnTheScreen();
   });
 
+  test('a countdown precedes a new code', async () => {
+    await submitEmail();
+    expect(screen.getByText('Resend in 30 s')).toBeOnTheScreen();
+  });
+
   test('a new code can be requested after 30 s', async () => {
     const phone = await submitEmail();
-    expect(screen.getByText('Resend in 30 s')).toBeOnTheScreen();
     act(() => phone.clock.advance(30_000));
     await flushUpdates(1000);
     await pressButton('Send a new code');
@@ -88,8 +117,19 @@ describe('signed in', () => {
     const phone = await renderSignedIn();
     await pressButton(name);
     await pressButton(name);
-    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
     expect(getTestApi(phone).sessions.size).toBe(0);
+  });
+
+  test.each(['Sign out', 'Delete account'])('"%s" returns to the email form', async (name) => {
+    await renderSignedIn();
+    await pressButton(name);
+    await pressButton(name);
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
+
+  test('the screen shows the address', async () => {
+    await renderSignedIn();
+    expect(screen.getByText(TEST_EMAIL)).toBeOnTheScreen();
   });
 
   test('the PIN reset row opens Protection, where the email is linked', async () => {
@@ -111,11 +151,17 @@ describe('signed in', () => {
     expect(screen.getByRole('button', { name: 'View' })).toBeOnTheScreen();
   });
 
-  test('a push message stays on the account screen until it is dismissed', async () => {
+  test('a push message stays on the account screen', async () => {
     const phone = await renderSignedIn();
     await act(phone.push.emitTestMessage);
     await flushUpdates();
     expect(screen.getByText(/15 January/)).toBeOnTheScreen();
+  });
+
+  test('Close dismisses a push message', async () => {
+    const phone = await renderSignedIn();
+    await act(phone.push.emitTestMessage);
+    await flushUpdates();
     await pressButton('Close');
     expect(screen.queryByText(/15 January/)).toBeNull();
   });

@@ -1,9 +1,10 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
+import { ApiError } from '@/services/api/api-error';
 import { FIXED_ANSWER } from '@/test/support/api';
 import { renderApp } from '@/test/support/render-app';
-import { pressButton } from '@/test/support/screen-actions';
+import { pressButton, pressControl } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 
 const QUESTION = 'How can I be patient in hardship?';
@@ -40,13 +41,38 @@ test('a failure carries the question to Search', async () => {
   expect([screen.getPathname(), screen.getSearchParams()]).toEqual(['/assistant/search', { query: QUESTION }]);
 });
 
-test('a retry replaces the failure with the answer', async () => {
+test('a failure carries the question to Search again after the search was edited', async () => {
+  await renderOfflineFailure();
+  await pressButton('Search verses');
+  fireEvent.changeText(screen.getByLabelText('Search the Qur’an'), 'mercy');
+  await pressControl('tab', 'Ask');
+  await pressButton('Search verses');
+  expect(screen.getByLabelText('Search the Qur’an')).toHaveDisplayValue(QUESTION);
+});
+
+test('a retry shows the answer', async () => {
   const phone = await renderOfflineFailure();
   act(() => phone.network.setOnline(true));
   await pressButton('Try again');
   await pressButton('Ask');
   expect(screen.getByText(ANSWER_PATTERN)).toBeOnTheScreen();
+});
+
+test('a retry does not repeat the question', async () => {
+  await renderOfflineFailure();
+  await pressButton('Try again');
   expect(screen.getAllByText(QUESTION)).toHaveLength(1);
+});
+
+test.each([
+  ['rate_limited', /busy right now/],
+  ['no_answer', /do not answer this/],
+  ['scholar_required', /Please ask a scholar/],
+])('the error %s is explained', async (code, expectedText) => {
+  const phone = createTestPhone();
+  jest.spyOn(phone.api, 'answerQuestion').mockRejectedValue(new ApiError(code));
+  await renderAnswer(phone);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('an answer is labelled as not a fatwa', async () => {
@@ -63,13 +89,25 @@ test('a citation opens its verse', async () => {
   expect(screen.getPathnameWithParams()).toBe(`/reader?surah=${surah}&ayah=${ayah}`);
 });
 
-test('a pending reply is shown, and blocks another question', async () => {
-  const phone = createTestPhone();
-  jest.spyOn(phone.api, 'answerQuestion').mockReturnValue(new Promise(() => {}));
-  await renderAnswer(phone);
-  fireEvent.changeText(screen.getByLabelText('Your question'), 'And gratitude?');
-  expect(screen.getByText('Reading the verses and hadith…')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+describe('while a reply is pending', () => {
+  beforeEach(async () => {
+    const phone = createTestPhone();
+    jest.spyOn(phone.api, 'answerQuestion').mockReturnValue(new Promise(() => {}));
+    await renderAnswer(phone);
+  });
+
+  test('the chat says so', () => {
+    expect(screen.getByText('Reading the verses and hadith…')).toBeOnTheScreen();
+  });
+
+  test('the field is empty', () => {
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
+  });
+
+  test('another question cannot be sent', () => {
+    fireEvent.changeText(screen.getByLabelText('Your question'), 'And gratitude?');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
 });
 
 test('a suggested question is asked with one tap', async () => {
@@ -92,13 +130,21 @@ test('declining the notice keeps the typed question', async () => {
   expect(screen.getByLabelText('Your question')).toHaveDisplayValue(QUESTION);
 });
 
-test('a failed save keeps the typed question', async () => {
-  const phone = await renderApp('/assistant');
-  phone.keyValueStore.isWriteFailing = true;
-  await sendQuestion();
-  await pressButton('Ask');
-  expect(screen.getByText(/That was not saved/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Your question')).toHaveDisplayValue(QUESTION);
+describe('when the question cannot be saved', () => {
+  beforeEach(async () => {
+    const phone = await renderApp('/assistant');
+    phone.keyValueStore.isWriteFailing = true;
+    await sendQuestion();
+    await pressButton('Ask');
+  });
+
+  test('a message says so', () => {
+    expect(screen.getByText(/That was not saved/)).toBeOnTheScreen();
+  });
+
+  test('the field keeps it', () => {
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue(QUESTION);
+  });
 });
 
 test('a question over the limit is refused with its length', async () => {

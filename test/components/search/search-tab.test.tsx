@@ -2,18 +2,16 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { openTestContentDatabase } from '@/test/support/content-database';
 import { flushUpdates, renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
+
+const DEBOUNCE_WAIT_MS = 300;
 
 const getField = () => screen.getByLabelText('Search the Qur’an');
 
 async function typeQuery(query) {
   fireEvent.changeText(getField(), query);
-  await flushUpdates(300);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates(300);
+  await flushUpdates(DEBOUNCE_WAIT_MS);
 }
 
 test('acceptance check 8: in airplane mode, a search for "mercy" returns verses', async () => {
@@ -35,10 +33,15 @@ test('a result opens the reader at its verse', async () => {
   expect(screen).toHavePathnameWithParams('/reader?surah=2&ayah=255');
 });
 
-test('a suggestion fills the field and searches', async () => {
+test('a suggestion fills the field', async () => {
   await renderApp('/assistant/search');
   await pressButton('Parents');
   expect(getField()).toHaveDisplayValue('Parents');
+});
+
+test('a suggestion is searched', async () => {
+  await renderApp('/assistant/search');
+  await pressButton('Parents', DEBOUNCE_WAIT_MS);
   expect(screen.getByText('Al-Isra 17:23')).toBeOnTheScreen();
 });
 
@@ -60,13 +63,27 @@ test.each([
 
 test('the empty result leads back to the suggestions', async () => {
   await renderApp('/assistant/search?query=xylophone');
-  await pressButton('See suggestions');
+  await pressButton('See suggestions', DEBOUNCE_WAIT_MS);
   expect(screen.getByText('Ways to search')).toBeOnTheScreen();
 });
 
 test('the field takes 200 characters', async () => {
   await renderApp('/assistant/search');
   expect(getField()).toHaveProp('maxLength', 200);
+});
+
+test('a full field states its limit', async () => {
+  await renderApp('/assistant/search');
+  await typeQuery('x'.repeat(200));
+  expect(screen.getByText('Up to 200 characters')).toBeOnTheScreen();
+});
+
+test.each([
+  ['112:1-3', '3 verses'],
+  ['mercy', 'The 50 best matches'],
+])('the results of "%s" are headed "%s"', async (query, expectedHeading) => {
+  await renderApp(`/assistant/search?query=${query}`);
+  expect(screen.getByText(expectedHeading)).toBeOnTheScreen();
 });
 
 test('a search that failed can be tried again', async () => {

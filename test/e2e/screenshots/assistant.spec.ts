@@ -3,6 +3,11 @@ import { SERVER_URL } from '@/test/e2e/support/addresses';
 import { openPreview } from '@/test/e2e/support/preview';
 import { defineScreenshots } from '@/test/e2e/support/screenshots';
 
+async function sendQuestion(page, t, question: string) {
+  await page.getByLabel(t('assistant.question')).fill(question);
+  await page.getByRole('button', { name: t('assistant.send') }).click();
+}
+
 defineScreenshots('account', async ({ page, t, capture }) => {
   const email = generateEmail();
   await openPreview(page, '/settings/account');
@@ -24,16 +29,14 @@ defineScreenshots('account', async ({ page, t, capture }) => {
   await page.getByText(t('account.signedIn'), { exact: true }).waitFor();
   await page.evaluate(() => window.phone.push.emitTestMessage());
   await capture('account-signed-in');
+  await page.getByRole('button', { name: t('account.signOut.action'), exact: true }).click();
+  await capture('account-sign-out');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
   await page.getByRole('button', { name: t('account.delete.action') }).click();
   await capture('account-delete');
 });
 
 defineScreenshots('assistant', async ({ page, t, capture }) => {
-  async function sendQuestion(question: string) {
-    await page.getByLabel(t('assistant.question')).fill(question);
-    await page.getByRole('button', { name: t('assistant.send') }).click();
-  }
-
   await openPreview(page, '/assistant');
   await capture('assistant-welcome');
   await page.getByRole('button', { name: t('assistant.suggestions.patience') }).click();
@@ -55,13 +58,33 @@ defineScreenshots('assistant', async ({ page, t, capture }) => {
       .map(({ reference }) => reference);
     await route.fulfill({ response, json: { ...(await response.json()), citations } });
   });
-  await sendQuestion(t('assistant.suggestions.parents'));
+  await sendQuestion(page, t, t('assistant.suggestions.anger'));
   await page.getByText(t('assistant.notFatwa')).nth(1).waitFor();
   await capture('assistant-hadith');
 
-  await sendQuestion('bluetooth firmware');
+  await sendQuestion(page, t, 'bluetooth firmware');
   await page.getByText(t('assistant.noPassages.title')).waitFor();
   await page.evaluate(() => window.phone.network.setOnline(false));
-  await sendQuestion(t('assistant.suggestions.anger'));
+  await sendQuestion(page, t, t('assistant.suggestions.parents'));
   await capture('assistant-offline');
+});
+
+defineScreenshots('assistant refusals', async ({ page, t, capture }) => {
+  await openPreview(page, '/assistant', { records: { assistantNotice: true } });
+  for (const [code, expectedText] of [
+    ['scholar_required', t('assistant.scholarRequired.title')],
+    ['no_answer', t('assistant.noAnswer.title')],
+    ['rate_limited', t('assistant.rateLimited')],
+  ]) {
+    await page.route(`${SERVER_URL}/assistant`, async (route) =>
+      route.fulfill({ response: await route.fetch(), status: 422, json: { code } }),
+    );
+    await sendQuestion(page, t, t('assistant.suggestions.patience'));
+    await page.getByText(expectedText).waitFor();
+  }
+  await capture('assistant-refusals');
+  await page.getByLabel(t('assistant.question')).fill(`${t('assistant.suggestions.patience')} `.repeat(7));
+  await capture('assistant-too-long');
+  await page.getByRole('button', { name: t('assistant.clear.action') }).click();
+  await capture('assistant-clear');
 });

@@ -15,6 +15,8 @@ defineScreenshots('verse search', async ({ page, t, capture }) => {
   await capture('search-arabic');
   await searchFor('maryam', t('search.openSurah'));
   await capture('search-surah');
+  await searchFor(t('search.examples.sound.query'), '94:6');
+  await capture('search-sound');
   await searchFor('1:8', t('search.noResults.title'));
   await capture('search-no-results');
 });
