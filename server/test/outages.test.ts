@@ -95,6 +95,7 @@ describe('SMTP outage', () => {
   });
 
   test.each([
+    [451, 'Try again later'],
     [530, 'Authentication required'],
     [554, '5.7.1 Relay access denied'],
   ])('the reply "%i %s" to RCPT TO gives 503', async (responseCode, message) => {

@@ -1,11 +1,16 @@
 import { describe, expect, test } from 'vitest';
 
+import { generateCode } from '../../src/auth/email-codes.js';
 import { MINUTE_MS } from '../../src/durations.js';
 import { countStatusCodes, dumpDatabase, EMAIL, readRows, startServer } from '../support/test-server.js';
 
 function getWrongCode(code: string) {
   return code === '000000' ? '000001' : '000000';
 }
+
+test('a code keeps its leading zeros', () => {
+  expect(Array.from({ length: 1000 }, generateCode).filter((code) => !/^\d{6}$/.test(code))).toEqual([]);
+});
 
 describe('POST /auth/code', () => {
   test('mails a six-digit code to the normalized address', async () => {
@@ -115,6 +120,14 @@ describe('POST /auth/verify', () => {
     expect((await server.post('/auth/verify', { email: EMAIL, code })).statusCode).toBe(401);
   });
 
+  test('a resend after 5 wrong attempts gives a code that works', async () => {
+    const server = await startServer();
+    const wrongCode = getWrongCode(await server.requestCode());
+    await countStatusCodes(5, () => server.post('/auth/verify', { email: EMAIL, code: wrongCode }));
+    const code = await server.requestCode();
+    expect((await server.post('/auth/verify', { email: EMAIL, code })).statusCode).toBe(200);
+  });
+
   test('rejects a code that was mailed to another address', async () => {
     const server = await startServer();
     await server.requestCode();
@@ -134,6 +147,13 @@ describe('POST /auth/verify-pin-reset', () => {
     const server = await startServer();
     await server.post('/auth/verify-pin-reset', { email: EMAIL, code: await server.requestCode(EMAIL, 'pinReset') });
     expect(await readRows('session')).toEqual([]);
+  });
+
+  test('wrong attempts do not count against the signIn code', async () => {
+    const server = await startServer();
+    const code = await server.requestCode();
+    await countStatusCodes(5, () => server.post('/auth/verify-pin-reset', { email: EMAIL, code: getWrongCode(code) }));
+    expect((await server.post('/auth/verify', { email: EMAIL, code })).statusCode).toBe(200);
   });
 
   test('rejects a signIn code', async () => {

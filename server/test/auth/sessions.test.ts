@@ -21,6 +21,12 @@ test('a token expires after 180 days', async () => {
   expect((await server.app.inject({ url: '/push/messages', headers })).json().code).toBe('invalid_token');
 });
 
+test('a server with another HASH_SECRET rejects the token', async () => {
+  const { headers } = await (await startServer()).signIn();
+  const otherServer = await startServer({ environment: { HASH_SECRET: 'x'.repeat(32) } });
+  expect((await otherServer.app.inject({ url: '/push/messages', headers })).statusCode).toBe(401);
+});
+
 test('push registration renews the token', async () => {
   const server = await startServer();
   const { headers } = await server.signIn();

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { DAY_MS } from '../../src/durations.js';
 import { startServer } from '../support/test-server.js';
 
 async function startWithRegisteredPhone() {
@@ -30,6 +31,29 @@ test("a phone is not told about another account's sign-in", async () => {
   const { server, listMessages } = await startWithRegisteredPhone();
   await server.signIn('umar@example.com');
   expect(await listMessages()).toEqual([]);
+});
+
+test('a phone that has not registered is not told', async () => {
+  const { server, listMessages } = await startWithRegisteredPhone();
+  const { headers } = await server.signIn();
+  await server.signIn();
+  expect(await listMessages(headers)).toEqual([]);
+});
+
+test('a message expires after 30 days', async () => {
+  const { server, listMessages } = await startWithRegisteredPhone();
+  await server.signIn();
+  server.advanceTime(30 * DAY_MS);
+  expect(await listMessages()).toEqual([]);
+});
+
+test('acknowledging one message keeps the others', async () => {
+  const { server, headers, listMessages } = await startWithRegisteredPhone();
+  await server.signIn();
+  await server.signIn();
+  const [first, second] = await listMessages();
+  await server.post('/push/acknowledge', { ids: [first!.id] }, { headers });
+  expect(await listMessages()).toEqual([second]);
 });
 
 test('an acknowledged message is not listed again', async () => {

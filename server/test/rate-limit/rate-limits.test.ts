@@ -29,6 +29,28 @@ describe('sign-in', () => {
     expect((await server.post('/auth/code', { email: EMAIL })).statusCode).toBe(204);
   });
 
+  test('the limit applies again in the next window', async () => {
+    const server = await startServer();
+    await server.post('/auth/code', { email: EMAIL });
+    server.advanceTime(15 * MINUTE_MS);
+    expect(await countStatusCodes(6, () => server.post('/auth/code', { email: EMAIL }))).toEqual({ 204: 5, 429: 1 });
+  });
+
+  test('an email gets 20 codes a day', async () => {
+    const server = await startServer();
+    for (let windowIndex = 0; windowIndex < 5; windowIndex++) {
+      await countStatusCodes(5, () => server.post('/auth/code', { email: EMAIL }));
+      server.advanceTime(15 * MINUTE_MS);
+    }
+    expect(server.mailbox.messages).toHaveLength(20);
+  });
+
+  test('a rejected recipient counts against the address', async () => {
+    const server = await startServer({ rateLimits: { ...createRateLimits(5000), codePerAddress: ONE_PER_MINUTE } });
+    await server.post('/auth/code', { email: 'aisyah@mail.invalid' });
+    expect((await server.post('/auth/code', { email: EMAIL })).statusCode).toBe(429);
+  });
+
   test('50 phones behind one address each get a code', async () => {
     const server = await startServer();
     const counts = await countStatusCodes(50, (index) => server.post('/auth/code', { email: `u${index}@example.com` }));
@@ -59,6 +81,26 @@ describe('model calls', () => {
     const { headers } = await server.signIn();
     const counts = await countStatusCodes(11, () => server.post('/assistant', SAMPLE_QUESTION, { headers }));
     expect(counts).toEqual({ 200: 10, 429: 1 });
+  });
+
+  test("an account's sessions share its limit", async () => {
+    const server = await startServer();
+    const sessions = [await server.signIn(), await server.signIn()];
+    const counts = await countStatusCodes(11, (index) =>
+      server.post('/assistant', SAMPLE_QUESTION, { headers: sessions[index % 2]!.headers }),
+    );
+    expect(counts).toEqual({ 200: 10, 429: 1 });
+  });
+
+  test('an account gets 100 calls a day', async () => {
+    const server = await startServer();
+    const { headers } = await server.signIn();
+    const countsPerMinute = [];
+    for (let minute = 0; minute < 11; minute++) {
+      countsPerMinute.push(await countStatusCodes(10, () => server.post('/assistant', SAMPLE_QUESTION, { headers })));
+      server.advanceTime(MINUTE_MS);
+    }
+    expect(countsPerMinute.slice(-2)).toEqual([{ 200: 10 }, { 429: 10 }]);
   });
 
   test('the accounts of one address get a fifth of the daily total', async () => {

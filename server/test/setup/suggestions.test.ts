@@ -33,3 +33,9 @@ test("rejects a field that is not one of the wizard's answers", async () => {
   const response = await requestSuggestion(JSON.stringify(SUGGESTION), { ...ANSWERS, installedApps: [] });
   expect(response.statusCode).toBe(400);
 });
+
+test("asks for the reason in the user's language", async () => {
+  const { model, requests } = await startModel(respondWithText(JSON.stringify(SUGGESTION)));
+  await (await startServer({ model })).post('/setup/suggestions', { ...ANSWERS, language: 'id' });
+  expect(requests[0]?.body.messages[0]?.content).toContain('in Indonesian');
+});

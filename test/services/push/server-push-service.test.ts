@@ -8,12 +8,14 @@ async function createRegisteredPhone() {
   const phone = createTestPhone();
   const push = createServerPushService(phone);
   const handler = jest.fn(async () => {});
-  push.onMessage(handler);
+  const unsubscribe = push.onMessage(handler);
   await signInAs(phone);
   await push.register();
   return {
     phone,
+    push,
     handler,
+    unsubscribe,
     signInOnAnotherPhone: () => signInAs(createTestPhone({ createApi: () => phone.api })),
     async returnToForeground() {
       phone.lifecycle.setForeground(false);
@@ -38,6 +40,25 @@ test('a message whose handler failed is delivered again', async () => {
   await returnToForeground();
   await returnToForeground();
   expect(handler).toHaveBeenCalledTimes(2);
+});
+
+test('a message waits on the server while there is no handler', async () => {
+  const { push, unsubscribe, signInOnAnotherPhone } = await createRegisteredPhone();
+  unsubscribe();
+  await signInOnAnotherPhone();
+  await push.register();
+  const nextHandler = jest.fn(async () => {});
+  push.onMessage(nextHandler);
+  await push.register();
+  expect(nextHandler).toHaveBeenCalledTimes(1);
+});
+
+test('leaving the foreground sends nothing', async () => {
+  const { phone } = await createRegisteredPhone();
+  const registerPush = jest.spyOn(phone.api, 'registerPush');
+  phone.lifecycle.setForeground(false);
+  await new Promise(setImmediate);
+  expect(registerPush).not.toHaveBeenCalled();
 });
 
 test('an unreachable server keeps the session', async () => {
