@@ -1,7 +1,7 @@
 import { signOut } from '@/services/account/account-service';
 import { stopAdhan } from '@/services/adhan/adhan-playback';
-import { getRecordingDownload } from '@/services/adhan/recording-download';
 import { ADHAN_DIRECTORY } from '@/services/adhan/adhan-sound';
+import { getRecordingDownload } from '@/services/adhan/recording-download';
 import { deleteAllAudio } from '@/services/audio/audio-reset';
 import { clearGuard } from '@/services/guard/guard-policy';
 import { deleteSpeechModel } from '@/services/memorization/speech-model';

@@ -1,7 +1,6 @@
 import { delay, isPlainObject, mapValues, memoize, pick } from 'es-toolkit';
 import type { Schema, SchemaFieldDescription } from 'yup';
 
-import { matchesSchema } from '@/services/storage/schema-matcher';
 import type { RecordEntries } from '@/types/storage';
 
 import { findExportedRecord } from './record-catalog';
@@ -10,20 +9,19 @@ import { findExportedRecord } from './record-catalog';
 const MAXIMUM_RECORD_BYTES = 1_500_000;
 
 /** The reminder screen shares the JavaScript thread, so a long history is validated in several tasks. */
-const ENTRIES_PER_TASK = 1000;
+const ENTRIES_PER_TASK = 200;
 
 const describeSchema = memoize((schema: Schema) => schema.describe());
 
 /** A strict yup validation lets unknown fields through, and a cast would also coerce types and fill in defaults. */
-function removeUnknownFields(value: unknown, description: SchemaFieldDescription | undefined): unknown {
-  if (!description) return value;
+function removeUnknownFields(value: unknown, description: SchemaFieldDescription): unknown {
   if (Array.isArray(value) && 'innerType' in description) {
     return value.map((item) => removeUnknownFields(item, description.innerType as SchemaFieldDescription));
   }
   if (isPlainObject(value) && 'fields' in description) {
     const { fields } = description;
     return mapValues(pick(value, Object.keys(fields)), (fieldValue, name) =>
-      removeUnknownFields(fieldValue, fields[name]),
+      removeUnknownFields(fieldValue, fields[name] as SchemaFieldDescription),
     );
   }
   return value;
@@ -39,9 +37,8 @@ function isTooLarge(value: unknown): boolean {
 function parseEntry(key: string, value: unknown): unknown {
   const schema = findExportedRecord(key)?.schema;
   if (!schema) return undefined;
-  const isExact = matchesSchema(schema, value);
-  const knownValue = isExact ? value : removeUnknownFields(value, describeSchema(schema));
-  return (isExact || matchesSchema(schema, knownValue)) && !isTooLarge(knownValue) ? knownValue : undefined;
+  const knownValue = removeUnknownFields(value, describeSchema(schema));
+  return !isTooLarge(knownValue) && schema.isValidSync(knownValue, { strict: true }) ? knownValue : undefined;
 }
 
 /** Export and import share this check, so that every export can be imported. */

@@ -6,7 +6,6 @@ import { createEmitter } from '@/utils/emitter';
 
 import { unreportedDamageRecord } from './damage-records';
 import { getSchemaVersion, migrateEntries, MIGRATIONS } from './migrations';
-import { matchesSchema } from './schema-matcher';
 
 const VERSION_KEY = 'schemaVersion';
 const BACKUP_PREFIX = 'backup/';
@@ -17,16 +16,21 @@ function isRecordKey(key: string): boolean {
   return key !== VERSION_KEY && !key.startsWith(BACKUP_PREFIX);
 }
 
-/** Returns `value`, or throws the error that names its first invalid field. Unknown fields are allowed. */
-function validateValue<Value>({ schema }: StoredRecord<Value>, value: unknown): Value {
-  return (matchesSchema(schema, value) ? value : schema.validateSync(value, { strict: true })) as Value;
-}
-
 export function createRepository(store: KeyValueStore, migrations = MIGRATIONS): Repository {
   const mutex = new Mutex();
   const emitter = createEmitter<RepositoryEvent>();
   const versionEntry: [string, string] = [VERSION_KEY, String(getSchemaVersion(migrations))];
+  /** The last text of each key that passed validation, which is most of the cost of a read. */
+  const validTextByKey = new Map<string, string>();
   let isMigrated = false;
+
+  /** Throws when `text` is not a valid value of `record`. */
+  function parseValue<Value>(record: StoredRecord<Value>, text: string): Value {
+    const value = JSON.parse(text) as Value;
+    if (validTextByKey.get(record.key) !== text) record.schema.validateSync(value, { strict: true });
+    validTextByKey.set(record.key, text);
+    return value;
+  }
 
   async function readTexts(isIncluded: (key: string) => boolean): Promise<[string, string][]> {
     const keys = (await store.listKeys()).filter(isIncluded).sort();
@@ -85,7 +89,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
   async function readValue<Value>(record: StoredRecord<Value>): Promise<Value> {
     const [text] = await store.getValues([record.key]);
     if (!text) return record.defaultValue;
-    const [error, value] = attempt(() => validateValue(record, JSON.parse(text)));
+    const [error, value] = attempt(() => parseValue(record, text));
     if (!error) return value as Value;
     await moveToBackup(record.key, text);
     return record.defaultValue;
@@ -99,8 +103,10 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
         const currentValue = await readValue(record);
         const newValue = updateValue(currentValue);
         if (newValue === currentValue) return currentValue;
-        validateValue(record, newValue);
-        await store.setEntries([[record.key, JSON.stringify(newValue)]]);
+        // The text is validated, not the value, because JSON turns NaN and Infinity into null.
+        const text = JSON.stringify(newValue);
+        parseValue(record, text);
+        await store.setEntries([[record.key, text]]);
         emitter.emit({ type: 'changed', name: record.name, key: record.key });
         return newValue;
       }),
@@ -127,6 +133,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
     clear: () =>
       runExclusive(async () => {
         await store.removeKeys((await store.listKeys()).filter((key) => key !== VERSION_KEY));
+        validTextByKey.clear();
         emitter.emit({ type: 'replaced' });
       }),
   };

@@ -1,5 +1,6 @@
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { SAMPLE_APPS } from '@/dev/fakes/guard/sample-apps';
+import { getAdhanPlayback } from '@/services/adhan/adhan-playback';
 import { reconcileAlarms } from '@/services/adhan/adhan-schedule';
 import { pickSoundFile } from '@/services/adhan/adhan-sound';
 import { downloadRecording } from '@/services/adhan/recording-download';
@@ -87,6 +88,13 @@ test('stops playback', async () => {
   await player.playRange({ surah: 1, fromAyah: 1, toAyah: 7 });
   await deleteAllData(phone);
   expect(player.state.getValue()).toEqual(idleState);
+});
+
+test('stops the Adhan without a follow-up notification', async () => {
+  const playback = { controller: new AbortController(), needsFollowUp: true };
+  getAdhanPlayback(phone).setValue(playback);
+  await deleteAllData(phone);
+  expect(playback).toMatchObject({ controller: { signal: { aborted: true } }, needsFollowUp: false });
 });
 
 test('cancels the alarms', async () => {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { ImportError, parseExport, serializeExport } from '@/services/data/export-format';
 import { createExportText } from '@/services/data/export-service';
 import { pickExportFile, summarizeRecords } from '@/services/data/import-service';
+import { validateEntries } from '@/services/data/record-validation';
 import { AuthorizationRequiredError } from '@/services/pin/authorization';
 import { enterPin, getPinStatus } from '@/services/pin/pin-service';
 import exportFixture from '@/test/fixtures/data/export-v1.json';
@@ -10,9 +11,12 @@ import storageFixture from '@/test/fixtures/data/storage-v1.json';
 import { setUpLockedPin, TEST_PIN } from '@/test/services/pin/pin-fixtures';
 import { createPhoneWithData, EXPORT_TEXT, importText } from '@/test/support/stored-data';
 import { createTestPhone, restartPhone } from '@/test/support/test-phone';
+import { listDates } from '@/utils/local-date';
 
 const OLD_RECORDS = { lastRead: { surah: 1, ayah: 1, updatedAt: 0 }, 'memorizeAttempts/2026-12-01': [] };
 const { records } = exportFixture;
+
+afterEach(() => jest.restoreAllMocks());
 
 function changeExport(changes: object) {
   return JSON.stringify({ ...exportFixture, ...changes });
@@ -20,6 +24,11 @@ function changeExport(changes: object) {
 
 function changeRecords(changes: object) {
   return changeExport({ records: { ...records, ...changes } });
+}
+
+/** Gives a record of 700,000 characters, of which 600,000 are `character`. */
+function changeAppChoices(character: string) {
+  return changeRecords({ 'app-choices': Array(3000).fill({ packageName: character.repeat(200), category: null }) });
 }
 
 describe('a file that was saved again', () => {
@@ -43,6 +52,8 @@ describe.each([
   ['UTF-16', Buffer.from(`\uFEFF${EXPORT_TEXT}`, 'utf16le').toString(), 'encoding'],
   ['a truncated export', EXPORT_TEXT.slice(0, 900), 'damaged'],
   ['an export without records', changeExport({ records: undefined }), 'damaged'],
+  ['a version written as text', changeExport({ version: '1' }), 'damaged'],
+  ['an export date after other text', changeExport({ exportedAt: 'on 2027-01-15' }), 'damaged'],
   ['version 0', changeExport({ version: 0 }), 'damaged'],
   ['an impossible export date', changeExport({ exportedAt: '2027-45-15T07:00:00Z' }), 'damaged'],
   ['a newer version', changeExport({ version: 2, records: [] }), 'newerVersion'],
@@ -53,11 +64,15 @@ describe.each([
   ['a record of one phone', changeRecords({ graces: {} }), 'invalidRecord'],
   ['a date that does not exist', changeRecords({ 'memorizeAttempts/2027-02-31': [] }), 'invalidRecord'],
   ['a surah that does not exist', changeRecords({ 'memorizeProgress/115': null }), 'invalidRecord'],
-  [
-    'a record that Android could not read back',
-    changeRecords({ 'memorizeAttempts/2027-01-01': Array(20_000).fill(records['memorizeAttempts/2027-01-14'][0]) }),
-    'invalidRecord',
-  ],
+  ['a surah with a leading zero', changeRecords({ 'memorizeProgress/01': null }), 'invalidRecord'],
+  ['a fractional surah', changeRecords({ 'memorizeProgress/1.5': null }), 'invalidRecord'],
+  ['an unknown family', changeRecords({ 'television/2027-01-01': [] }), 'invalidRecord'],
+  ['a key with a prefix', changeRecords({ 'backup/memorizeAttempts/2027-01-01': [] }), 'invalidRecord'],
+  ['a key with a line break', changeRecords({ 'memorizeAttempts/2027-01-01\n': [] }), 'invalidRecord'],
+  ['a number written as text', changeRecords({ lastRead: { surah: '1', ayah: 1, updatedAt: 0 } }), 'invalidRecord'],
+  ['a list in place of an object', changeRecords({ lastRead: [1] }), 'invalidRecord'],
+  ['a number in place of a list', changeRecords({ bookmarks: 1 }), 'invalidRecord'],
+  ['a record above 1.5 MB, which Android could not read back', changeAppChoices('€'), 'invalidRecord'],
 ])('%s', (_name, text, problem) => {
   test(`is refused as ${problem} and changes nothing`, async () => {
     const phone = createPhoneWithData(OLD_RECORDS);
@@ -70,15 +85,35 @@ test('a file of exactly 20 MB is accepted', async () => {
   await expect(importText(createTestPhone(), EXPORT_TEXT.padEnd(20_000_000))).resolves.toBeUndefined();
 });
 
+test.each([
+  ['a record of 0.7 MB', changeAppChoices('a')],
+  ['the last surah', changeRecords({ 'memorizeProgress/114': null })],
+])('%s is accepted', async (_name, text) => {
+  await expect(parseExport(text)).resolves.toBeDefined();
+});
+
+test.each([
+  [10, 0],
+  [500, 2],
+])('the validation of %d records yields the thread %d times', async (recordCount, timerCount) => {
+  const startTimer = jest.spyOn(globalThis, 'setTimeout');
+  await validateEntries(
+    Object.fromEntries(listDates('2020-01-01', recordCount).map((date) => [`blockEvents/${date}`, []])),
+  );
+  expect(startTimer).toHaveBeenCalledTimes(timerCount);
+});
+
 test('a refusal names the invalid record', async () => {
   await expect(parseExport(changeRecords({ tasbih: null }))).rejects.toThrow(
     new ImportError('invalidRecord', 'tasbih'),
   );
 });
 
-test('unknown fields are dropped', async () => {
-  const text = changeRecords({ limits: { ...records.limits, television: 5 } });
-  expect((await parseExport(text)).records).toEqual(records);
+test.each([
+  ['a record', { limits: { ...records.limits, television: 5 } }],
+  ['a list item', { bookmarks: records.bookmarks.map((bookmark) => ({ ...bookmark, colour: 'red' })) }],
+])('an unknown field of %s is dropped', async (_name, changes) => {
+  expect((await parseExport(changeRecords(changes))).records).toEqual(records);
 });
 
 test('any edit of the text is either refused or importable again', async () => {

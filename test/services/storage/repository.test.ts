@@ -28,6 +28,26 @@ test('an update that returns an invalid value is refused', async () => {
   await expect(repository.update(counterRecord, () => 1.5)).rejects.toThrow('integer');
 });
 
+test('an update that JSON cannot represent is refused', async () => {
+  await expect(createFixture().repository.update(dayFamily.getRecord('1'), () => Infinity)).rejects.toThrow('required');
+});
+
+test('an unchanged text is validated once', async () => {
+  const { repository } = createFixture();
+  const isValid = jest.fn(() => true);
+  const record = defineRecord('counter', number().test('valid', isValid), 0);
+  await repository.update(record, () => 1);
+  await repository.read(record);
+  expect(isValid).toHaveBeenCalledTimes(1);
+});
+
+test('a value that is damaged after a valid read is noticed', async () => {
+  const { repository, store } = createFixture();
+  await repository.update(counterRecord, () => 1);
+  await store.setEntries([['counter', '1.5']]);
+  expect(await repository.read(counterRecord)).toBe(0);
+});
+
 test('a failed write keeps the previous value', async () => {
   const { repository, store } = createFixture();
   await repository.update(counterRecord, () => 1);
