@@ -6,10 +6,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { createStylesHook } from '@/hooks/theme-provider';
 
+import { WindowTheme } from './WindowTheme';
+
 function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={useStyles().screen}>
+      <WindowTheme />
       <EmptyState
         icon="alert-circle"
         title={t('common.crashed.title')}

@@ -38,7 +38,7 @@ export function UsageHeroCard(): ReactElement {
         <Text variant="row" align="center" style={styles.text}>
           {t('today.usage.title')}
         </Text>
-        <Text variant="display" align="center" style={[styles.text, styles.total]}>
+        <Text variant="display" maxFontSizeMultiplier={1} align="center" style={[styles.text, styles.total]}>
           {isMeasured ? formatDuration(usedMinutes, t) : '–'}
         </Text>
         <Chip label={describeRemainder()} />
@@ -50,5 +50,5 @@ export function UsageHeroCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.headerGutter },
   text: { color: DUSK_COLORS.onDusk },
-  total: { fontSize: 44, lineHeight: 52 },
+  total: { fontSize: 40, lineHeight: 48 },
 });

@@ -5,6 +5,7 @@ import { TONE_ROLES, type Tone } from '@/constants/colors';
 import { MINIMUM_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/theme-provider';
 
+import { useIsFontLarge } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +23,7 @@ interface BannerProps {
 export function Banner({ tone, icon, title, description, action, trailing }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = TONE_ROLES[tone];
+  const isFontLarge = useIsFontLarge();
   const Container = action ? Touchable : View;
   return (
     <Container onPress={action?.onPress} style={[styles.banner, { backgroundColor: colors[background] }]}>
@@ -41,7 +43,7 @@ export function Banner({ tone, icon, title, description, action, trailing }: Ban
           </Text>
         )}
       </View>
-      {trailing ?? (action && <Icon name="chevron-right" size={20} color={foreground} />)}
+      {trailing ?? (action && !isFontLarge && <Icon name="chevron-right" size={20} color={foreground} />)}
     </Container>
   );
 }

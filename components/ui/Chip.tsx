@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TONE_ROLES, type Tone } from '@/constants/colors';
-import { MINIMUM_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
+import { MINIMUM_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/theme-provider';
 
 import { Icon, type IconName } from './Icon';
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
+    borderRadius: 18,
   },
   label: { flexShrink: 1, fontWeight: '600' },
   target: { minHeight: MINIMUM_TARGET_SIZE, minWidth: MINIMUM_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },

@@ -49,7 +49,7 @@ export const settings = {
     title: 'Delete all data',
     question: 'Delete all data?',
     description:
-      'Your history, settings, downloads and PIN are removed from this phone. Limits, protection and the Adhan stop, and you are signed out.\n\nThis cannot be undone. To keep a copy, export first.',
+      'This cannot be undone. To keep a copy, export first.\n\nYour history, settings, downloads and PIN are removed from this phone. Limits, protection and the Adhan stop, and you are signed out.',
     done: 'All data has been deleted.',
     failed: 'Not everything could be deleted. Please try again.',
   },

@@ -52,7 +52,7 @@ export const settings: Translation<typeof source> = {
     title: 'Hapus semua data',
     question: 'Hapus semua data?',
     description:
-      'Riwayat, pengaturan, unduhan, dan PIN dihapus dari ponsel ini. Batas, perlindungan, dan azan berhenti, dan Anda keluar dari akun.\n\nIni tidak bisa dibatalkan. Ekspor dulu jika ingin menyimpan salinan.',
+      'Ini tidak bisa dibatalkan. Ekspor dulu jika ingin menyimpan salinan.\n\nRiwayat, pengaturan, unduhan, dan PIN dihapus dari ponsel ini. Batas, perlindungan, dan azan berhenti, dan Anda keluar dari akun.',
     done: 'Semua data sudah dihapus.',
     failed: 'Belum semuanya terhapus. Silakan coba lagi.',
   },

@@ -6,6 +6,7 @@ import { continueTo } from '@/test/e2e/support/wizard';
 import exportFixture from '@/test/fixtures/data/export-v1.json';
 
 const RECORDS = pick(exportFixture.records, ['prayer-settings', 'lastRead', 'practices', 'worship-day/2027-01-15']);
+const WORSHIP_RECORDS = { ...RECORDS, setup: { goals: ['worship'], audience: 'self' } };
 
 defineScreenshots('wizard', async ({ page, t, capture }) => {
   await openPreview(page, '/', { isFreshInstall: true });
@@ -53,7 +54,7 @@ defineScreenshots('today', async ({ page, capture }) => {
 });
 
 defineScreenshots('today for worship alone', async ({ page, capture }) => {
-  await openPreview(page, '/', { records: { ...RECORDS, setup: { goals: ['worship'], audience: 'self' } } });
+  await openPreview(page, '/', { records: WORSHIP_RECORDS });
   await page.getByText('Al-Baqarah').waitFor();
   await capture('today-worship');
 });
@@ -77,7 +78,7 @@ defineScreenshots('today for protection alone', async ({ page, t, capture }) => 
 });
 
 defineScreenshots('today without notifications', async ({ page, t, capture }) => {
-  await openPreview(page, '/', { records: RECORDS, grantedPermissions: [] });
+  await openPreview(page, '/', { records: WORSHIP_RECORDS, grantedPermissions: [] });
   await page.getByText(t('common.openSettings')).scrollIntoViewIfNeeded();
   await capture('today-adhan-notice');
 });
