@@ -63,7 +63,7 @@ export function DurationDialog({ initialMinutes, getError, onSet, ...dialogProps
         />
       </View>
       {error && (
-        <Text variant="secondary" color="error" aria-live="polite">
+        <Text variant="secondary" color="error" maxFontSizeMultiplier={1.3} aria-live="polite">
           {error}
         </Text>
       )}

@@ -6,20 +6,24 @@ import { useIsForeground } from '@/hooks/lifecycle-store';
 import { useObservableValue } from '@/hooks/observable-value';
 import { usePinPrompt } from '@/hooks/pin-prompt-provider';
 import { useTranslation } from '@/hooks/preferences-provider';
+import { useSecureWindow } from '@/hooks/secure-window';
 import type { ProtectedAction } from '@/services/pin/authorization';
 
 import { ForgotPin } from './ForgotPin';
 import { PinEntryForm } from './PinEntryForm';
 
-function OpenPinPrompt({ action }: { action: ProtectedAction }): ReactElement {
+function OpenPinPrompt({ action }: { action: ProtectedAction }): ReactElement | null {
   const { closePrompt } = usePinPrompt();
   const { t } = useTranslation();
   const [isRecovering, setIsRecovering] = useState(false);
+  const isWindowReady = useSecureWindow();
   const isForeground = useIsForeground();
   // Recovery stays open, because the user leaves the app to read the code.
   useEffect(() => {
     if (!isForeground && !isRecovering) closePrompt(false);
   }, [closePrompt, isForeground, isRecovering]);
+  if (!isWindowReady) return null;
+
   const title = isRecovering ? t('pin.forgot.action') : t('pin.title');
   const goBack = (): void => (isRecovering ? setIsRecovering(false) : closePrompt(false));
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { goBack, Page } from '@/components/ui/Page';
 import { usePinStatus } from '@/hooks/pin-store';
 import { useTranslation } from '@/hooks/preferences-provider';
+import { useSecureWindow } from '@/hooks/secure-window';
 import { useServiceMutation } from '@/hooks/service-mutation';
 import { useSnackbar } from '@/hooks/snackbar-provider';
 import { setPin } from '@/services/pin/pin-service';
@@ -16,6 +17,7 @@ export function PinSetupScreen(): ReactElement {
   const { showSnackbar } = useSnackbar();
   const recoveryEmail = usePinStatus().data?.recoveryEmail;
   const savePin = useServiceMutation(setPin);
+  useSecureWindow();
 
   const finishSetup = (): void => {
     if (!recoveryEmail) return router.replace('/pin/recovery');

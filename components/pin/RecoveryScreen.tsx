@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { goBack, Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
 import { useAccount, useSignOut } from '@/hooks/account-store';
 import { usePinStatus } from '@/hooks/pin-store';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -34,7 +35,7 @@ function LinkedAccount({ email }: { email: string }): ReactElement {
   );
 }
 
-/** The button spells out `signedInEmail`, because a child may have signed in before the PIN was set. */
+/** Spells out `signedInEmail`, because a child may have signed in before the PIN was set. */
 function LinkOffer({ signedInEmail }: { signedInEmail: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const link = useServiceMutation(linkRecoveryAccount);
@@ -59,7 +60,14 @@ function LinkOffer({ signedInEmail }: { signedInEmail: string | undefined }): Re
       />
       {signedInEmail ? (
         <>
-          <Button label={t('pin.recovery.link', { email: signedInEmail })} onPress={() => link.mutate()} />
+          <Text variant="cardTitle" align="center" maxFontSizeMultiplier={1.2}>
+            {signedInEmail}
+          </Text>
+          <Button
+            label={t('pin.recovery.link')}
+            aria-label={`${t('pin.recovery.link')} ${signedInEmail}`}
+            onPress={() => link.mutate()}
+          />
           <Button
             variant="outlined"
             label={t('pin.recovery.otherEmail')}

@@ -114,6 +114,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.group,
     backgroundColor: colors.surfaceContainerLow,
   },
-  badge: { padding: 10, borderRadius: 20, backgroundColor: colors.surfaceContainer },
+  badge: { padding: 10, borderRadius: 20, backgroundColor: colors.surfaceContainerHighest },
   newBadge: { backgroundColor: colors.warningContainer },
 }));

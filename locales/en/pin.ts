@@ -55,7 +55,7 @@ export const pin = {
     linkedDescription: 'If you forget the PIN, the code to reset it goes to {{email}}.',
     warning: 'Choose an inbox that cannot be opened on this phone',
     warningDetail: 'Whoever can read the code can reset the PIN.',
-    link: 'Link {{email}}',
+    link: 'Link',
     signIn: 'Sign in and link',
     otherEmail: 'Use a different email',
     unlink: 'Unlink',

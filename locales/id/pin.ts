@@ -57,7 +57,7 @@ export const pin: Translation<typeof source> = {
     linkedDescription: 'Jika Anda lupa PIN, kode untuk mengatur ulangnya dikirim ke {{email}}.',
     warning: 'Pilih email yang tidak bisa dibuka di ponsel ini',
     warningDetail: 'Siapa pun yang membaca kodenya bisa mengatur ulang PIN.',
-    link: 'Tautkan {{email}}',
+    link: 'Tautkan',
     signIn: 'Masuk dan tautkan',
     otherEmail: 'Gunakan email lain',
     unlink: 'Lepas tautan',

@@ -71,7 +71,7 @@ export const protection: Translation<typeof source> = {
     notice_other: '{{count}} catatan penjagaan baru',
     open: 'Lihat catatan',
     newCount_other: '{{count}} baru',
-    markRead: 'Tandai sudah dibaca',
+    markRead: 'Tandai dibaca',
     earlier: 'Sebelumnya',
     empty: {
       title: 'Belum ada catatan',

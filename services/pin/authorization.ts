@@ -4,7 +4,7 @@ import { defineSingleton } from '@/utils/singleton';
 
 import { getPinChanges, readStoredPin } from './pin-storage';
 
-export const AUTHORIZATION_DURATION_MS = 2 * MINUTE_MS;
+const AUTHORIZATION_DURATION_MS = 2 * MINUTE_MS;
 
 /** What a PIN entry approves. The keypad names it, so that a parent cannot be misled about what a child has started. */
 export type ProtectedAction =

@@ -200,3 +200,51 @@ describe('just after an entry', () => {
     expect((await getPinStatus(phone)).isUnlocked).toBe(false);
   });
 });
+
+describe('screen recording', () => {
+  beforeEach(() => setUpLockedPin(phone));
+
+  async function openPrompt() {
+    await renderApp('/guard/protection', phone);
+    await pressButton(/Change PIN/);
+  }
+
+  test.each([
+    ['the prompt', openPrompt],
+    ['the page that sets a PIN', () => renderApp('/pin/setup', phone)],
+  ])('%s cannot be recorded', async (_name, openKeypad) => {
+    await openKeypad();
+
+    expect(phone.screenGuard.isWindowSecure()).toBe(true);
+  });
+
+  test('the app can be recorded again after the prompt', async () => {
+    await openPrompt();
+    await pressButton('Back');
+
+    expect(phone.screenGuard.isWindowSecure()).toBe(false);
+  });
+
+  test('the page that sets a PIN stays secure after a prompt over it', async () => {
+    await renderApp('/pin/setup', phone);
+    await typePin(WRONG_PIN);
+    await typePin(WRONG_PIN);
+    await pressButton('Back');
+
+    expect(phone.screenGuard.isWindowSecure()).toBe(true);
+  });
+
+  test('the prompt waits for the window to be secure', async () => {
+    phone.screenGuard.setWindowSecure = () => new Promise(() => {});
+    await openPrompt();
+
+    expect(screen.queryByText('Enter your PIN')).toBeNull();
+  });
+
+  test('the prompt opens when the window cannot be secured', async () => {
+    phone.screenGuard.setWindowSecure = () => Promise.reject(new Error('No current activity'));
+    await openPrompt();
+
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  });
+});

@@ -12,7 +12,7 @@ defineScreenshots('limits without permissions', async ({ page, t, capture }) => 
   await capture('limits-permission');
   await page.getByRole('tab', { name: t('common.tabs.activity') }).click();
   await capture('activity-empty');
-  await page.evaluate(() => window.phone.permissions.setGranted('usageAccess', true));
+  await page.getByRole('button', { name: t('common.openSettings'), exact: true }).click();
   await page.getByRole('radiogroup').waitFor();
   await capture('activity-first-day');
   await page.getByRole('tab', { name: t('common.tabs.limits') }).click();
@@ -31,6 +31,7 @@ defineScreenshots('limits', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('limits.limitTitle.social') }).click();
   await capture('limits-wheel');
   await page.goto('/limits/therapy');
+  await page.getByText(t('limits.therapy.heading')).waitFor();
   await capture('limits-therapy');
   await page.getByRole('switch', { name: t('common.categories.games') }).click();
   await page
@@ -40,6 +41,7 @@ defineScreenshots('limits', async ({ page, t, capture }) => {
   await page.getByText(t('limits.therapy.errors.targetNotBelowLimit').split('{{')[0]).waitFor();
   await capture('limits-therapy-invalid-goal');
   await page.goto('/limits/apps');
+  await page.getByText('Roblox').waitFor();
   await capture('limits-apps');
   await page.getByLabel(t('limits.apps.search')).fill('xyz');
   await capture('limits-apps-no-match');
@@ -47,6 +49,7 @@ defineScreenshots('limits', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: 'Roblox' }).click();
   await capture('limits-app-category');
   await page.goto('/guard/activity');
+  await page.getByRole('radiogroup').waitFor();
   await capture('activity');
 });
 

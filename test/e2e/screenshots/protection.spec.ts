@@ -28,6 +28,9 @@ defineScreenshots('protection', async ({ page, t, capture }) => {
   });
   await capture('protection-block');
   await page.evaluate(() => window.phone.screenGuard.openJeda());
+  await capture('protection-no-notifications');
+  await pressButton(t('protection.noPauseNotice'));
+  await page.getByText(t('protection.noPauseNotice')).waitFor({ state: 'hidden' });
   await capture('protection-on');
 
   await page.evaluate(() => window.phone.permissions.setGranted('accessibility', false));
@@ -47,6 +50,7 @@ defineScreenshots('protection', async ({ page, t, capture }) => {
   await page.evaluate(() => localStorage.setItem('app/protectionSettings', '{'));
   await page.reload();
   await page.getByText(t('protection.log.settingRestored.title')).waitFor();
+  // Dismisses the snackbar.
   await page.reload();
   await page.getByText(t('protection.log.settingRestored.title')).waitFor();
   await capture('protection-log');
@@ -100,7 +104,7 @@ defineScreenshots('pin', async ({ page, t, capture }) => {
   await (await submitEmail(page, t, email)).fill(await readMailedCode(page, email));
   await page.getByText(email).waitFor();
   await capture('pin-recovery-link');
-  await pressButton(t('pin.recovery.link', { email }));
+  await pressButton(email);
   await capture('pin-recovery-linked');
   await pressButton(t('common.done'));
 

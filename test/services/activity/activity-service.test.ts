@@ -95,3 +95,18 @@ test('a full day of reminders drops its first', async () => {
   await storeReminderEvents(phone, events);
   expect((await getDay(phone)).outcomeCounts).toEqual({ closed: 1000, grace: 0, abandoned: 0 });
 });
+
+test('a block event is not stored as a reminder', async () => {
+  const phone = createTestPhone();
+  await storeReminderEvents(phone, [
+    { id: '1', at: phone.clock.getNowMs(), type: 'contentBlocked', packageName: 'app' },
+  ]);
+  expect(await phone.repository.listIds(activityDays)).toEqual([]);
+});
+
+test.each([
+  { durationsMs: { worship: -1, social: 0, messaging: 0, games: 0 } },
+  { reminders: [{ id: '1', at: 0, category: 'games', tapCount: 9, outcome: 'skipped' }] },
+])('a day with %j is invalid', (damage) => {
+  expect(activityDays.schema.isValidSync({ ...activityDays.defaultValue, ...damage }, { strict: true })).toBe(false);
+});

@@ -82,3 +82,9 @@ test('a missing permission is reported when only the prayer pause is on', async 
   await phone.repository.update(prayerSettingsRecord, (settings) => ({ ...settings, pauseMinutes: 10 }));
   expect(await getLimitsStatus(phone)).toBe('overlay');
 });
+
+test('resolving a missing permission requests it', async () => {
+  const phone = createTestPhone({ grantedPermissions: [] });
+  await resolveLimitsProblem(phone, 'overlay');
+  expect(phone.permissions.hasPermission('overlay')).toBe(true);
+});

@@ -30,6 +30,12 @@ const resetWithCode = (code: string, newPin = NEW_PIN) => resetPin(phone, { code
 const expireSession = () => updateSession(phone, () => null);
 
 describe('without a link', () => {
+  test('linking is refused while nobody is signed in', async () => {
+    await setPin(phone, TEST_PIN);
+
+    await expect(linkRecoveryAccount(phone)).rejects.toThrow('requires a signed-in account');
+  });
+
   test('an account that signed in after the PIN was set is refused', async () => {
     await setUpLockedPin(phone);
     await signInAs(phone, CHILD_EMAIL);
@@ -75,6 +81,12 @@ describe('with the parent’s account linked', () => {
     await signInAs(phone, CHILD_EMAIL);
 
     await expect(resetWithCode(await requestResetCode(CHILD_EMAIL))).rejects.toThrow('"otherAccount"');
+  });
+
+  test('a reset is refused while nobody is signed in', async () => {
+    await expireSession();
+
+    await expect(resetWithCode(await requestResetCode(PARENT_EMAIL))).rejects.toThrow('"signedOut"');
   });
 
   test('the parent can reset after signing in again', async () => {

@@ -1,12 +1,8 @@
 import { ValidationError } from 'yup';
 
 import type { FakePhone } from '@/dev/fakes/fake-phone';
-import {
-  AUTHORIZATION_DURATION_MS,
-  AuthorizationRequiredError,
-  requireAuthorization,
-} from '@/services/pin/authorization';
-import { enterPin, getPinStatus, removePin, setPin } from '@/services/pin/pin-service';
+import { AuthorizationRequiredError, requireAuthorization } from '@/services/pin/authorization';
+import { enterPin, getPinStatus, removeEndedLockout, removePin, setPin } from '@/services/pin/pin-service';
 import { guardLogRecord } from '@/services/protection/protection-records';
 import { createTestPhone, restartPhone } from '@/test/support/test-phone';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/utils/local-date';
@@ -41,11 +37,15 @@ describe('storage', () => {
     expect(await phone.repository.readAll()).toEqual({});
   });
 
-  test('a damaged value does not count as no PIN', async () => {
-    await phone.secureStore.setValue('pin', '{}');
+  test.each([{ digest: {} }, { lockout: {} }, { failedAttemptCount: '0' }])(
+    'a value with the damage %j does not count as no PIN',
+    async (damage) => {
+      const storedPin = JSON.parse(await phone.secureStore.getValue('pin'));
+      await phone.secureStore.setValue('pin', JSON.stringify({ ...storedPin, ...damage }));
 
-    await expect(requireAuthorization(phone)).rejects.toThrow(ValidationError);
-  });
+      await expect(requireAuthorization(phone)).rejects.toThrow(ValidationError);
+    },
+  );
 
   test('a PIN that breaks a rule is not stored', async () => {
     const newPhone = createTestPhone();
@@ -145,6 +145,31 @@ describe('lockout', () => {
     expect(await getRemainingMs()).toBe(5 * MINUTE_MS);
   });
 
+  test('each wrong entry uses one attempt', async () => {
+    await enterWrongPins(phone, 2);
+
+    expect((await getPinStatus(phone)).remainingAttemptCount).toBe(3);
+  });
+
+  test.each([
+    [5, 0],
+    [4, 5],
+  ])('a launch %i minutes into a lockout leaves %i minutes after a reboot', async (elapsedMinutes, expectedMinutes) => {
+    await enterWrongPins(phone, 5);
+    phone.clock.advance(elapsedMinutes * MINUTE_MS);
+    await removeEndedLockout(phone);
+    phone.clock.reboot();
+
+    expect(await getRemainingMs()).toBe(expectedMinutes * MINUTE_MS);
+  });
+
+  test('a launch without a lockout writes nothing', async () => {
+    const setValue = jest.spyOn(phone.secureStore, 'setValue');
+    await removeEndedLockout(phone);
+
+    expect(setValue).not.toHaveBeenCalled();
+  });
+
   test('a lockout is logged once', async () => {
     await enterWrongPins(phone, 7);
 
@@ -159,6 +184,16 @@ describe('authorization', () => {
     await expect(requireAuthorization(phone)).resolves.toBeUndefined();
   });
 
+  test.each([
+    [2 * MINUTE_MS - 1, true],
+    [2 * MINUTE_MS, false],
+  ])('%i ms after an entry, isUnlocked is %s', async (elapsedMs, isExpectedUnlocked) => {
+    await enterPin(phone, TEST_PIN);
+    phone.clock.advance(elapsedMs);
+
+    expect((await getPinStatus(phone)).isUnlocked).toBe(isExpectedUnlocked);
+  });
+
   test('a wrong entry does not authorize', async () => {
     await enterPin(phone, WRONG_PIN);
 
@@ -167,7 +202,7 @@ describe('authorization', () => {
 
   test('an entry expires although the wall clock is set back', async () => {
     await enterPin(phone, TEST_PIN);
-    phone.clock.advance(AUTHORIZATION_DURATION_MS);
+    phone.clock.advance(2 * MINUTE_MS);
     phone.clock.setWallClock(phone.clock.getNowMs() - DAY_MS);
 
     await expectRefusal();
@@ -176,9 +211,20 @@ describe('authorization', () => {
   test('an entry ends when the app leaves the foreground', async () => {
     await enterPin(phone, TEST_PIN);
     phone.lifecycle.setForeground(false);
+
+    await expectRefusal();
+  });
+
+  test('an entry does not resume when the app returns', async () => {
+    await enterPin(phone, TEST_PIN);
+    phone.lifecycle.setForeground(false);
     phone.lifecycle.setForeground(true);
 
     await expectRefusal();
+  });
+
+  test('an entry is accepted when the PIN was removed while the keypad was open', async () => {
+    expect(await enterPin(createTestPhone(), WRONG_PIN)).toBe('accepted');
   });
 
   test('an entry whose check finishes in the background does not authorize', async () => {

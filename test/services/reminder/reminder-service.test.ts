@@ -1,5 +1,8 @@
+import { range } from 'es-toolkit';
+
+import { DHIKR_PHRASES } from '@/constants/dhikr';
 import { SAMPLE_APPS } from '@/dev/fakes/guard/sample-apps';
-import { continueWithGrace, isGraceAvailable } from '@/services/reminder/reminder-service';
+import { continueWithGrace, getReminderPhrase, isGraceAvailable } from '@/services/reminder/reminder-service';
 import { restartPhone } from '@/test/support/test-phone';
 import { createPhoneAtLimit, spendMinutesInApp } from '@/test/support/usage';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/local-date';
@@ -9,6 +12,21 @@ async function createPhoneInGrace() {
   await continueWithGrace(phone, phone.screenGuard.getRequest());
   return phone;
 }
+
+test.each([
+  [10 * MINUTE_MS - 1000, 'app'],
+  [10 * MINUTE_MS, 'request'],
+])('%i ms into the grace, the phone shows the %s', async (elapsedMs, expectedType) => {
+  const phone = await createPhoneInGrace();
+  phone.clock.advance(elapsedMs);
+  expect(phone.screenGuard.getForeground().type).toBe(expectedType);
+});
+
+test('the nine taps are three of each phrase', () => {
+  const { subhanallah, alhamdulillah, allahuAkbar } = DHIKR_PHRASES;
+  const expectedPhrases = [subhanallah, alhamdulillah, allahuAkbar].flatMap((phrase) => [phrase, phrase, phrase]);
+  expect(range(9).map(getReminderPhrase)).toEqual(expectedPhrases);
+});
 
 test('a second grace on the same day does not reveal the app', async () => {
   const phone = await createPhoneInGrace();
