@@ -30,9 +30,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/icon-foreground.png',
       backgroundColor: DUSK_COLORS.top,
     },
-    // Without it, Android 12 and later deliver compass readings too slowly for a smooth dial.
-    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    permissions: [
+      // Without it, Android 12 and later deliver compass readings too slowly for a smooth dial.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

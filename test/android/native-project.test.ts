@@ -49,9 +49,14 @@ test('the app and its Expo modules request exactly the permissions that Jeda use
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
+    'SCHEDULE_EXACT_ALARM',
     'SYSTEM_ALERT_WINDOW',
     'VIBRATE',
   ]);
+});
+
+test("the Do Not Disturb permission of notifee's core library is removed", () => {
+  assert.match(readText(APP_MANIFEST_PATH), /ACCESS_NOTIFICATION_POLICY" tools:node="remove"/);
 });
 
 test('Android backup is off', () => {
