@@ -1,4 +1,5 @@
 import { findNextScheduledAdhan, reconcileAlarms, scheduleTestAdhan } from '@/services/adhan/adhan-schedule';
+import { getAdhanPlayback, showNotice, stopAdhan } from '@/services/adhan/adhan-playback';
 import { RECORDING_PATH } from '@/services/adhan/adhan-sound';
 import { downloadRecording } from '@/services/adhan/recording-download';
 import { leavePause } from '@/services/prayer/pause-ending';
@@ -35,6 +36,19 @@ describe('the sound', () => {
     const phone = await createAdhanPhone();
     await deliverAt(phone, '15:30');
     expect(phone.audio.getPlayingPlayer().uri).toBe(phone.files.getUri(RECORDING_PATH));
+  });
+
+  test('the recording still plays when it is 5 minutes late', async () => {
+    const phone = await createAdhanPhone();
+    await deliverAt(phone, '15:35');
+    expect(phone.audio.playedUris).toHaveLength(1);
+  });
+
+  test('a Stop that comes before the file has started leaves the phone silent', async () => {
+    const phone = await createAdhanPhone();
+    getAdhanPlayback(phone).subscribe(() => stopAdhan(phone));
+    await deliverAt(phone, '15:30');
+    expect([phone.audio.playedUris, listChannels(phone)]).toEqual([[], ['prayerFollowUp']]);
   });
 
   test('the tone sounds until a recording is downloaded', async () => {
@@ -128,6 +142,21 @@ describe.each([true, false])('after the phone was off from 07:30 to 15:30 (recor
   });
 });
 
+test('a prayer that is over an hour late is not announced while another Adhan plays', async () => {
+  const phone = await createAdhanPhone();
+  await scheduleTestAdhan(phone, 'asr');
+  await deliverAt(phone, '14:01');
+  advanceTo(phone, '16:31');
+  await phone.notifications.deliverDueAlarms();
+  expect(phone.notifications.listDisplayed().map(({ title }) => title)).toEqual(['Test Adhan']);
+});
+
+test('a notification of another feature is left alone', async () => {
+  const phone = await createAdhanPhone();
+  await phone.notifications.showNotification({ id: 'message', channel: 'messages', title: 'Title', body: 'Body' });
+  expect(listChannels(phone)).toEqual(['messages']);
+});
+
 test('nothing plays when notifications are refused, since there would be no Stop button', async () => {
   const phone = await createAdhanPhone({ options: { grantedPermissions: ['exactAlarms'] } });
   await deliverAt(phone, '15:30');
@@ -184,6 +213,40 @@ describe('while the Adhan plays', () => {
     phone.audioState.ringerMode.setValue('silent');
     await flushTasks();
     expect(phone.audio.players).toEqual([]);
+  });
+
+  test('silent mode does not bring the tone in its place', async () => {
+    phone.audioState.ringerMode.setValue('silent');
+    await flushTasks();
+    expect(listChannels(phone)).toEqual(['prayerFollowUp']);
+  });
+
+  test('its end is reported to the app', async () => {
+    phone.audio.finishPlayback();
+    await flushTasks();
+    expect(getAdhanPlayback(phone).getValue()).toBeNull();
+  });
+
+  test('buffering does not end it', async () => {
+    phone.audio.getPlayingPlayer().reportStatus('loading');
+    await flushTasks();
+    expect(phone.audio.players).toHaveLength(1);
+  });
+
+  test.each([
+    ['swiping away', (id) => phone.notifications.swipeAway(id)],
+    ['ticking', (id) => phone.notifications.pressAction(id, 'prayed')],
+  ])('%s the notice of an earlier prayer does not end it', async (_description, actOnNotice) => {
+    await showNotice(phone, { prayer: 'dhuhr', date: '2027-01-15', atMs: 0, isTest: false }, 'followUp');
+    await actOnNotice(phone.notifications.listDisplayed().at(-1).id);
+    await flushTasks();
+    expect(phone.audio.players).toHaveLength(1);
+  });
+
+  test('it lasts for 10 minutes', async () => {
+    phone.clock.advance(10 * MINUTE_MS);
+    await flushTasks();
+    expect(phone.audio.players).toHaveLength(1);
   });
 
   test('it ends after 10 minutes at the latest', async () => {

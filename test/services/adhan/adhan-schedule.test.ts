@@ -146,6 +146,56 @@ describe('after 10 days without the app or a swipe', () => {
   });
 });
 
+test('a delivery refills the alarms', async () => {
+  const phone = await createScheduledPhone();
+  advanceTo(phone, '15:35');
+  await phone.notifications.deliverDueAlarms();
+  expect(listAdhanAlarms(phone).at(-1).notification.title).toBe('It is time for Asr');
+});
+
+test('a failure of the alarms is logged and still renews the pauses', async () => {
+  const phone = await createPrayerPhone({ pauseMinutes: 10 });
+  const error = new Error('notifee is unavailable');
+  jest.spyOn(phone.notifications, 'listAlarmIds').mockRejectedValue(error);
+  const logError = jest.spyOn(phone.system, 'logError').mockImplementation(() => {});
+  advanceTo(phone, '16:00');
+  await refillPrayerSchedules(phone);
+  expect([logError.mock.calls, phone.screenGuard.getPolicy().prayerPauses[0].prayer]).toEqual([[[error]], 'maghrib']);
+});
+
+test('a reconciliation at the instant of a prayer does not schedule it again', async () => {
+  const phone = await createScheduledPhone();
+  advanceTo(phone, '15:30');
+  await expect(reconcileAlarms(phone)).resolves.toBeUndefined();
+});
+
+test('no Adhan is next until the alarms are scheduled', async () => {
+  expect(await findNextScheduledAdhan(await createPrayerPhone())).toBeNull();
+});
+
+test('an overdue alarm is not the next Adhan', async () => {
+  const phone = await createScheduledPhone();
+  advanceTo(phone, '15:30');
+  expect(await findNextScheduledAdhan(phone)).toMatchObject({ prayer: 'maghrib' });
+});
+
+test('a test Adhan comes after 5 seconds', async () => {
+  const phone = await createPrayerPhone();
+  await scheduleTestAdhan(phone, 'asr');
+  expect(listAdhanAlarms(phone)[0].atMs).toBe(Date.parse('2027-01-15T14:00:05+07:00'));
+});
+
+test('a test Adhan cannot tick a prayer', async () => {
+  const phone = await createPrayerPhone();
+  await scheduleTestAdhan(phone, 'asr');
+  expect(listAdhanAlarms(phone)[0].notification.actions).toEqual([]);
+});
+
+test('the daily refill needs no exact-alarm permission', async () => {
+  const { notifications } = await createScheduledPhone();
+  expect(notifications.listAlarms().find((alarm) => alarm.repeatsDaily).isExact).toBe(false);
+});
+
 test('the daily refill leaves no notification', async () => {
   const phone = await createScheduledPhone({ isAdhanOn: { asr: false, maghrib: false, isha: false } });
   advanceTo(phone, '2027-01-16T00:05+07:00');

@@ -10,6 +10,7 @@ test.each([
   [' Hadith no. 16 ', 'en', 16],
   ['hadits ke-16', 'id', 16],
   ['hadis nomor 16', 'id', 16],
+  ['hadit 16', 'id', 16],
   ['١٦', 'en', 16],
   ['INTENT', 'en', 1],
   ['emigra', 'en', 1],
@@ -25,6 +26,18 @@ test.each([
 
 test('a number finds only that hadith', async () => {
   expect(await searchArbain('number 4')).toEqual([4]);
+});
+
+test.each(['angry 2', '2 angry'])('%j is not read as a number', async (query) => {
+  expect(await searchArbain(query)).toContain(16);
+});
+
+test('a match in the title precedes the ranking', async () => {
+  expect((await searchArbain('man'))[0]).toBe(4);
+});
+
+test('the ranking precedes a hadith that merely has every word', async () => {
+  expect((await searchArbain('what is faith'))[0]).not.toBe(2);
 });
 
 test('a word that is still being typed is found in the translation', async () => {

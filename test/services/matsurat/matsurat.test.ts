@@ -2,9 +2,16 @@ import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { listMatsuratItems } from '@/services/matsurat/matsurat-content';
-import { countRecitation, getItemIndex, getTapCount, openItem } from '@/services/matsurat/matsurat-reading';
+import {
+  countRecitation,
+  getCurrentPeriod,
+  getItemIndex,
+  getTapCount,
+  openItem,
+} from '@/services/matsurat/matsurat-reading';
 import { worshipDays } from '@/services/worship/worship-records';
 import { openTestContentDatabase } from '@/test/support/content-database';
+import { createTestPhone } from '@/test/support/test-phone';
 import { normalizeArabic } from '@/utils/arabic';
 
 const UNREAD = worshipDays.defaultValue.morning;
@@ -28,9 +35,38 @@ test.each([
   expect((await findItem(title)).passages.map((passage) => passage.ayah)).toEqual(expectedAyahs);
 });
 
+test.each([
+  ['Allah is enough for me', '9:129'],
+  ['Close of Al-Baqarah', '2:284–286'],
+  ['Upon the fitrah of Islam', null],
+])('%s has the verse reference %s', async (title, expectedReference) => {
+  expect((await findItem(title)).verseReference).toBe(expectedReference);
+});
+
+test.each([
+  ['11:59', 'morning'],
+  ['12:00', 'evening'],
+])('the period at %s is the %s', (time, expectedPeriod) => {
+  const { clock } = createTestPhone({ startMs: Date.parse(`2027-01-15T${time}+07:00`) });
+  expect(getCurrentPeriod(clock)).toBe(expectedPeriod);
+});
+
+test('a tap after the last one does not start another reading', async () => {
+  const finished = { ...UNREAD, isDone: true };
+  expect(countRecitation(finished, await listItems('sughra'))).toEqual(finished);
+});
+
+test('a second reading of a period that is done counts its taps', async () => {
+  const items = await listItems('sughra');
+  expect(countRecitation(openItem({ ...UNREAD, isDone: true }, items[0]), items).position).toBe(2);
+});
+
+test('a stored position beyond the last item opens the last item', async () => {
+  expect(getItemIndex({ ...UNREAD, position: 100 }, await listItems('sughra'))).toBe(31);
+});
+
 test('part of a verse shows only that part', async () => {
   const item = await findItem('Allah is enough for me');
-  expect(item.verseReference).toBe('9:129');
   expect(normalizeArabic(item.passages[0]!.text_ar)).toMatch(/^حسبي الله/);
 });
 
