@@ -55,11 +55,7 @@ export function toTimeOfDay(epochMs: number, timeZone: string): { hour: number; 
 
 /** Returns the first instant of `date` in `timeZone`, in epoch milliseconds. */
 export function getStartOfDayMs(date: LocalDate, timeZone: string): number {
-  const utcMidnightMs = Date.parse(date);
-  const offsetMs = getUtcOffsetMs(utcMidnightMs - DAY_MS, timeZone);
-  // Near a change of offset, midnight can be skipped or repeated.
-  const isConstant = offsetMs === getUtcOffsetMs(utcMidnightMs + DAY_MS, timeZone);
-  return isConstant ? utcMidnightMs - offsetMs : parseDate(date).toDate(timeZone).getTime();
+  return parseDate(date).toDate(timeZone).getTime();
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
