@@ -1,5 +1,5 @@
 import { keepPreviousData, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { formatTime } from '@/services/localization/formatting';
 import { searchCities } from '@/services/prayer/city-search';
@@ -46,7 +46,7 @@ export function usePhoneTimeZone(): string {
 export function usePrayerCalculation(): PrayerCalculation | null {
   const { data: settings } = usePrayerSettings();
   const phoneTimeZone = usePhoneTimeZone();
-  return useMemo(() => (settings ? toPrayerCalculation(settings, phoneTimeZone) : null), [settings, phoneTimeZone]);
+  return settings ? toPrayerCalculation(settings, phoneTimeZone) : null;
 }
 
 interface PrayerClock {
@@ -62,15 +62,12 @@ interface PrayerClock {
 export function usePrayerClock(calculation: PrayerCalculation): PrayerClock {
   const nowMs = useNowMs(MINUTE_MS);
   const phoneTimeZone = usePhoneTimeZone();
-  return useMemo(
-    () => ({
-      nowMs,
-      today: toLocalDate(nowMs, calculation.timeZone),
-      nextPrayer: findNextPrayer(calculation, nowMs),
-      zoneLabel: getForeignZoneLabel(calculation.timeZone, phoneTimeZone, nowMs),
-    }),
-    [calculation, nowMs, phoneTimeZone],
-  );
+  return {
+    nowMs,
+    today: toLocalDate(nowMs, calculation.timeZone),
+    nextPrayer: findNextPrayer(calculation, nowMs),
+    zoneLabel: getForeignZoneLabel(calculation.timeZone, phoneTimeZone, nowMs),
+  };
 }
 
 /** Returns a function that formats a time in the location's time zone and the phone's 12- or 24-hour format. */

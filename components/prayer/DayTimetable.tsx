@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
@@ -27,7 +27,7 @@ export function DayTimetable({ settings, location, calculation }: LocatedSetting
   const { nowMs, today, nextPrayer, zoneLabel } = usePrayerClock(calculation);
   const [dayOffset, setDayOffset] = useState(0);
   const date = addDays(today, dayOffset);
-  const day = useMemo(() => calculatePrayerDay(calculation, date), [calculation, date]);
+  const day = calculatePrayerDay(calculation, date);
   const hijriDateText = useHijriDateText(date);
   const remainingText = t('prayer.remaining', { duration: formatDuration((nextPrayer.atMs - nowMs) / MINUTE_MS, t) });
 
@@ -55,7 +55,7 @@ export function DayTimetable({ settings, location, calculation }: LocatedSetting
     <>
       <PeriodNavigator
         title={formatDate(date, language, 'full')}
-        subtitle={`${hijriDateText} · ${t('prayer.imsak')} ${formatPrayerTime(day.imsak)}`}
+        details={[hijriDateText, `${t('prayer.imsak')} ${formatPrayerTime(day.imsak)}`]}
         previousLabel={t('prayer.previousDay')}
         nextLabel={t('prayer.nextDay')}
         onStep={(step) => setDayOffset(dayOffset + step)}

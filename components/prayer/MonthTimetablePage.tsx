@@ -1,5 +1,6 @@
 import { endOfMonth, parseDate, startOfMonth } from '@internationalized/date';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { compact } from 'es-toolkit';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Page } from '@/components/ui/Page';
@@ -25,6 +26,7 @@ const ROW_COUNT_ABOVE_TODAY = 3;
 
 /** Seven columns leave no room for larger text. The Times tab shows each day at any font size. */
 function Cell({ text, color, isHeading }: { text: string; color?: ColorRole; isHeading?: boolean }): ReactElement {
+  const styles = useStyles();
   return (
     <Text
       variant={isHeading ? 'caption' : 'secondary'}
@@ -32,7 +34,7 @@ function Cell({ text, color, isHeading }: { text: string; color?: ColorRole; isH
       align="center"
       numberOfLines={1}
       maxFontSizeMultiplier={1}
-      style={useStyles().cell}
+      style={styles.cell}
     >
       {text}
     </Text>
@@ -46,11 +48,10 @@ function MonthTimetable({ location, calculation }: LocatedSettings): ReactElemen
   const { today, zoneLabel } = usePrayerClock(calculation);
   const [monthOffset, setMonthOffset] = useState(0);
   const firstDate = startOfMonth(parseDate(today)).add({ months: monthOffset }).toString();
-  const days = useMemo(
-    () =>
-      listDates(firstDate, endOfMonth(parseDate(firstDate)).day).map((date) => calculatePrayerDay(calculation, date)),
-    [calculation, firstDate],
+  const days = listDates(firstDate, endOfMonth(parseDate(firstDate)).day).map((date) =>
+    calculatePrayerDay(calculation, date),
   );
+  const methodName = t(`prayer.method.names.${calculation.method}`);
   const columnTitles = COLUMNS.map((column) => t(column === 'imsak' ? 'prayer.imsak' : `common.prayers.${column}`));
   const estimateLabel = days.some((day) => day.isEstimated) && t('prayer.estimated.label');
   const scrollView = useRef<ScrollView>(null);
@@ -88,14 +89,7 @@ function MonthTimetable({ location, calculation }: LocatedSettings): ReactElemen
       <View style={styles.table}>
         <PeriodNavigator
           title={formatDate(firstDate, language, 'month')}
-          subtitle={[
-            getLocationName(location),
-            zoneLabel,
-            t(`prayer.method.names.${calculation.method}`),
-            estimateLabel,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          details={compact([getLocationName(location), zoneLabel, methodName, estimateLabel])}
           previousLabel={t('prayer.month.previous')}
           nextLabel={t('prayer.month.next')}
           onStep={(step) => setMonthOffset(monthOffset + step)}

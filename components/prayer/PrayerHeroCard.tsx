@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -64,7 +64,7 @@ function NextPrayerCard({ location, calculation }: LocatedSettings): ReactElemen
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const { nowMs, today, nextPrayer, zoneLabel } = usePrayerClock(calculation);
-  const day = useMemo(() => calculatePrayerDay(calculation, nextPrayer.date), [calculation, nextPrayer.date]);
+  const day = calculatePrayerDay(calculation, nextPrayer.date);
   const hijriDateText = useHijriDateText(today);
   const locationName = getLocationName(location);
   const countdownTitle = t('prayer.countdownTo', { prayer: t(`common.prayers.${nextPrayer.prayer}`) });
@@ -79,7 +79,12 @@ function NextPrayerCard({ location, calculation }: LocatedSettings): ReactElemen
           style={styles.location}
         >
           <Icon name="map-pin" size={14} tint={DUSK_COLORS.onDusk} />
-          <Text variant="secondary" numberOfLines={1} style={[styles.onDusk, styles.shrinking]}>
+          <Text
+            variant="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+            style={[styles.onDusk, styles.shrinking]}
+          >
             {[locationName, zoneLabel].filter(Boolean).join(' · ')}
           </Text>
         </Touchable>
@@ -101,7 +106,12 @@ function NextPrayerCard({ location, calculation }: LocatedSettings): ReactElemen
           </View>
         </View>
         {day.isEstimated && (
-          <Text variant="caption" align="center" style={[styles.onDusk, styles.estimate]}>
+          <Text
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+            style={[styles.onDusk, styles.estimate]}
+          >
             {t('prayer.estimated.title')}
           </Text>
         )}

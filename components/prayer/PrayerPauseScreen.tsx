@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { GuardScreenLayout } from '@/components/reminder/GuardScreenLayout';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Button } from '@/components/ui/Button';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { DUSK_COLORS } from '@/constants/colors';
@@ -15,11 +16,38 @@ import { useServiceMutation } from '@/hooks/service-mutation';
 import { useWorshipDay } from '@/hooks/worship-store';
 import { leavePause } from '@/services/prayer/pause-ending';
 import type { GuardRequest } from '@/types/guard';
+import type { Prayer } from '@/types/prayer';
 import { createStarPath } from '@/utils/star-path';
 
 /** The end of 20:14. */
 const VERSE_EXCERPT = 'وَأَقِمِ ٱلصَّلَوٰةَ لِذِكْرِىٓ';
 const EMBLEM_RADIUS = 80;
+
+function PrayerEmblem({ prayer }: { prayer: Prayer }): ReactElement {
+  return (
+    <View aria-hidden style={styles.emblem}>
+      <Svg
+        width={2 * EMBLEM_RADIUS}
+        height={2 * EMBLEM_RADIUS}
+        stroke={DUSK_COLORS.amber}
+        fill={DUSK_COLORS.amber}
+        style={StyleSheet.absoluteFill}
+      >
+        <Path
+          d={createStarPath(EMBLEM_RADIUS, EMBLEM_RADIUS, EMBLEM_RADIUS - 2)}
+          fillOpacity={0.04}
+          strokeOpacity={0.3}
+        />
+        <Path
+          d={createStarPath(EMBLEM_RADIUS, EMBLEM_RADIUS, EMBLEM_RADIUS - 16)}
+          fillOpacity={0.1}
+          strokeWidth={1.5}
+        />
+      </Svg>
+      <Icon name={PRAYER_ICONS[prayer]} size={48} tint={DUSK_COLORS.amber} />
+    </View>
+  );
+}
 
 export function PrayerPauseScreen({
   request,
@@ -27,6 +55,7 @@ export function PrayerPauseScreen({
   request: Extract<GuardRequest, { type: 'prayerPause' }>;
 }): ReactElement {
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const formatPrayerTime = usePrayerTimeFormatter();
   const isExcused = useWorshipDay(request.date).data?.isExcused;
   const closeApp = useServiceMutation(({ screenGuard }) => screenGuard.finishRequest(request.id, 'close'));
@@ -55,27 +84,7 @@ export function PrayerPauseScreen({
         </>
       }
     >
-      <View aria-hidden style={styles.emblem}>
-        <Svg
-          width={2 * EMBLEM_RADIUS}
-          height={2 * EMBLEM_RADIUS}
-          stroke={DUSK_COLORS.amber}
-          fill={DUSK_COLORS.amber}
-          style={StyleSheet.absoluteFill}
-        >
-          <Path
-            d={createStarPath(EMBLEM_RADIUS, EMBLEM_RADIUS, EMBLEM_RADIUS - 2)}
-            fillOpacity={0.04}
-            strokeOpacity={0.3}
-          />
-          <Path
-            d={createStarPath(EMBLEM_RADIUS, EMBLEM_RADIUS, EMBLEM_RADIUS - 16)}
-            fillOpacity={0.1}
-            strokeWidth={1.5}
-          />
-        </Svg>
-        <Icon name={PRAYER_ICONS[request.prayer]} size={48} tint={DUSK_COLORS.amber} />
-      </View>
+      {!isFontLarge && <PrayerEmblem prayer={request.prayer} />}
       <View>
         <ArabicText size={32} align="center">
           {VERSE_EXCERPT}

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
 
-/** The empty state of the practice list. It is horizontal, so that the floating button does not cover its text. */
+/** The empty state of the practice list. */
 export function FirstPracticeCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   return (

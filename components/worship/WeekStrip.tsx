@@ -82,7 +82,7 @@ export function WeekStrip(props: WeekStripProps): ReactElement {
           onPress={() => onSelect(addDays(selectedDate, -WEEK_LENGTH))}
         />
         <Touchable onPress={() => onSelect(today)} style={styles.heading}>
-          <Text variant="cardTitle" align="center">
+          <Text variant="cardTitle" align="center" maxFontSizeMultiplier={1.6}>
             {formatDate(selectedDate, language, isThisYear ? 'full' : 'withYear')}
           </Text>
           <Text variant="caption" color={isToday ? 'onSurfaceVariant' : 'primary'}>

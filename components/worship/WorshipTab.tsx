@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Fab, FAB_CLEARANCE } from '@/components/ui/Fab';
+import { Fab } from '@/components/ui/Fab';
 import { SectionLabel } from '@/components/ui/Group';
 import { QueryView } from '@/components/ui/QueryView';
 import { SPACING } from '@/constants/layout';
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.cardGutter,
     gap: SPACING.sm,
     paddingTop: SPACING.xs,
-    paddingBottom: FAB_CLEARANCE,
+    paddingBottom: SPACING.lg,
   },
   periods: { flexDirection: 'row', gap: SPACING.md },
 });

@@ -14,6 +14,8 @@ defineScreenshots('worship on the first day', async ({ page, t, capture }) => {
   await openPreview(page, '/worship');
   await page.getByRole('switch').waitFor();
   await capture('worship-empty');
+  await page.getByText(t('worship.practices.emptyBody')).scrollIntoViewIfNeeded();
+  await capture('worship-first-practice');
   await page.getByRole('button', { name: t('worship.practices.add') }).click();
   await page.getByRole('button', { name: t('common.save') }).click();
   await capture('worship-practice-dialog');
@@ -39,6 +41,12 @@ defineScreenshots('worship', async ({ page, t, capture }) => {
   await capture('worship');
   await page.getByRole('radio').first().click();
   await capture('worship-excused');
+  await page.getByRole('radio').last().click();
+  const options = t('worship.practices.options', { title: t('worship.practices.suggestions.quran') });
+  await page.getByRole('button', { name: options }).scrollIntoViewIfNeeded();
+  await capture('worship-practices');
+  await page.getByRole('button', { name: options }).click();
+  await capture('worship-practice-menu');
 });
 
 defineScreenshots('tasbih', async ({ page, t, capture }) => {
@@ -89,13 +97,20 @@ defineScreenshots('hadith', async ({ page, t, capture }) => {
   await openPreview(page, '/worship/hadith');
   await page.getByText(t('hadith.daily')).waitFor();
   await capture('hadith');
+  await page.getByText(t('hadith.collections.qudsi.description')).scrollIntoViewIfNeeded();
+  await capture('hadith-collections');
   await page.getByRole('button', { name: t('hadith.collections.riyad.title') }).click();
   await page.getByRole('button', { name: /^97\./ }).waitFor();
   await capture('hadith-collection');
   await page.getByRole('button', { name: /^97\./ }).click();
   await capture('hadith-detail');
+  await page.getByText(t('hadith.transliteration')).scrollIntoViewIfNeeded();
+  await capture('hadith-detail-source');
   await page.getByRole('button', { name: t('common.back') }).click();
   await page.getByRole('textbox').fill('zzzz');
   await page.getByText(t('hadith.noResults.title')).waitFor();
   await capture('hadith-no-results');
+  await page.goto('/hadith/arbain/43');
+  await page.getByText(t('hadith.notFound.title')).waitFor();
+  await capture('hadith-missing');
 });
