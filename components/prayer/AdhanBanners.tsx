@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useIsFontLarge } from '@/components/ui/font-scale';
+import { Icon } from '@/components/ui/Icon';
 import { PermissionBanner } from '@/components/ui/PermissionBanner';
 import { useIsPrayerChannelBlocked } from '@/hooks/adhan-store';
 import { useObservableValue } from '@/hooks/observable-value';
@@ -14,13 +16,16 @@ import { getAdhanPlayback, stopAdhan } from '@/services/adhan/adhan-playback';
 export function AdhanPlayingBanner(): ReactElement | null {
   const services = useServices();
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   if (!useObservableValue(getAdhanPlayback(services))) return null;
+  const stopAction = { label: t('prayer.adhan.stop'), onPress: () => stopAdhan(services) };
   return (
     <Banner
       tone="primary"
       icon="volume-2"
       title={t('prayer.adhan.playing')}
-      trailing={<Button label={t('prayer.adhan.stop')} onPress={() => stopAdhan(services)} />}
+      action={isFontLarge ? stopAction : undefined}
+      trailing={isFontLarge ? <Icon name="square" size={20} color="onPrimaryContainer" /> : <Button {...stopAction} />}
     />
   );
 }
