@@ -2,6 +2,7 @@ import { FAKE_POSITIONS } from '@/dev/fakes/location';
 import {
   describeCoordinates,
   getLocationName,
+  locatePhone,
   refreshGpsLocation,
   toManualLocation,
 } from '@/services/prayer/location-service';
@@ -35,6 +36,15 @@ test('a refresh never asks for the permission', async () => {
   const phone = createTestPhone({ grantedPermissions: [] });
   await refreshGpsLocation(phone);
   expect(phone.permissions.hasPermission('location')).toBe(false);
+});
+
+test.each([
+  [false, 'found'],
+  [true, 'denied'],
+])('locating the phone asks for the permission, and with isRefusing %s gives %s', async (isRefusing, status) => {
+  const phone = createTestPhone({ grantedPermissions: [] });
+  phone.permissions.setRefusingRequests(isRefusing);
+  expect((await locatePhone(phone)).status).toBe(status);
 });
 
 test('a move of 9.9 km keeps the location', async () => {

@@ -12,6 +12,10 @@ test.each([
   expect((await findNearestCity(database, { latitude, longitude })).name).toBe(name);
 });
 
+test('the centre of a city beside a larger one keeps its own name', async () => {
+  expect((await findNearestCity(database, { latitude: -6.595, longitude: 106.79 })).name).toBe('Bogor');
+});
+
 test('the open ocean has no city', async () => {
   expect(await findNearestCity(database, { latitude: -45, longitude: -130 })).toBeNull();
 });

@@ -5,6 +5,8 @@ import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import { AuthorizationRequiredError, endAuthorization } from '@/services/pin/authorization';
 import { setPin } from '@/services/pin/pin-service';
 import { refreshGpsLocation } from '@/services/prayer/location-service';
+import { endTickedPause } from '@/services/prayer/pause-ending';
+import { listPrayerPauses } from '@/services/prayer/prayer-pauses';
 import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
 import { setPrayerDone } from '@/services/worship/worship-day-service';
 import { MAKASSAR_LOCATION } from '@/test/support/prayer-locations';
@@ -42,9 +44,22 @@ test('the notification action ends the pause', async () => {
   expect(openAppAt(phone, '15:36')).toBeNull();
 });
 
+test('no pause is listed while it is off', async () => {
+  expect(await listPrayerPauses(await createPrayerPhone())).toEqual([]);
+});
+
+test('ticking another prayer does not end the pause', async () => {
+  const phone = await createPrayerPhone({ pauseMinutes: 15 });
+  advanceTo(phone, '15:31');
+  await setPrayerDone(phone, '2027-01-15', 'dhuhr', true);
+  await endTickedPause(phone);
+  expect(openAppAt(phone, '15:32')).toMatchObject({ type: 'prayerPause' });
+});
+
 test('a prayer ticked in advance is still paused', async () => {
   const phone = await createPrayerPhone({ pauseMinutes: 15 });
   await setPrayerDone(phone, '2027-01-15', 'asr', true);
+  await endTickedPause(phone);
   advanceTo(phone, '15:30');
   await syncGuardPolicy(phone);
   expect(openAppAt(phone, '15:31')).toMatchObject({ type: 'prayerPause' });

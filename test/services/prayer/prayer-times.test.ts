@@ -105,6 +105,17 @@ describe('dates and time zones', () => {
     }
   });
 
+  test.each([
+    ['Apia', -171.76, 'Pacific/Apia'],
+    ['Honolulu', -157.86, 'Pacific/Honolulu'],
+    ['Auckland in summer', 174.76, 'Pacific/Auckland'],
+    ['the antimeridian, from the east', -180, 'Pacific/Fiji'],
+    ['the antimeridian, from the west', 180, 'Pacific/Fiji'],
+  ])('Dhuhr at %s falls on the requested date', (_name, longitude, timeZone) => {
+    const { dhuhr } = calculatePrayerDay({ ...KIRITIMATI, longitude, timeZone }, '2027-01-15');
+    expect(toLocalDate(dhuhr.getTime(), timeZone)).toBe('2027-01-15');
+  });
+
   test('a prayer is no longer next at its own minute', () => {
     expect(findNextPrayer(JAKARTA, Date.parse('2026-03-01T19:24+07:00'))).toMatchObject({
       prayer: 'fajr',
@@ -143,8 +154,34 @@ describe('high latitudes', () => {
     ['Berlin in summer', BERLIN, '2027-06-21', true],
     ['Berlin in winter', BERLIN, '2027-12-21', false],
     ['Jakarta', JAKARTA, '2027-06-21', false],
+    [
+      'London in summer, by the Moonsighting Committee',
+      { ...BERLIN, latitude: 51.5, method: 'moonsightingCommittee' },
+      '2027-06-21',
+      false,
+    ],
+    [
+      '55° north, by the Moonsighting Committee',
+      { ...BERLIN, latitude: 55, method: 'moonsightingCommittee' },
+      '2027-12-21',
+      true,
+    ],
+    ['60° north in winter', { ...BERLIN, latitude: 60 }, '2027-12-21', false],
+    ['48° north in summer', { ...BERLIN, latitude: 48 }, '2027-06-21', false],
+    [
+      '47° north in summer, with a Fajr angle of 20°',
+      { ...BERLIN, latitude: 47, method: 'singapore' },
+      '2027-06-21',
+      true,
+    ],
+    ['Berlin in October, when only Fajr is limited', { ...BERLIN, method: 'ummAlQura' }, '2027-10-05', true],
   ])('the estimated label for %s', (_name, calculation, date, isEstimated) => {
     expect(calculatePrayerDay(calculation, date).isEstimated).toBe(isEstimated);
+  });
+
+  test('a fixed Isha interval is kept when the night is long enough', () => {
+    const { maghrib, isha } = calculatePrayerDay({ ...BERLIN, method: 'ummAlQura' }, '2027-12-21');
+    expect((isha - maghrib) / MINUTE_MS).toBe(90);
   });
 
   test('estimated times fall on whole minutes', () => {

@@ -1,8 +1,9 @@
+import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { createMotionReading } from '@/dev/fakes/sensors';
 import { calculateMagneticHeading } from '@/services/qibla/compass-heading';
-import { calculateQiblaBearing } from '@/services/qibla/qibla-bearing';
+import { calculateKaabaDistanceKm, calculateQiblaBearing } from '@/services/qibla/qibla-bearing';
 import { createQiblaTracker } from '@/services/qibla/qibla-tracker';
 import { JAKARTA_LOCATION } from '@/test/support/prayer-locations';
 import { getShortestRotation } from '@/utils/angle';
@@ -25,6 +26,17 @@ describe('the heading', () => {
   test('an upright phone with north behind its screen faces north', () => {
     const reading = { magneticField: { x: 0, y: -40, z: -20 }, acceleration: { x: 0, y: 1, z: 0 } };
     expect(calculateMagneticHeading(reading)).toBeCloseTo(0);
+  });
+
+  test('an upright phone with north at its left edge faces east', () => {
+    const reading = { magneticField: { x: -20, y: -40, z: 0 }, acceleration: { x: 0, y: 1, z: 0 } };
+    expect(calculateMagneticHeading(reading)).toBeCloseTo(90);
+  });
+
+  test('the strength of the acceleration does not change it', () => {
+    const { magneticField, acceleration } = createMotionReading({ magneticHeading: 50, pitch: 30, roll: 20 });
+    const reading = { magneticField, acceleration: mapValues(acceleration, (component) => 1.5 * component) };
+    expect(calculateMagneticHeading(reading)).toBeCloseTo(50);
   });
 
   test('tilt does not change it', () => {
@@ -68,6 +80,20 @@ describe('the tracker', () => {
     expect(states).toEqual([false, true, true, false]);
   });
 
+  describe('given a reading without a direction', () => {
+    const EMPTY_READING = createMotionReading({ magneticHeading: 0, fieldMicrotesla: 0 });
+
+    test('has no result at first', () => {
+      expect(createQiblaTracker(JAKARTA_LOCATION, NOW_MS)(EMPTY_READING)).toBeNull();
+    });
+
+    test('keeps the last heading, as inaccurate and not aligned', () => {
+      const track = createQiblaTracker(JAKARTA_LOCATION, NOW_MS);
+      const lastReading = holdPose(track, { magneticHeading: ALIGNED_MAGNETIC_HEADING });
+      expect(track(EMPTY_READING)).toEqual({ ...lastReading, isAligned: false, isAccuracyLow: true });
+    });
+  });
+
   test('accuracy is low beside a magnet and recovers away from it', () => {
     const track = createQiblaTracker(JAKARTA_LOCATION, NOW_MS);
     const states = [44, 120, 44].map(
@@ -80,4 +106,8 @@ describe('the tracker', () => {
     const track = createQiblaTracker({ latitude: -22.9, longitude: -43.2 }, NOW_MS);
     expect(holdPose(track, { magneticHeading: 0, fieldMicrotesla: 23 }).isAccuracyLow).toBe(false);
   });
+});
+
+test('Jakarta is about 7,920 km from the Kaaba', () => {
+  expect(calculateKaabaDistanceKm(JAKARTA_LOCATION)).toBeCloseTo(7920, -1);
 });
