@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Group } from '@/components/ui/Group';
 import { Icon } from '@/components/ui/Icon';
 import { Page } from '@/components/ui/Page';
@@ -26,6 +27,7 @@ import { TestAdhanRow } from './TestAdhanRow';
 
 function DownloadRecordingRow({ slot }: { slot: SoundSlot }): ReactElement {
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const isOnline = useIsOnline();
   const download = useObservableValue(getRecordingDownload(useServices()));
   const downloadRecording = useDownloadRecording();
@@ -43,6 +45,7 @@ function DownloadRecordingRow({ slot }: { slot: SoundSlot }): ReactElement {
   }
   return (
     <View style={styles.download}>
+      {!isFontLarge && <Icon name="volume-2" size={20} color="primary" />}
       <View style={styles.progress}>
         <Text variant="row">{t('prayer.sound.downloading')}</Text>
         <ProgressBar fraction={download.fraction} label={t('prayer.sound.downloading')} />
@@ -115,6 +118,6 @@ export function AdhanSoundPage(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  download: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingStart: SPACING.lg },
+  download: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingStart: SPACING.lg },
   progress: { flex: 1, gap: 6, paddingVertical: SPACING.sm },
 });

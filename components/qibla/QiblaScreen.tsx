@@ -85,7 +85,7 @@ function QiblaCompass({ location, hasCompass }: { location: PrayerLocation; hasC
           </Text>
         </View>
         <QiblaDial bearing={bearing} readings={readings} size={dialSize} />
-        <Text variant="secondary" align="center">
+        <Text variant="secondary" align="center" maxFontSizeMultiplier={1.4}>
           {t('qibla.distance', {
             location: getLocationName(location),
             distance: Math.round(distanceKm).toLocaleString(language),
