@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChoiceChip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -25,6 +26,7 @@ interface PracticeDialogProps {
 
 export function PracticeDialog({ practice, practices, onSaved, onDismiss }: PracticeDialogProps): ReactElement {
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const savePractice = useSavePractice();
   const otherPractices = removePractice(practices, practice.id);
   const schema = createPracticeFormSchema(otherPractices);
@@ -64,7 +66,7 @@ export function PracticeDialog({ practice, practices, onSaved, onDismiss }: Prac
         onSubmitEditing={() => void submit()}
       />
       {isNew && (
-        <View style={styles.suggestions}>
+        <View style={[styles.suggestions, isFontLarge && styles.spacedRows]}>
           {suggestions.map((title) => (
             <ChoiceChip key={title} label={title} onPress={() => field.onChange(title)} />
           ))}
@@ -74,4 +76,8 @@ export function PracticeDialog({ practice, practices, onSaved, onDismiss }: Prac
   );
 }
 
-const styles = StyleSheet.create({ suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm } });
+const styles = StyleSheet.create({
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  // A chip with a large font fills its touch target, which otherwise separates the rows.
+  spacedRows: { rowGap: SPACING.sm },
+});

@@ -8,6 +8,7 @@ import {
   getUtcOffsetMs,
   HOUR_MS,
   listDates,
+  LOCAL_DATE_PATTERN,
   toLocalDate,
   toTimeOfDay,
 } from '@/utils/local-date';
@@ -45,6 +46,17 @@ test('a second instant of the same day does not call Intl', () => {
 test('a day whose midnight is skipped by daylight saving starts at 01:00', () => {
   expect(getStartOfDayMs('2027-09-05', 'America/Santiago')).toBe(Date.parse('2027-09-05T01:00:00-03:00'));
 });
+
+test('the pattern accepts every date of a year', () => {
+  expect(listDates('2028-01-01', 366).filter((date) => !LOCAL_DATE_PATTERN.test(date))).toEqual([]);
+});
+
+test.each(['12027-01-15', '2027-01-15T00:00', '2027-13-01', '2027-01-00', '2027-01-32'])(
+  'the pattern refuses %s',
+  (text) => {
+    expect(text).not.toMatch(LOCAL_DATE_PATTERN);
+  },
+);
 
 test('listed dates cross a month boundary', () => {
   expect(listDates('2028-02-28', 3)).toEqual(['2028-02-28', '2028-02-29', '2028-03-01']);
