@@ -70,7 +70,8 @@ function SearchableList({
     <>
       <View style={styles.gutter}>
         <SearchField
-          label={t(isFontLarge ? 'hadith.searchShort' : 'hadith.search')}
+          label={t('hadith.search')}
+          placeholder={t(isFontLarge ? 'hadith.searchShort' : 'hadith.search')}
           maxLength={MAXIMUM_QUERY_LENGTH}
           value={text}
           onChangeText={setText}
