@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 import { POLICY_BY_SENSITIVITY } from '@/services/protection/protection-policy';
 
-import { runScannerMeasurement } from './classifier/scanner-measurements';
+import { runKotlinMeasurement } from './benchmarks/kotlin-measurements';
 
 /** A 1080 x 2400 screen at the scanner's working size. */
 const FRAME_SIZE = { width: 672, height: 1493 };
@@ -26,7 +26,7 @@ async function scoreImages(imagePaths: string[]): Promise<{ index: number; score
       const rgbaBytes = await frame.ensureAlpha().raw().toBuffer();
       writeFileSync(path.join(frameDirectory, `${index}-${FRAME_SIZE.width}-${FRAME_SIZE.height}`), rgbaBytes);
     }
-    return runScannerMeasurement('measureScores', frameDirectory);
+    return runKotlinMeasurement('ScannerMeasurements#measureScores', frameDirectory);
   } finally {
     rmSync(frameDirectory, { recursive: true });
   }
