@@ -19,7 +19,7 @@ export async function createExportText(services: AppServices): Promise<string> {
   await collectGuardEvents(services);
   await archiveUsage(services);
   const allEntries = { ...(await repository.readAll()), ...(await readCurrentUsageEntries(services)) };
-  // Sorted, so that equal data gives an equal file.
+  // Sorted, so that equal records give an equal file.
   const exportedKeys = Object.keys(allEntries).filter((key) => !LOCAL_KEYS.includes(key));
   const entries = pick(allEntries, exportedKeys.sort());
   const { validEntries, invalidKeys } = await validateEntries(entries);

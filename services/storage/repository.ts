@@ -33,7 +33,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
   }
 
   async function readTexts(isIncluded: (key: string) => boolean): Promise<[string, string][]> {
-    const keys = (await store.listKeys()).filter(isIncluded).sort();
+    const keys = (await store.listKeys()).filter(isIncluded);
     const texts = await store.getValues(keys);
     return keys.map((key, index): [string, string] => [key, texts[index] ?? TOMBSTONE]).filter(([, text]) => text);
   }

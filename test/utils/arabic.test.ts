@@ -17,6 +17,10 @@ test('splitting drops pause marks, punctuation and other scripts', () => {
   expect(splitArabicWords('لَا رَيْبَ ۛ فِيهِ، ok')).toEqual(['لا', 'ريب', 'فيه']);
 });
 
+test('a text without Arabic has no words', () => {
+  expect(splitArabicWords('mercy')).toEqual([]);
+});
+
 test('a pause mark is not a letter', () => {
   expect(hasArabicLetter('ۛ ۞ ۩')).toBe(false);
 });

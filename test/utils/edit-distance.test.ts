@@ -4,6 +4,9 @@ test.each(['mercy', 'merci', 'mecy', 'merccy', 'mrecy', 'mercys'])('"%s" is with
   expect(isWithinOneEdit(word, 'mercy')).toBe(true);
 });
 
-test.each(['mer', 'marci', 'cremy', ''])('"%s" is more than one edit from "mercy"', (word) => {
-  expect(isWithinOneEdit(word, 'mercy')).toBe(false);
-});
+test.each(['mer', 'marci', 'cremy', 'mxxcy', 'mrxcy', 'mxecy', 'mreci', ''])(
+  '"%s" is more than one edit from "mercy"',
+  (word) => {
+    expect(isWithinOneEdit(word, 'mercy')).toBe(false);
+  },
+);

@@ -14,6 +14,7 @@ test.each([
   ['ghafir', 'gafir'],
   ['ikhlas', 'iklas'],
   ['layl', 'lail'],
+  ['yaaasin', 'yasin'],
 ])('"%s" and "%s" have the same key', (first, second) => {
   expect(toRomanizationKey(first)).toBe(toRomanizationKey(second));
 });

@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import { ApiError } from '@/services/api/api-error';
 import { getLimits } from '@/services/limits/current-limits';
 import { AuthorizationRequiredError } from '@/services/pin/authorization';
@@ -12,6 +14,7 @@ import { DEFAULT_ANSWERS, setupProgressRecord } from '@/services/setup/setup-rec
 import {
   acceptLimits,
   beginSetupRerun,
+  cancelSetupRerun,
   completeSetup,
   getChosenLimits,
   updateSetupProgress,
@@ -45,13 +48,13 @@ test.each<[Goal, string[]]>([
   expect(listSetupPermissions([goal])).toEqual(permissions);
 });
 
-test.each<[string, boolean, Goal, string[]]>([
-  ['Google', false, 'screenTime', []],
-  ['OPPO', true, 'screenTime', ['autostart']],
-  ['Xiaomi', true, 'screenTime', ['autostart', 'backgroundActivityStart']],
-  ['Xiaomi', true, 'worship', ['autostart']],
-])('%s (autostart %s) with the goal %s needs %j', (manufacturer, hasVendorAutostart, goal, settings) => {
-  expect(listVendorSettings([goal], { manufacturer, hasVendorAutostart } as GuardStatus)).toEqual(settings);
+test.each<[string, boolean, Goal[], string[]]>([
+  ['Google', false, ['screenTime'], []],
+  ['OPPO', true, ['screenTime'], ['autostart']],
+  ['Xiaomi', true, ['screenTime', 'worship'], ['autostart', 'backgroundActivityStart']],
+  ['Xiaomi', true, ['worship'], ['autostart']],
+])('%s (autostart %s) with the goals %j needs %j', (manufacturer, hasVendorAutostart, goals, settings) => {
+  expect(listVendorSettings(goals, { manufacturer, hasVendorAutostart } as GuardStatus)).toEqual(settings);
 });
 
 test.each([
@@ -79,6 +82,24 @@ describe('suggested limits', () => {
     expect(await suggestLimits(phone, DEFAULT_ANSWERS)).toEqual({ limits: DEFAULT_LIMITS, reason: null });
   });
 
+  test('are not requested offline', async () => {
+    const phone = createTestPhone();
+    const request = jest.spyOn(phone.api, 'suggestLimits');
+    phone.network.setOnline(false);
+    await suggestLimits(phone, DEFAULT_ANSWERS);
+    expect(request).not.toHaveBeenCalled();
+  });
+
+  test('are those of a reply that takes 4.9 seconds', async () => {
+    jest.useFakeTimers();
+    const phone = createTestPhone();
+    const reply = { limits: { social: 5, messaging: 5, games: 5 }, reason: 'A slow reply' };
+    jest.spyOn(phone.api, 'suggestLimits').mockReturnValue(delay(4900).then(() => reply));
+    const suggestion = suggestLimits(phone, DEFAULT_ANSWERS);
+    await jest.advanceTimersByTimeAsync(4900);
+    expect(await suggestion).toEqual(reply);
+  });
+
   test('are the defaults when the server refuses', async () => {
     const phone = createTestPhone();
     jest.spyOn(phone.api, 'suggestLimits').mockRejectedValue(new ApiError('rate_limited'));
@@ -93,6 +114,31 @@ describe('suggested limits', () => {
     await jest.advanceTimersByTimeAsync(SUGGESTION_TIMEOUT_MS);
     expect(await suggestion).toEqual({ limits: DEFAULT_LIMITS, reason: null });
   });
+});
+
+test('a fresh install has no chosen limits', async () => {
+  expect(await getChosenLimits(createTestPhone())).toBeNull();
+});
+
+test('limits that were set outside the wizard count as chosen', async () => {
+  const phone = createPhoneWithData({ limits: exportFixture.records.limits });
+  expect(await getChosenLimits(phone)).toMatchObject({ games: 45 });
+});
+
+test.each([
+  { goals: ['sleep'] },
+  { audience: 'pet' },
+  { step: 'payment' },
+  { limits: { ...DEFAULT_LIMITS, games: 7 } },
+])('the progress %j is refused', async (changes) => {
+  await expect(updateSetupProgress(createTestPhone(), changes)).rejects.toThrow(Object.keys(changes)[0]);
+});
+
+test('limits accepted in a first run are kept', async () => {
+  const phone = createTestPhone();
+  await acceptLimits(phone, DEFAULT_LIMITS);
+  await completeSetup(phone);
+  expect((await getLimits(phone)).social.dailyMinutes).toBe(60);
 });
 
 test('limits accepted in a first run are turned off when their goal is removed', async () => {
@@ -135,6 +181,13 @@ describe('a rerun', () => {
     const phone = createPhoneWithData();
     await beginSetupRerun(phone);
     expect(await phone.repository.read(setupProgressRecord)).toMatchObject({ step: 'limits', limits: null });
+  });
+
+  test('leaves nothing behind when it is cancelled', async () => {
+    const phone = createPhoneWithData(exportFixture.records);
+    await beginSetupRerun(phone);
+    await cancelSetupRerun(phone);
+    expect(await phone.repository.readAll()).toEqual(exportFixture.records);
   });
 
   test('is refused without the PIN', async () => {

@@ -1,6 +1,7 @@
 import { number, object } from 'yup';
 
 import { createFakeKeyValueStore, createMemoryStorage } from '@/dev/fakes/key-value-store';
+import { unreportedDamageRecord } from '@/services/storage/damage-records';
 import { migrateEntries, NewerSchemaError } from '@/services/storage/migrations';
 import { defineRecord, defineRecordFamily } from '@/services/storage/records';
 import { createRepository } from '@/services/storage/repository';
@@ -86,6 +87,10 @@ test('a second damaged value does not overwrite the backup of the first', async 
     await repository.read(counterRecord);
   }
   expect(await repository.readBackups()).toEqual({ 'backup/1/counter': '{', 'backup/2/counter': '[' });
+});
+
+test('a new store has no damage to report', async () => {
+  expect(await createFixture().repository.read(unreportedDamageRecord)).toBe(false);
 });
 
 test('readAll moves a value that is not JSON to a backup key', async () => {

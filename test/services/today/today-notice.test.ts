@@ -5,6 +5,8 @@ import { findTodayNotice } from '@/services/today/today-notice';
 import storageFixture from '@/test/fixtures/data/storage-v1.json';
 import { createPhoneWithData } from '@/test/support/stored-data';
 import { PERMISSION_NAMES, type PermissionName } from '@/types/permissions';
+import { PRAYERS } from '@/types/prayer';
+import { createKeyedObject } from '@/utils/keyed-object';
 
 type Case = [string, (keyof typeof storageFixture)[], readonly PermissionName[], object | null];
 
@@ -36,4 +38,18 @@ test.each<Case>([
   await syncGuardPolicy(phone);
   for (const name of missingPermissions) phone.permissions.setGranted(name, false);
   expect(await findTodayNotice(phone)).toEqual(expectedNotice);
+});
+
+test('an Adhan that is off for every prayer needs no permission', async () => {
+  const isAdhanOn = createKeyedObject(PRAYERS, () => false);
+  const phone = createPhoneWithData({ 'prayer-settings': { ...storageFixture['prayer-settings'], isAdhanOn } });
+  await syncGuardPolicy(phone);
+  phone.permissions.setGranted('notifications', false);
+  expect(await findTodayNotice(phone)).toBeNull();
+});
+
+test('a prayer pause without limits needs no notice', async () => {
+  const phone = createPhoneWithData({ 'prayer-settings': { ...storageFixture['prayer-settings'], pauseMinutes: 10 } });
+  await syncGuardPolicy(phone);
+  expect(await findTodayNotice(phone)).toBeNull();
 });
