@@ -13,8 +13,6 @@ const FAB_SIZE = 64;
 /** Below this window height, the round button would leave too little room for the content. */
 const MINIMUM_ROUND_WINDOW_HEIGHT = 720;
 
-export const FAB_CLEARANCE = SPACING.headerGutter;
-
 interface FabProps {
   icon: IconName;
   label: string;
