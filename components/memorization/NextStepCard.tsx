@@ -37,7 +37,7 @@ export function NextStepCard({ step: { kind, range } }: { step: NextStep }): Rea
             router.push(getSessionHref(range, kind === 'review' || kind === 'byHeart' ? 'hidden' : 'shown'))
           }
         />
-        <ArabicText aria-hidden size={30} style={styles.text}>
+        <ArabicText aria-hidden size={30} style={[styles.text, styles.arabicName]}>
           {surah?.name_ar}
         </ArabicText>
       </View>
@@ -49,11 +49,11 @@ const styles = StyleSheet.create({
   card: { gap: 2, paddingHorizontal: SPACING.headerGutter, paddingTop: SPACING.cardGutter, paddingBottom: SPACING.md },
   label: { color: DUSK_COLORS.amber },
   text: { color: DUSK_COLORS.onDusk },
+  arabicName: { flexGrow: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginTop: SPACING.xs,
   },
 });

@@ -23,7 +23,8 @@ interface RecitedVerseListProps {
 
 function isVerseNearby(list: FlashListRef<RangeVerse>, verseIndex: number): boolean {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  return verseIndex >= startIndex - 1 && verseIndex <= endIndex + 1;
+  // Both indexes are negative while the header fills the list.
+  return verseIndex >= startIndex - 1 && verseIndex <= Math.max(endIndex, 0) + 1;
 }
 
 /** Scrolls to the word at `wordIndex` of the range when it is outside the band. A verse can be taller than the screen. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { LiveRegion } from '@/components/ui/LiveRegion';
@@ -21,26 +22,30 @@ import { STATUS_APPEARANCES } from './RecitedWord';
 
 const STATUSES = ['correct', 'missed', 'wrong'] as const;
 
-function RangeCardLayout({
-  range,
-  ring,
-  action,
-  children,
-}: {
+interface RangeCardLayoutProps {
   range: VerseRange;
   ring: ReactNode;
   action?: ReactNode;
   children: ReactNode;
-}): ReactElement {
+}
+
+function RangeCardLayout({ range, ring, action, children }: RangeCardLayoutProps): ReactElement {
   const getRangeLabel = useGetRangeLabel();
+  const isFontLarge = useIsFontLarge();
+  const texts = (
+    <LiveRegion style={styles.texts}>
+      <Text variant="cardTitle">{getRangeLabel(range)}</Text>
+      {children}
+    </LiveRegion>
+  );
   return (
     <Card style={styles.card}>
-      {ring}
-      <LiveRegion style={styles.texts}>
-        <Text variant="cardTitle">{getRangeLabel(range)}</Text>
-        {children}
-      </LiveRegion>
-      {action}
+      <View style={styles.row}>
+        {ring}
+        <View style={styles.middle}>{!isFontLarge && texts}</View>
+        {action}
+      </View>
+      {isFontLarge && texts}
     </Card>
   );
 }
@@ -130,7 +135,9 @@ export function ResultCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  texts: { flex: 1, gap: 2 },
+  card: { gap: SPACING.sm },
+  middle: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  texts: { gap: 2 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

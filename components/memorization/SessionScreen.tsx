@@ -155,7 +155,7 @@ export function SessionScreen({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.cardGutter, paddingVertical: SPACING.xs },
-  textModes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -6 },
+  textModes: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: -6 },
   disclaimer: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACING.xs },
   disclaimerText: { flex: 1, fontWeight: '400' },
 });

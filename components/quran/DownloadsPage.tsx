@@ -140,5 +140,5 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   storage: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   storageTexts: { flexGrow: 1, flexBasis: 160 },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
@@ -16,11 +17,15 @@ function SurahLink({ surah, direction }: { surah: number; direction: 'previous' 
   const styles = useStyles();
   const { t } = useTranslation();
   const getSurahName = useGetSurahName();
+  const isFontLarge = useIsFontLarge();
   const isNext = direction === 'next';
   const align = isNext ? 'right' : undefined;
 
   return (
-    <Card onPress={() => moveReader({ surah, ayah: 1 })} style={[styles.link, isNext && styles.nextLink]}>
+    <Card
+      onPress={() => moveReader({ surah, ayah: 1 })}
+      style={[styles.link, !isFontLarge && styles.rowLink, isNext && styles.nextLink]}
+    >
       <Icon name={isNext ? 'chevron-right' : 'chevron-left'} size={20} color="primary" />
       <View style={styles.texts}>
         <Text variant="caption" align={align}>
@@ -35,8 +40,10 @@ function SurahLink({ surah, direction }: { surah: number; direction: 'previous' 
 }
 
 export function SurahFooter({ surah }: { surah: number }): ReactElement {
+  const styles = useStyles();
+  const isFontLarge = useIsFontLarge();
   return (
-    <View style={useStyles().footer}>
+    <View style={[styles.footer, !isFontLarge && styles.row]}>
       {surah > 1 && <SurahLink surah={surah - 1} direction="previous" />}
       {surah < SURAH_COUNT && <SurahLink surah={surah + 1} direction="next" />}
     </View>
@@ -44,14 +51,15 @@ export function SurahFooter({ surah }: { surah: number }): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row' },
   footer: {
-    flexDirection: 'row',
     gap: SPACING.md,
     padding: SPACING.cardGutter,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
+  rowLink: { flex: 1 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
   nextLink: { flexDirection: 'row-reverse' },
   texts: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
@@ -21,20 +22,21 @@ interface VerseRangeFieldsProps {
   onSubmit: () => void;
 }
 
-/** The first and the last verse of a range, side by side. */
+/** The first and the last verse of a range. */
 export function VerseRangeFields({ form, onSubmit }: VerseRangeFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const ayahCount = getAyahCount(form.getValues('surah'));
   const { isSubmitted } = form.formState;
   return (
-    <View style={styles.fields}>
+    <View style={[styles.fields, !isFontLarge && styles.row]}>
       {FIELD_NAMES.map((name) => (
         <Controller
           key={name}
           control={form.control}
           name={name}
           render={({ field, fieldState: { error } }) => (
-            <View style={styles.field}>
+            <View style={!isFontLarge && styles.rowField}>
               <TextField
                 selectTextOnFocus
                 label={t(`quran.range.${name}`)}
@@ -58,4 +60,4 @@ export function VerseRangeFields({ form, onSubmit }: VerseRangeFieldsProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ fields: { flexDirection: 'row', gap: SPACING.md }, field: { flex: 1 } });
+const styles = StyleSheet.create({ fields: { gap: SPACING.md }, row: { flexDirection: 'row' }, rowField: { flex: 1 } });

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { useIsFontLarge } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/IconButton';
 import { StarBadge } from '@/components/ui/StarBadge';
 import { Text } from '@/components/ui/Text';
@@ -32,6 +33,7 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
   const { verse, settings, showsPage, canPlay, recitationStatus, onOpenMenu } = props;
   const styles = useStyles();
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   const player = getRecitationPlayer(useServices());
   const markLastRead = useMarkLastRead();
   const toggleBookmark = useToggleBookmark();
@@ -46,6 +48,14 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
     else player.playFrom(verse);
   }
 
+  const marks = (
+    <>
+      {lastRead && isSameVerse(lastRead, verse) && <Chip icon="flag" label={t('quran.lastRead.title')} />}
+      {verse.is_sajda === 1 && <Chip tone="warning" label={t('quran.reader.sajda')} />}
+      {showsPage && <Text variant="caption">{t('quran.reader.position', { juz: verse.juz, page: verse.page })}</Text>}
+    </>
+  );
+
   return (
     <Pressable
       testID={`verse-${labelValues.verse}`}
@@ -56,13 +66,7 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
     >
       <View style={styles.toolbar}>
         <StarBadge number={verse.ayah} />
-        <View style={styles.marks}>
-          {lastRead && isSameVerse(lastRead, verse) && <Chip icon="flag" label={t('quran.lastRead.title')} />}
-          {verse.is_sajda === 1 && <Chip tone="warning" label={t('quran.reader.sajda')} />}
-          {showsPage && (
-            <Text variant="caption">{t('quran.reader.position', { juz: verse.juz, page: verse.page })}</Text>
-          )}
-        </View>
+        <View style={styles.inlineMarks}>{!isFontLarge && marks}</View>
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
           color={recitationStatus ? 'primary' : undefined}
@@ -79,6 +83,7 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
         />
         <IconButton icon="more-vertical" label={t('quran.menu.open', labelValues)} onPress={() => onOpenMenu(verse)} />
       </View>
+      {isFontLarge && <View style={styles.stackedMarks}>{marks}</View>}
       <VerseText verse={verse} settings={settings} onLongPress={() => markLastRead(verse)} />
     </Pressable>
   );
@@ -95,5 +100,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   recitedVerse: { backgroundColor: colors.surfaceContainer },
   toolbar: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.md },
-  marks: { flex: 1, alignItems: 'flex-start', gap: 2, paddingStart: SPACING.sm },
+  stackedMarks: { alignItems: 'flex-start', gap: SPACING.xs },
+  inlineMarks: { flex: 1, alignItems: 'flex-start', gap: 2, paddingStart: SPACING.sm },
 }));

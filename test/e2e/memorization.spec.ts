@@ -41,3 +41,12 @@ test('the score comes into view after a jump to a distant verse', async ({ page 
 
   await expect(page.getByText(/words correct/)).toBeInViewport();
 });
+
+test('the first verse comes into view when the header fills the list', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 340 });
+  await openWithModel(page, '/memorize?surah=112&text=hidden');
+
+  await page.getByRole('button', { name: 'Recite' }).click();
+
+  await expect(page.getByLabel('Hidden word').first()).toBeInViewport();
+});

@@ -10,6 +10,9 @@ defineScreenshots('memorization: choosing and listening', async ({ page, t, capt
   await capture('memorize-tab-first');
   await pressButton(page, t('memorization.chooseSurah'));
   await capture('memorize-choose');
+  await page.getByPlaceholder(t('quran.surahs.search')).last().fill('xyz');
+  await capture('memorize-choose-no-match');
+  await page.getByPlaceholder(t('quran.surahs.search')).last().fill('');
   await page.getByRole('button', { name: /^1\. / }).click();
   await capture('memorize-ready');
   await page.getByRole('radio', { name: t('memorization.textModes.firstWords') }).click();
@@ -46,18 +49,26 @@ defineScreenshots('memorization: reciting and progress', async ({ page, t, captu
   await page.getByText(t('memorization.result.notSaved')).click();
   await capture('memorize-result');
 
-  await page.goto('/memorize?surah=108&text=hidden');
+  await page.goto('/memorize?surah=108');
   await page.getByRole('heading').first().waitFor();
   await setTranscript(page, 'إنا أعطيناك الكوثر فصل لربك وانحر إن شانئك هو الأبتر');
   await pressButton(page, t('memorization.session.recite'));
   await page.getByText('100%').waitFor();
   await capture('memorize-perfect');
+  await page.goto('/quran/memorize');
+  await page.getByText(t('memorization.hero.byHeart.label')).waitFor();
+  await capture('memorize-tab-by-heart');
   await page.evaluate(() => window.phone.clock.advance(2 * 24 * 60 * 60 * 1000));
   await page.goto('/quran/memorize');
   await page.getByText(t('memorization.hero.review.label')).waitFor();
   await capture('memorize-tab');
   await page.getByText(t('memorization.progress.scores', { best: '87%', latest: '87%' })).click();
   await capture('memorize-progress');
+  await pressButton(page, t('memorization.reviews.remove', { range: 'Al-Ikhlas 1–4' }));
+  await capture('memorize-stop-reviewing');
+  await page.goto('/memorize/progress?surah=1');
+  await page.getByText(t('memorization.progress.empty')).waitFor();
+  await capture('memorize-progress-empty');
 });
 
 defineScreenshots('memorization: problems', async ({ page, t, capture }) => {

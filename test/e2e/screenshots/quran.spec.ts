@@ -15,6 +15,8 @@ defineScreenshots('Qur’an lists', async ({ page, t, capture }) => {
   await openPreview(page, '/quran', { records: SAVED_RECORDS });
   await page.getByText('Al-Fatihah').waitFor();
   await capture('quran-surahs');
+  await page.getByPlaceholder(t('quran.surahs.search')).fill('mu');
+  await capture('quran-surahs-matches');
   await page.getByPlaceholder(t('quran.surahs.search')).fill('forgiveness of sins');
   await capture('quran-surahs-no-match');
   await page.getByRole('tab', { name: t('common.tabs.juz') }).click();
@@ -51,6 +53,34 @@ defineScreenshots('reader', async ({ page, t, capture }) => {
   await capture('reader-offline');
 });
 
+defineScreenshots('reader: navigation and problems', async ({ page, t, capture }) => {
+  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await openPreview(page, '/reader?surah=115');
+  await page.getByText(t('quran.reader.notFound')).waitFor();
+  await capture('reader-not-found');
+
+  await page.goto('/reader?surah=108');
+  await pressButton(t('quran.goTo.title'));
+  await page.getByLabel(t('quran.goTo.label')).fill('9');
+  await pressButton(t('quran.goTo.action'));
+  await capture('reader-go-to-verse');
+  await pressButton(t('common.cancel'));
+  await page.evaluate(() => (window.phone.audio.getDurationMs = undefined));
+  await pressButton(t('audio.playFromVerse', { verse: '108:1' }));
+  await page.waitForFunction(() => window.phone.audio.getPlayingPlayer());
+  await page.evaluate(() => window.phone.audio.getPlayingPlayer().reportStatus('failed'));
+  await page.getByText(t('quran.reader.next')).scrollIntoViewIfNeeded();
+  await capture('reader-playback-failed');
+  await pressButton(t('audio.stop'));
+
+  await page.evaluate(() => window.phone.files.transferFault.setValue('connectionError'));
+  await pressButton(t('quran.options.title'));
+  await page.getByRole('button', { name: t('audio.download.start', { surah: 'Al-Ka' }) }).click();
+  await page.getByText(t('audio.download.failed')).waitFor();
+  await pressButton(t('common.done'));
+  await capture('reader-download-failed');
+});
+
 defineScreenshots('reader at the largest size', async ({ page, capture }) => {
   const readerSettings = { ...readerSettingsRecord.defaultValue, arabicSize: 44 };
   await openPreview(page, '/quran', { records: { ...SAVED_RECORDS, readerSettings } });
@@ -73,6 +103,15 @@ defineScreenshots('reading options and downloads', async ({ page, t, capture }) 
   await capture('reader-settings');
 
   await page.getByRole('button', { name: t('audio.downloads.title') }).click();
+  await page
+    .getByRole('button', { name: t('audio.reciter') })
+    .last()
+    .click();
+  await capture('audio-reciters');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
+  await page.getByRole('radio', { name: t('audio.downloads.stored') }).click();
+  await capture('audio-downloads-empty');
+  await page.getByRole('button', { name: t('audio.downloads.choose') }).click();
   await startDownload('Al-Fatihah');
   await page.getByRole('button', { name: t('audio.download.delete', { surah: 'Al-Fatihah' }) }).waitFor();
   await startDownload('Al-Baqarah');
@@ -82,4 +121,6 @@ defineScreenshots('reading options and downloads', async ({ page, t, capture }) 
   await page.getByText(t('audio.download.failed')).waitFor();
   await page.getByRole('radio', { name: t('audio.downloads.stored') }).click();
   await capture('audio-downloads-failed');
+  await page.getByRole('button', { name: t('audio.download.delete', { surah: 'Al-Fatihah' }) }).click();
+  await capture('audio-downloads-delete');
 });
