@@ -13,6 +13,9 @@ test.each([
   ['ignores a late update from the previous recording', 'loading', { playbackState: 'ended' }, 'loading'],
   ['fails', 'loading', { playbackState: 'idle', error: 'Source error' }, 'failed'],
   ['stays failed through the updates that follow an error', 'failed', { playbackState: 'idle' }, 'failed'],
+  ['stays failed when it is reported ready', 'failed', { playing: true }, 'failed'],
+  ['stays finished when it is reported ready', 'finished', { playing: true }, 'finished'],
+  ['is not paused by the idle update between two sources', 'playing', { playbackState: 'idle' }, 'playing'],
 ] as const)('a player %s', (_behaviour, currentStatus, update, expected) => {
   expect(getAudioStatus(currentStatus, { ...READY, ...update })).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { getRecitationPlayer } from '@/services/audio/recitation-player';
+import { getRecitationPlayer, isRecitationActive } from '@/services/audio/recitation-player';
 import { getWordPlayer } from '@/services/audio/word-player';
 import { getRecitationDownloads } from '@/services/downloads/recitation-downloads';
 import { readerSettingsRecord } from '@/services/quran/reader-settings';
@@ -123,10 +123,22 @@ describe('order', () => {
 });
 
 describe('sources', () => {
-  test('streams from the chosen reciter', async () => {
-    await updateSettings({ reciterId: 'husary' });
+  test.each([
+    ['alafasy', 'Alafasy_128kbps'],
+    ['husary', 'Husary_128kbps'],
+    ['husaryMuallim', 'Husary_Muallim_128kbps'],
+    ['abdulBasit', 'Abdul_Basit_Murattal_192kbps'],
+    ['sudais', 'Abdurrahmaan_As-Sudais_192kbps'],
+  ])('streams the reciter %s from %s', async (reciterId, directory) => {
+    await updateSettings({ reciterId });
     await playFrom(2, 255);
-    expect(phone.audio.playedUris).toEqual(['https://everyayah.com/data/Husary_128kbps/002255.mp3']);
+    expect(phone.audio.playedUris).toEqual([`https://everyayah.com/data/${directory}/002255.mp3`]);
+  });
+
+  test('starting offline waits for a connection', async () => {
+    phone.network.setOnline(false);
+    await playFrom(2, 255);
+    expect(getStatus()).toBe('offline');
   });
 
   test('preloads the next verse', async () => {
@@ -190,6 +202,14 @@ describe('sources', () => {
     });
   });
 
+  test('a look-up that fails after a later command is not reported', async () => {
+    jest.spyOn(phone.files, 'getSize').mockRejectedValueOnce(new Error('EIO'));
+    player.playFrom({ surah: 2, ayah: 255 });
+    player.pause();
+    await flushPromises();
+    expect(getStatus()).toBe('paused');
+  });
+
   test('a failed file look-up is reported', async () => {
     phone.files.getSize = () => Promise.reject(new Error('EIO'));
     await playFrom(2, 255);
@@ -239,6 +259,14 @@ describe('interruptions', () => {
     expect(player.state.getValue()).toMatchObject({ status: 'paused', position: { ayah: 256 } });
   });
 
+  test('the end of the replaced recording does not skip the chosen verse', async () => {
+    await playFrom(2, 255);
+    player.playFrom({ surah: 2, ayah: 10 });
+    phone.audio.finishPlayback();
+    await flushPromises();
+    expect(listPlayedFiles()).toEqual(['002255', '002010']);
+  });
+
   test('a tapped word pauses the recitation', async () => {
     await playFrom(2, 255);
     void getWordPlayer(phone).playWord({ surah: 2, ayah: 255, wordIndex: 1 });
@@ -252,4 +280,11 @@ describe('interruptions', () => {
     await flushPromises();
     expect(phone.audio.playedUris).toEqual([]);
   });
+});
+
+test('a recitation is active only while it loads or plays', () => {
+  expect(['loading', 'playing', 'paused', 'offline', 'failed', null].filter(isRecitationActive)).toEqual([
+    'loading',
+    'playing',
+  ]);
 });

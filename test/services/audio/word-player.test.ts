@@ -42,6 +42,7 @@ test('a word that was played before plays offline', async () => {
   await player.playWord(FIRST_WORD);
   phone.network.setOnline(false);
   expect(await player.playWord(FIRST_WORD)).toBe('played');
+  expect(phone.audio.playedUris[1]).toBe(loopback.files.getUri('word-audio/002_255_001.mp3'));
 });
 
 test('a new word is not requested offline', async () => {

@@ -75,6 +75,11 @@ describe('field case: a response declares 100,000 bytes and closes at 40,000', (
     expect(await getProgress(IKHLAS)).toBe(1);
   });
 
+  test('losing the connection keeps the failure', () => {
+    phone.network.setOnline(false);
+    expect(getJob()).toMatchObject({ status: 'failed' });
+  });
+
   test('a new connection clears the failure', () => {
     phone.network.setOnline(false);
     phone.network.setOnline(true);
@@ -103,6 +108,37 @@ test('fails without a request while offline', async () => {
   expect(loopback.requestedNames).toEqual([]);
 });
 
+test('a complete surah is no failure while offline', async () => {
+  await downloads.startDownload(IKHLAS);
+  phone.network.setOnline(false);
+  await downloads.startDownload(IKHLAS);
+  expect(getJob()).toBeUndefined();
+});
+
+test('a file system error fails the job as a full disk', async () => {
+  phone.files.moveFile = () => Promise.reject(new Error('ENOSPC'));
+  await downloads.startDownload(IKHLAS);
+  expect(getJob()).toEqual({ status: 'failed', reason: 'diskFull' });
+});
+
+test('a new connection keeps the failure of a full disk', async () => {
+  loopback.reportedFreeBytes = 0;
+  await downloads.startDownload(IKHLAS);
+  phone.network.setOnline(false);
+  phone.network.setOnline(true);
+  expect(getJob()).toEqual({ status: 'failed', reason: 'diskFull' });
+});
+
+test('a job that is cancelled before its first request does not reappear', async () => {
+  const { listNames } = phone.files;
+  phone.files.listNames = (path) => {
+    void downloads.cancelDownload(IKHLAS);
+    return listNames(path);
+  };
+  await downloads.startDownload(IKHLAS);
+  expect(getJob()).toBeUndefined();
+});
+
 test('starting a download twice requests each file once', async () => {
   await Promise.all([downloads.startDownload(IKHLAS), downloads.startDownload(IKHLAS)]);
   expect(loopback.requestedNames).toHaveLength(5);
@@ -113,6 +149,13 @@ describe('while a file stalls', () => {
     loopback.responseByName['112004.mp3'] = RESPONSES.stalled;
     void downloads.startDownload(IKHLAS);
     await waitUntil(() => getJob().progress === 0.8 && loopback.requestedNames.includes('112004.mp3'));
+  });
+
+  afterEach(() => downloads.deleteAllDownloads());
+
+  test('starting the download again keeps its progress', () => {
+    void downloads.startDownload(IKHLAS);
+    expect(getJob()).toEqual({ status: 'downloading', progress: 0.8 });
   });
 
   test('cancelling keeps the complete files and reports no failure', async () => {
@@ -141,6 +184,10 @@ describe('while a file stalls', () => {
     expect(loopback.listPaths()).toEqual([]);
     expect(downloads.jobs.getValue()).toEqual({});
   });
+});
+
+test('deleting a surah needs no earlier job', async () => {
+  await expect(downloads.deleteDownload(IKHLAS)).resolves.toBeUndefined();
 });
 
 test('deleting a surah leaves the others complete', async () => {

@@ -2,6 +2,7 @@ import { parseRange } from '@/services/memorization/range-input';
 
 test.each([
   [{ surah: '2', fromAyah: '255', toAyah: '257' }, [255, 257]],
+  [{ surah: '2', fromAyah: '255', toAyah: '255' }, [255, 255]],
   [{ surah: '112' }, [1, 4]],
   [{ surah: '2', fromAyah: '10' }, [10, 14]],
   [{ surah: '2', fromAyah: '285' }, [285, 286]],

@@ -51,6 +51,7 @@ describe('a correct recitation', () => {
     ['a split word', [78, 22], 'للطاغين ما آبا'],
     ['joined words', [112, 1], 'قلهو الله أحد'],
     ['a vocative written as one word', [109, 1], 'قل ياأيها الكافرون'],
+    ['three joined words', [112, 1], 'قل هواللهأحد'],
     ['opening letters by name', [19, 1], 'كاف ها يا عين صاد'],
     ['opening letters by their long names', [40, 1], 'حاء ميم'],
     ['another seat of the hamza', [78, 32], 'حداءق وأعنابا'],
@@ -86,6 +87,7 @@ describe('a mistake', () => {
     ['a replaced word', 'قل هو الله الصمد', 'cccw'],
     ['speech outside the grammar', 'قل [unk] الله أحد', 'cwcc'],
     ['a wrong word beside an omitted one', 'قل لله أحد', 'cmwc'],
+    ['two wrong words beside an omitted one', 'قل [unk] أحدهم', 'cwmw'],
     ['the opening formulas alone', `${TAAWWUDH} ${BASMALA}`, 'mmmm'],
     ['no speech', '', 'mmmm'],
   ])('marks %s', (_, transcript, expectedMarks) => {
@@ -130,6 +132,17 @@ describe('a mistake', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  test('keeps a correct word when its repetition is misheard', () => {
+    expect(getMarks(getWords(112, 3), 'لم يلد ولم لم [unk] ولم يولد')).toBe('cccc');
+  });
+
+  test('places a skipped refrain of Ar-Rahman at its own verse', () => {
+    const transcript = `${getText(55, 1, 72)} ${getText(55, 74, 78)}`;
+    const expectedMarks = `${'c'.repeat(getWords(55, 1, 72).length)}mmmm${'c'.repeat(getWords(55, 74, 78).length)}`;
+
+    expect(getMarks(getWords(55, 1, 78), transcript)).toBe(expectedMarks);
+  });
+
   test('gives another surah a low score', () => {
     expect(scoreRecitation(getWords(67, 1, 30), getText(36, 1, 40)).score).toBeLessThan(10);
   });
@@ -149,6 +162,24 @@ describe('live scoring', () => {
 
   test('marks a word as missed once the next one is said', () => {
     expect(getLiveMarks(createRecitationScorer(getWords(112, 1, 2)), 'قل الله')).toBe('cmc...');
+  });
+
+  test('marks the basmala of Al-Fatihah as it is said', () => {
+    expect(getLiveMarks(createRecitationScorer(getWords(1, 1, 2)), BASMALA)).toBe('cccc....');
+  });
+
+  test('clears the marks of a withdrawn text', () => {
+    const scorer = createRecitationScorer(getWords(112, 1));
+    getLiveMarks(scorer, 'قل هو الله');
+
+    expect(getLiveMarks(scorer, 'قل')).toBe('c...');
+  });
+
+  test('follows a common word to its nearest occurrence', () => {
+    const scorer = createRecitationScorer(getWords(55, 1, 78));
+    scorer.updateUtterance(getText(55, 1, 72), true);
+
+    expect(scorer.updateUtterance('فبأي', false).nextWordIndex).toBe(getWords(55, 1, 72).length + 1);
   });
 
   test('reveals nothing during the opening formulas', () => {

@@ -5,8 +5,12 @@ import { createListeningPhone, IKHLAS, IKHLAS_TRANSCRIPTS, RECITATION_DURATION_M
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function startRecording(phone) {
-  const session = createRecitationSession(phone, IKHLAS, await listRangeVerses(phone.contentDatabase, IKHLAS));
+async function createSession(phone, range = IKHLAS) {
+  return createRecitationSession(phone, range, await listRangeVerses(phone.contentDatabase, range));
+}
+
+async function startRecording(phone, range = IKHLAS) {
+  const session = await createSession(phone, range);
   const pendingAttempt = session.record('hidden');
   await jest.advanceTimersByTimeAsync(RECITATION_DURATION_MS);
   return { session, pendingAttempt };
@@ -102,4 +106,60 @@ test('reports a recognizer that throws', async () => {
   const { session } = await startRecording(phone);
 
   expect(session.state.getValue().problem).toBe('recognizerError');
+});
+
+test('ignores a second start while the first is starting', async () => {
+  const session = await createSession(createListeningPhone());
+  void session.record('hidden');
+
+  expect(await session.record('shown')).toBeNull();
+});
+
+test.each([
+  ['two words of a longer range', IKHLAS, 'قل هو'],
+  ['one word of a range of two', { ...IKHLAS, fromAyah: 2, toAyah: 2 }, 'الصمد'],
+])('%s are enough for an attempt', async (_, range, transcript) => {
+  const { session, pendingAttempt } = await startRecording(createListeningPhone(transcript), range);
+  session.stop();
+
+  expect(await pendingAttempt).not.toBeNull();
+});
+
+test.each([
+  ['reaching a word restarts', 'قل', 'recording'],
+  ['noise does not restart', '[unk]', 'idle'],
+])('%s the inactivity timeout', async (_, text, expectedPhase) => {
+  const phone = createListeningPhone('');
+  const { session } = await startRecording(phone);
+  phone.speech.activeRequest.onEvent({ type: 'final', text });
+  await jest.advanceTimersByTimeAsync(INACTIVITY_TIMEOUT_MS - 1);
+
+  expect(session.state.getValue().phase).toBe(expectedPhase);
+});
+
+test('a partial text that reaches the last word does not end the recording', async () => {
+  const phone = createListeningPhone('');
+  const { session } = await startRecording(phone);
+  phone.speech.activeRequest.onEvent({ type: 'partial', text: IKHLAS_TRANSCRIPTS.correct });
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(session.state.getValue().phase).toBe('recording');
+});
+
+test('a recording after a finished one starts without its marks', async () => {
+  const { session } = await startRecording(createListeningPhone());
+  void session.record('hidden');
+
+  expect(session.state.getValue()).toMatchObject({ phase: 'starting', attempt: null, statuses: [] });
+});
+
+test.each([
+  [false, { phase: 'finished', problem: null }],
+  [true, { phase: 'idle', problem: 'microphoneDenied' }],
+])('asks for the microphone, and with a refusal of %s ends as %j', async (isRefusing, expectedState) => {
+  const phone = createListeningPhone(IKHLAS_TRANSCRIPTS.correct, { grantedPermissions: [] });
+  phone.permissions.setRefusingRequests(isRefusing);
+  const { session } = await startRecording(phone);
+
+  expect(session.state.getValue()).toMatchObject(expectedState);
 });

@@ -98,3 +98,7 @@ test('revisits a well-known range about twice a year', () => {
 
   expect(getIntervalDays(reviews)).toBeLessThanOrEqual(183);
 });
+
+test('replaces a shorter range that ends with the remembered one', () => {
+  expect(scheduleAttempt(scheduleAttempt([], { fromAyah: 3 }))).toMatchObject([{ fromAyah: 1, toAyah: 4 }]);
+});

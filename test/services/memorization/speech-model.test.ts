@@ -102,3 +102,23 @@ test('removes the files of an installation that the process did not finish', asy
 
   expect(phone.files.listPaths()).toEqual([]);
 });
+
+describe('an installation', () => {
+  const states = [];
+  beforeAll(async () => {
+    const model = getSpeechModel(createTestPhone());
+    states.push(model.state.getValue());
+    model.state.subscribe((state) => states.push(state));
+    await model.install();
+  });
+
+  test('passes through each status in order', () => {
+    const statuses = new Set(states.map((state) => state.status));
+
+    expect([...statuses]).toEqual(['checking', 'absent', 'downloading', 'unpacking', 'installed']);
+  });
+
+  test('reports the received bytes', () => {
+    expect(states.findLast((state) => state.status === 'downloading').receivedBytes).toBeGreaterThan(0);
+  });
+});
