@@ -39,18 +39,10 @@ export interface Review extends VerseRange {
   dueAtMs: number;
 }
 
-export interface WordMistake {
-  ayah: number;
-  /** 1-based, within the verse. */
-  wordIndex: number;
-  /** The number of attempts in which the word was missed or wrong. */
-  mistakeCount: number;
-}
-
 export interface SurahProgress {
   best: ScoredRange;
   latest: ScoredRange;
-  /** Most often missed first. */
-  mistakes: WordMistake[];
+  /** "3:4x2;" for word 4 of verse 3 missed twice, and so on, most often missed first. Only one screen parses it. */
+  mistakes: string;
   reviews: Review[];
 }

@@ -2,7 +2,7 @@ import { compact, sortBy } from 'es-toolkit';
 
 import type { AppServices } from '@/types/app-services';
 import type { WordRow } from '@/types/content';
-import type { MemorizeAttempt, SurahProgress, WordMistake } from '@/types/memorization';
+import type { MemorizeAttempt, SurahProgress } from '@/types/memorization';
 import type { VerseRange } from '@/types/quran';
 import { toLocalDate } from '@/utils/local-date';
 
@@ -12,8 +12,28 @@ import { isSameRange, scheduleReview } from './review-schedule';
 
 const LISTED_MISTAKE_COUNT = 6;
 
+interface WordMistake {
+  ayah: number;
+  /** 1-based, within the verse. */
+  wordIndex: number;
+  /** The number of attempts in which the word was missed or wrong. */
+  mistakeCount: number;
+}
+
 export interface MissedWord extends WordRow {
   mistakeCount: number;
+}
+
+function parseMistakes(text = ''): WordMistake[] {
+  return Array.from(text.matchAll(/(\d+):(\d+)x(\d+);/g), ([, ayah, wordIndex, mistakeCount]) => ({
+    ayah: Number(ayah),
+    wordIndex: Number(wordIndex),
+    mistakeCount: Number(mistakeCount),
+  }));
+}
+
+function formatMistakes(mistakes: WordMistake[]): string {
+  return mistakes.map(({ ayah, wordIndex, mistakeCount }) => `${ayah}:${wordIndex}x${mistakeCount};`).join('');
 }
 
 /** Counts the mistakes of `attempt`. When the reciter stopped early, only the word that stopped them counts. */
@@ -46,7 +66,7 @@ function addAttempt(
   return {
     best: progress && progress.best.score > latest.score ? progress.best : latest,
     latest,
-    mistakes: addMistakes(progress?.mistakes ?? [], attempt, words),
+    mistakes: formatMistakes(addMistakes(parseMistakes(progress?.mistakes), attempt, words)),
     reviews: scheduleReview(progress?.reviews ?? [], attempt, timeZone),
   };
 }
@@ -77,7 +97,7 @@ export async function listMissedWords(services: AppServices, surah: number): Pro
     `SELECT word.*, mistake.value ->> 'mistakeCount' AS mistakeCount FROM json_each(?) AS mistake
      JOIN word ON word.surah = ? AND word.ayah = mistake.value ->> 'ayah' AND word.word_index = mistake.value ->> 'wordIndex'
      ORDER BY mistake.key`,
-    [JSON.stringify(progress?.mistakes.slice(0, LISTED_MISTAKE_COUNT) ?? []), surah],
+    [JSON.stringify(parseMistakes(progress?.mistakes).slice(0, LISTED_MISTAKE_COUNT)), surah],
   );
 }
 

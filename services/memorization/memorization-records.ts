@@ -1,14 +1,16 @@
-import { array, mixed, number, object, type ObjectSchema, string } from 'yup';
+import { array, number, object, type ObjectSchema, string } from 'yup';
 
 import { SURAH_COUNT } from '@/services/quran/verse-reference';
 import { defineRecordFamily, instantSchema } from '@/services/storage/records';
-import { type MemorizeAttempt, type SurahProgress, TEXT_MODES, type WordMistake } from '@/types/memorization';
+import { type MemorizeAttempt, type SurahProgress, TEXT_MODES } from '@/types/memorization';
 
 export const MAX_STORED_MISTAKE_COUNT = 100;
 /** The length of Al-Baqarah, the longest range. */
 const MAX_WORD_COUNT = 6116;
 const MAX_ID_LENGTH = 64;
 const MAX_LIST_LENGTH = 5000;
+
+const MISTAKES_PATTERN = new RegExp(`^(\\d{1,3}:\\d{1,3}x[1-9]\\d{0,5};){0,${MAX_STORED_MISTAKE_COUNT}}$`);
 
 const positiveIntegerSchema = number().integer().min(1).required();
 
@@ -39,23 +41,10 @@ export const reviewSchema = rangeSchema.shape({
   dueAtMs: instantSchema,
 });
 
-function isPositiveInteger(value: unknown): boolean {
-  return Number.isInteger(value) && Number(value) > 0;
-}
-
-/** One predicate for the whole list: with a yup schema per mistake, validation took most of the Memorize tab's load. */
-function isMistakeList(value: unknown): value is WordMistake[] {
-  return (
-    Array.isArray(value) &&
-    value.length <= MAX_STORED_MISTAKE_COUNT &&
-    value.every((mistake) => [mistake?.ayah, mistake?.wordIndex, mistake?.mistakeCount].every(isPositiveInteger))
-  );
-}
-
 const surahProgressSchema: ObjectSchema<SurahProgress> = object({
   best: scoredRangeSchema.required(),
   latest: scoredRangeSchema.required(),
-  mistakes: mixed(isMistakeList).required(),
+  mistakes: string().matches(MISTAKES_PATTERN).defined(),
   reviews: array(reviewSchema).max(MAX_LIST_LENGTH).required(),
 });
 

@@ -46,7 +46,15 @@ test('counts only the word at which the reciter stopped', async () => {
 test('keeps the 100 most often missed words', async () => {
   const phone = await createPhoneWithAttempts({ surah: 67, toAyah: 30, wordResults: 'w'.repeat(300) });
 
-  expect((await listSurahProgress(phone))[0].mistakes).toHaveLength(100);
+  expect((await listSurahProgress(phone))[0].mistakes.match(/;/g)).toHaveLength(100);
+});
+
+test('counts a word past nine mistakes, in a verse past 99', async () => {
+  const phone = await createPhoneWithAttempts(
+    ...Array(11).fill({ surah: 2, fromAyah: 282, toAyah: 282, wordResults: `${'c'.repeat(127)}w` }),
+  );
+
+  expect(await listMissedWords(phone, 2)).toMatchObject([{ ayah: 282, word_index: 128, mistakeCount: 11 }]);
 });
 
 test('lists six missed words at most', async () => {
