@@ -19,3 +19,7 @@ test.each([
 ])('juz %i is named %s, without hizb and pause marks', async (number, expected) => {
   expect(normalizeArabic((await getSummary(number)).openingWords)).toBe(expected);
 });
+
+test('juz 3 starts at 2:253', async () => {
+  expect((await getSummary(3)).firstVerse).toEqual({ surah: 2, ayah: 253 });
+});

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listSurahs, searchSurahs } from '@/services/quran/surah-search';
+import { createSurahSearchKeys, findSurahByName, listSurahs, searchSurahs } from '@/services/quran/surah-search';
 import { openTestContentDatabase } from '@/test/support/content-database';
 
 let surahs;
@@ -35,6 +35,16 @@ test.each([
   ['the cow', 2],
   ['lebah', 16],
   ['baq', 2],
+  ['qs 18', 18],
+  ['soora 18', 18],
+  ['ummul kitab', 1],
+  ['tabarak', 67],
+  ['amma', 78],
+  ['iqra', 96],
+  ['alam nasyrah', 94],
+  ['al rahman', 55],
+  ['  the   cow! ', 2],
+  ['yasin 9', 36],
   ['QS. 18', 18],
   ['surat18', 18],
   ['018.', 18],
@@ -55,6 +65,20 @@ test.each(['name_en', 'name_id', 'name_ar'])('every surah is first for its %s', 
 
 test.each(['meaning_en', 'meaning_id'])('every surah is listed for its %s', (column) => {
   expect(surahs.filter((surah) => !searchNumbers(surah[column]).includes(surah.number))).toEqual([]);
+});
+
+test('the stored keys are those of the current rules', () => {
+  expect(surahs).toMatchObject(surahs.map(createSurahSearchKeys));
+});
+
+test.each([
+  ['kafirun', 109],
+  ['kafirum', 109],
+  ['nuk', undefined],
+  ['baq', undefined],
+  ['the cow', undefined],
+])('the surah that "%s" names is %s', (name, expected) => {
+  expect(findSurahByName(surahs, name)?.number).toBe(expected);
 });
 
 test('a number also lists the longer numbers that start with it', () => {
