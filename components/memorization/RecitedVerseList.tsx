@@ -19,6 +19,7 @@ interface RecitedVerseListProps {
   state: SessionState;
   textMode: TextMode;
   header: ReactElement;
+  hasSaveFailed: boolean;
 }
 
 function isVerseNearby(list: FlashListRef<RangeVerse>, verseIndex: number): boolean {
@@ -54,7 +55,8 @@ function showHeader(list: FlashListRef<RangeVerse>, jumpToVerse: (verseIndex: nu
   else jumpToVerse(0);
 }
 
-export function RecitedVerseList({ surah, verses, state, textMode, header }: RecitedVerseListProps): ReactElement {
+export function RecitedVerseList(props: RecitedVerseListProps): ReactElement {
+  const { surah, verses, state, textMode, header, hasSaveFailed } = props;
   const listRef = useRef<FlashListRef<RangeVerse>>(null);
   // The list is mounted again at `anchor.index` when the followed word is in a distant verse.
   const [anchor, setAnchor] = useState<{ index?: number; jumpCount: number }>({ jumpCount: 0 });
@@ -76,10 +78,10 @@ export function RecitedVerseList({ surah, verses, state, textMode, header }: Rec
       followWord(listRef.current, verses, followedWordIndex, jumpToVerse);
   }, [followedWordIndex, jumpToVerse, verses]);
 
-  // The score and the problems are in the header.
+  // The score, the problems and a failed save are in the header.
   useEffect(() => {
-    if (listRef.current && (phase === 'finished' || problem)) showHeader(listRef.current, jumpToVerse);
-  }, [jumpToVerse, phase, problem]);
+    if (listRef.current && (phase === 'finished' || problem || hasSaveFailed)) showHeader(listRef.current, jumpToVerse);
+  }, [hasSaveFailed, jumpToVerse, phase, problem]);
 
   function getNextWordOffset({ wordOffset, words }: RangeVerse): number {
     const offset = nextWordIndex - wordOffset;

@@ -112,7 +112,14 @@ function Session({ range, initialTextMode, verses }: SessionProps & { verses: Ra
       title={t('memorization.title')}
       actions={attempt && <IconButton icon="eye" label={t('memorization.textModes.label')} onPress={session.reset} />}
     >
-      <RecitedVerseList surah={range.surah} verses={verses} state={state} textMode={textMode} header={header} />
+      <RecitedVerseList
+        surah={range.surah}
+        verses={verses}
+        state={state}
+        textMode={textMode}
+        header={header}
+        hasSaveFailed={retrySave !== null}
+      />
       <SessionControls range={range} session={session} state={state} onRecord={requestRecording} />
       <MiniPlayer />
       {openDialog === 'range' && <RangeDialog range={range} onSelect={selectRange} onDismiss={closeDialog} />}

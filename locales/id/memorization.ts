@@ -23,7 +23,7 @@ export const memorization: Translation<typeof source> = {
   },
   reviews: {
     title: 'Murajaah',
-    titleWithCount: 'Murajaah · {{dueCount}} hari ini',
+    titleWithCount: 'Murajaah · {{dueCount}} menunggu',
     due: 'Hari ini',
     inDays_other: '{{count}} hari lagi',
     remove: 'Hentikan murajaah {{range}}',
@@ -40,7 +40,7 @@ export const memorization: Translation<typeof source> = {
     missedWords: 'Kata yang perlu dilatih',
     missedWord_other: 'Ayat {{ayah}} · {{count}} kali keliru',
     noMissedWords: 'Belum ada kata yang keliru',
-    empty: 'Kamu belum membaca surah ini',
+    empty: 'Surah ini belum kamu baca',
   },
   range: {
     edit: 'Ganti ayat',

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { openWithModel, SESSION_PATH, setTranscript } from '@/test/e2e/support/memorization';
 import { openPreview } from '@/test/e2e/support/preview';
 import { defineScreenshots } from '@/test/e2e/support/screenshots';
@@ -44,6 +46,7 @@ defineScreenshots('memorization: reciting and progress', async ({ page, t, captu
   await page.evaluate(() => (window.phone.keyValueStore.isWriteFailing = true));
   await pressButton(page, t('memorization.session.continue'));
   await page.getByText('87%').waitFor();
+  await expect(page.getByText(t('memorization.result.notSaved'))).toBeInViewport();
   await capture('memorize-not-saved');
   await page.evaluate(() => (window.phone.keyValueStore.isWriteFailing = false));
   await page.getByText(t('memorization.result.notSaved')).click();
