@@ -11,6 +11,9 @@ import { getTranslation } from '@/services/quran/verse-text';
 
 import { VerseWords } from './VerseWords';
 
+/** Above this size in dp, long Indonesian words no longer fit a small phone's line. */
+const MAXIMUM_LATIN_SIZE = 32;
+
 interface VerseTextProps {
   verse: ReaderVerse;
   settings: ReaderSettings;
@@ -24,7 +27,10 @@ export function VerseText({ verse, settings, onLongPress }: VerseTextProps): Rea
   const playWord = usePlayWord();
   // The Latin text follows the Arabic size at a third of its rate: 15 at the default, 20 at the largest.
   const fontSize = Math.round(5 + settings.arabicSize / 3);
-  const latinStyle = { fontSize, lineHeight: Math.round(fontSize * 1.5) };
+  const latinProps = {
+    style: { fontSize, lineHeight: Math.round(fontSize * 1.5) },
+    maxFontSizeMultiplier: MAXIMUM_LATIN_SIZE / fontSize,
+  };
 
   return (
     <View style={styles.texts}>
@@ -37,11 +43,11 @@ export function VerseText({ verse, settings, onLongPress }: VerseTextProps): Rea
         onLongPress={onLongPress}
       />
       {settings.showsTransliteration && !settings.isWordByWord && (
-        <Text color="primary" style={latinStyle}>
+        <Text color="primary" {...latinProps}>
           {verse.translit}
         </Text>
       )}
-      {settings.showsTranslation && <Text style={latinStyle}>{getTranslation(verse, translationLanguage)}</Text>}
+      {settings.showsTranslation && <Text {...latinProps}>{getTranslation(verse, translationLanguage)}</Text>}
     </View>
   );
 }
