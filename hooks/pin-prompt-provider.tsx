@@ -13,7 +13,7 @@ interface PinPromptController {
    * Shows the keypad for `action`. Resolves with true after a correct entry, and with false when the user cancels or
    * leaves the app, or when another request replaces this one.
    */
-  requestPinEntry(action?: ProtectedAction): Promise<boolean>;
+  requestPinEntry(action: ProtectedAction): Promise<boolean>;
   /** Resolves the pending request with false and leaves the prompt open. */
   cancelRequest(): void;
   closePrompt(isAuthorized: boolean): void;
@@ -26,7 +26,7 @@ function createController(): PinPromptController {
   return {
     requestedAction,
     cancelRequest,
-    requestPinEntry: (action = 'other') =>
+    requestPinEntry: (action) =>
       new Promise((resolve) => {
         cancelRequest();
         resolveRequest = resolve;

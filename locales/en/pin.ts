@@ -21,7 +21,6 @@ export const pin = {
     importData: 'To replace all data and limits with a file',
     deleteData: 'To delete all data, the limits and the PIN',
     rerunSetup: 'To go through the setup again',
-    other: 'This change is locked with the PIN.',
   },
   lockout: { title: 'Too many wrong tries', description: 'You can try again in' },
   choose: { title: 'Choose a new PIN', description: 'Six digits that your family will not guess. Avoid birthdays.' },

@@ -24,7 +24,6 @@ export const pin: Translation<typeof source> = {
     importData: 'Untuk mengganti semua data dan batas dengan isi berkas',
     deleteData: 'Untuk menghapus semua data, batas, dan PIN',
     rerunSetup: 'Untuk mengulang pengaturan awal',
-    other: 'Perubahan ini dikunci dengan PIN.',
   },
   lockout: { title: 'Terlalu banyak percobaan', description: 'Anda bisa mencoba lagi dalam' },
   choose: { title: 'Buat PIN baru', description: 'Enam angka yang sulit ditebak keluarga. Hindari tanggal lahir.' },

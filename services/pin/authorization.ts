@@ -23,8 +23,7 @@ export type ProtectedAction =
   | 'deleteAccount'
   | 'importData'
   | 'deleteData'
-  | 'rerunSetup'
-  | 'other';
+  | 'rerunSetup';
 
 export class AuthorizationRequiredError extends Error {
   constructor(readonly action: ProtectedAction) {
@@ -65,6 +64,6 @@ export async function isAuthorized(services: AppServices): Promise<boolean> {
 }
 
 /** Throws `AuthorizationRequiredError` when a PIN is set and was not entered recently. */
-export async function requireAuthorization(services: AppServices, action: ProtectedAction = 'other'): Promise<void> {
+export async function requireAuthorization(services: AppServices, action: ProtectedAction): Promise<void> {
   if (!(await isAuthorized(services))) throw new AuthorizationRequiredError(action);
 }

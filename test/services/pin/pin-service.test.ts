@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 const getRemainingMs = async (services = phone) => (await getPinStatus(services)).lockoutRemainingMs;
 const expectRefusal = (services = phone) =>
-  expect(requireAuthorization(services)).rejects.toThrow(AuthorizationRequiredError);
+  expect(requireAuthorization(services, 'changeLimit')).rejects.toThrow(AuthorizationRequiredError);
 
 describe('storage', () => {
   test('the secure store does not hold the digits', async () => {
@@ -43,7 +43,7 @@ describe('storage', () => {
       const storedPin = JSON.parse(await phone.secureStore.getValue('pin'));
       await phone.secureStore.setValue('pin', JSON.stringify({ ...storedPin, ...damage }));
 
-      await expect(requireAuthorization(phone)).rejects.toThrow(ValidationError);
+      await expect(requireAuthorization(phone, 'changeLimit')).rejects.toThrow(ValidationError);
     },
   );
 
@@ -65,7 +65,7 @@ describe('storage', () => {
     await enterPin(phone, TEST_PIN);
     await removePin(phone);
 
-    await expect(requireAuthorization(restartPhone(phone))).resolves.toBeUndefined();
+    await expect(requireAuthorization(restartPhone(phone), 'changeLimit')).resolves.toBeUndefined();
   });
 });
 
@@ -181,7 +181,7 @@ describe('authorization', () => {
   test('a correct entry authorizes', async () => {
     await enterPin(phone, TEST_PIN);
 
-    await expect(requireAuthorization(phone)).resolves.toBeUndefined();
+    await expect(requireAuthorization(phone, 'changeLimit')).resolves.toBeUndefined();
   });
 
   test.each([

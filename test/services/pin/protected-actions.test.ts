@@ -1,41 +1,52 @@
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { deleteAccount, signOut } from '@/services/account/account-service';
 import { getSession } from '@/services/account/session';
+import { deleteAllData } from '@/services/data/deletion-service';
 import { setAppCategory } from '@/services/limits/app-assignment-service';
 import { setDailyMinutes, setTherapy } from '@/services/limits/limits-service';
-import { AuthorizationRequiredError, endAuthorization } from '@/services/pin/authorization';
+import { AuthorizationRequiredError, endAuthorization, type ProtectedAction } from '@/services/pin/authorization';
 import { linkRecoveryAccount, unlinkRecoveryAccount } from '@/services/pin/pin-recovery';
 import { enterPin, removePin, setPin } from '@/services/pin/pin-service';
 import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
+import { markGuardLogReviewed } from '@/services/protection/guard-log';
 import {
   setProtectionEnabled,
   setSensitivity,
   setUninstallGuardEnabled,
 } from '@/services/protection/protection-service';
+import { beginSetupRerun } from '@/services/setup/setup-service';
 import { signInAs } from '@/test/support/account';
+import { EXPORT_TEXT, importText } from '@/test/support/stored-data';
 import { createTestPhone } from '@/test/support/test-phone';
 
 import { TEST_PIN } from './pin-fixtures';
 
-const PROTECTED_ACTIONS: Record<string, (phone: FakePhone) => Promise<unknown>> = {
-  'turning protection off': (phone) => setProtectionEnabled(phone, false),
-  'lowering the sensitivity': (phone) => setSensitivity(phone, 'low'),
-  'turning the uninstall guard off': (phone) => setUninstallGuardEnabled(phone, false),
-  'turning the uninstall guard on': (phone) => setUninstallGuardEnabled(phone, true),
-  'raising a limit': (phone) => setDailyMinutes(phone, { social: 120 }),
-  'turning a limit off': (phone) => setDailyMinutes(phone, { social: 0 }),
-  'changing therapy': (phone) => setTherapy(phone, { category: 'social', plan: null }),
-  'moving an app out of its category': (phone) =>
-    setAppCategory(phone, { packageName: 'com.instagram.android', category: null }),
-  'turning the prayer pause off': (phone) => updatePrayerSettings(phone, { pauseMinutes: 0 }),
-  'changing the PIN': (phone) => setPin(phone, '730194'),
-  'removing the PIN': removePin,
-  'linking a recovery account': linkRecoveryAccount,
-  'unlinking the recovery account': unlinkRecoveryAccount,
-  'signing out': signOut,
-  'changing the account': (phone) => signInAs(phone, 'child@example.com'),
-  'deleting the account': deleteAccount,
-};
+const PROTECTED_ACTIONS: [string, ProtectedAction, (phone: FakePhone) => Promise<unknown>][] = [
+  ['turning protection off', 'disableProtection', (phone) => setProtectionEnabled(phone, false)],
+  ['lowering the sensitivity', 'lowerSensitivity', (phone) => setSensitivity(phone, 'low')],
+  ['turning the uninstall guard off', 'changeUninstallGuard', (phone) => setUninstallGuardEnabled(phone, false)],
+  ['turning the uninstall guard on', 'changeUninstallGuard', (phone) => setUninstallGuardEnabled(phone, true)],
+  ['marking the guard log as read', 'reviewGuardLog', markGuardLogReviewed],
+  ['raising a limit', 'changeLimit', (phone) => setDailyMinutes(phone, { social: 120 })],
+  ['turning a limit off', 'changeLimit', (phone) => setDailyMinutes(phone, { social: 0 })],
+  ['changing therapy', 'changeTherapy', (phone) => setTherapy(phone, { category: 'social', plan: null })],
+  [
+    'moving an app out of its category',
+    'changeAppCategory',
+    (phone) => setAppCategory(phone, { packageName: 'com.instagram.android', category: null }),
+  ],
+  ['turning the prayer pause off', 'changePrayerPause', (phone) => updatePrayerSettings(phone, { pauseMinutes: 0 })],
+  ['changing the PIN', 'changePin', (phone) => setPin(phone, '730194')],
+  ['removing the PIN', 'removePin', removePin],
+  ['linking a recovery account', 'changeRecoveryEmail', linkRecoveryAccount],
+  ['unlinking the recovery account', 'changeRecoveryEmail', unlinkRecoveryAccount],
+  ['signing out', 'changeAccount', signOut],
+  ['changing the account', 'changeAccount', (phone) => signInAs(phone, 'child@example.com')],
+  ['deleting the account', 'deleteAccount', deleteAccount],
+  ['importing a file', 'importData', (phone) => importText(phone, EXPORT_TEXT)],
+  ['deleting all data', 'deleteData', deleteAllData],
+  ['rerunning the wizard', 'rerunSetup', beginSetupRerun],
+];
 
 let phone: FakePhone;
 
@@ -60,7 +71,11 @@ async function readPhoneState() {
   };
 }
 
-describe.each(Object.entries(PROTECTED_ACTIONS))('%s', (_name, runAction) => {
+describe.each(PROTECTED_ACTIONS)('%s', (_name, action, runAction) => {
+  test(`asks for the PIN as ${action}`, async () => {
+    await expect(runAction(phone)).rejects.toMatchObject({ action });
+  });
+
   test('is refused without the PIN and changes nothing', async () => {
     const stateBefore = await readPhoneState();
 
@@ -79,6 +94,6 @@ test('turning protection on needs no PIN', async () => {
   await expect(setProtectionEnabled(phone, true)).resolves.toBeUndefined();
 });
 
-test('raising the sensitivity needs no PIN', async () => {
-  await expect(setSensitivity(phone, 'high')).resolves.toBeUndefined();
+test.each(['medium', 'high'] as const)('choosing the sensitivity %s after medium needs no PIN', async (sensitivity) => {
+  await expect(setSensitivity(phone, sensitivity)).resolves.toBeUndefined();
 });

@@ -69,3 +69,12 @@ test('a full log drops its first entry, also for an entry dated years back', asy
   const entries = await phone.repository.read(guardLogRecord);
   expect([entries.length, entries[0]?.id, entries.at(-1)?.id]).toEqual([500, '1', 'backdated']);
 });
+
+test('a full day of block events drops its first', async () => {
+  const phone = createTestPhone();
+  const events = Array.from({ length: 2001 }, (_, index) => ({ ...BLOCK, id: `${index}` }));
+
+  await storeProtectionEvents(phone, events);
+
+  expect((await phone.repository.read(blockEventsFamily.getRecord('2027-01-15')))[0]?.id).toBe('1');
+});

@@ -101,3 +101,9 @@ test('turning the uninstall guard on requests device admin', async () => {
 
   expect(phone.permissions.hasPermission('deviceAdmin')).toBe(true);
 });
+
+test('turning the uninstall guard off removes device admin', async () => {
+  await setUninstallGuardEnabled(phone, false);
+
+  expect(phone.permissions.hasPermission('deviceAdmin')).toBe(false);
+});
