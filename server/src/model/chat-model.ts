@@ -1,9 +1,9 @@
 import { Type } from 'typebox';
 import { Compile } from 'typebox/compile';
+import { request } from 'undici';
 
 import type { ModelConfig } from '../config.js';
 import { ApiError } from '../http/api-error.js';
-import { postJson } from '../http/post-json.js';
 
 /** Below the app's timeout of 20 s. */
 const MODEL_TIMEOUT_MS = 18_000;
@@ -46,6 +46,20 @@ function extractText(completion: unknown): string {
 export function createChatCompletionsModel(config: ModelConfig, timeoutMs = MODEL_TIMEOUT_MS): ChatModel {
   const url = new URL(config.MODEL_BASE_URL);
   url.pathname = url.pathname.replace(/\/?$/, '/chat/completions');
+  const headers = {
+    authorization: `Bearer ${config.MODEL_API_KEY}`,
+    'content-type': 'application/json',
+    'user-agent': 'jeda-server',
+  };
+
+  async function postMessages(messages: object[], signal: AbortSignal): Promise<unknown> {
+    const body = JSON.stringify({ model: config.MODEL_NAME, messages });
+    const response = await request(url, { method: 'POST', headers, body, signal });
+    if (response.statusCode === 200) return response.body.json();
+    await response.body.dump();
+    throw Object.assign(new Error('The model endpoint returned an error status'), { status: response.statusCode });
+  }
+
   return {
     async completePrompt({ instructions, data }, signal) {
       const timeout = new AbortController();
@@ -54,8 +68,7 @@ export function createChatCompletionsModel(config: ModelConfig, timeoutMs = MODE
         { role: 'system', content: instructions },
         { role: 'user', content: JSON.stringify(data) },
       ];
-      const body = { model: config.MODEL_NAME, messages };
-      const completion = await postJson(url, config.MODEL_API_KEY, body, AbortSignal.any([signal, timeout.signal]))
+      const completion = await postMessages(messages, AbortSignal.any([signal, timeout.signal]))
         .catch((cause: unknown) => {
           throw new ApiError(timeout.signal.aborted ? 'model_timeout' : 'model_failed', { cause });
         })
