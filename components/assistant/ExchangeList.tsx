@@ -28,7 +28,7 @@ function ClearChatButton(): ReactElement {
           title={t('assistant.clear.title')}
           description={t('assistant.clear.body')}
           action={{
-            label: t('common.clear'),
+            label: t('assistant.clear.confirm'),
             variant: 'danger',
             onPress: () => clearing.mutate(undefined, { onSettled: () => setIsConfirming(false) }),
           }}

@@ -40,6 +40,7 @@ export const assistant = {
   },
   clear: {
     action: 'Clear chat',
+    confirm: 'Clear',
     title: 'Clear this chat?',
     body: 'All questions and answers are removed from this phone.',
   },

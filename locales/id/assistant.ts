@@ -43,6 +43,7 @@ export const assistant: Translation<typeof source> = {
   },
   clear: {
     action: 'Hapus percakapan',
+    confirm: 'Hapus',
     title: 'Hapus percakapan ini?',
     body: 'Semua pertanyaan dan jawaban dihapus dari ponsel ini.',
   },

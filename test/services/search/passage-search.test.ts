@@ -19,6 +19,13 @@ test('verses and hadith together stay within the limit', async () => {
   expect(await searchLabels('hadits tentang sabar', 'id')).toHaveLength(5);
 });
 
+test.each([
+  ['charity', 2],
+  ['hadith about charity', 3],
+])('"%s" gives hadith %i of the 5 results', async (question, expectedCount) => {
+  expect((await searchLabels(question)).filter((label) => !label.includes(':'))).toHaveLength(expectedCount);
+});
+
 test('a question about one verse gets only that verse', async () => {
   expect(await searchLabels('Explain 2:286')).toEqual(['2:286']);
 });
