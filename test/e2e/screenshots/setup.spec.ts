@@ -78,7 +78,7 @@ defineScreenshots('today for protection alone', async ({ page, t, capture }) => 
 });
 
 defineScreenshots('today without notifications', async ({ page, t, capture }) => {
-  await openPreview(page, '/', { records: WORSHIP_RECORDS, grantedPermissions: [] });
+  await openPreview(page, '/', { records: WORSHIP_RECORDS, grantedPermissions: ['usageAccess', 'overlay'] });
   await page.getByText(t('common.openSettings')).scrollIntoViewIfNeeded();
   await capture('today-adhan-notice');
 });

@@ -7,7 +7,13 @@ defineScreenshots('unknown link', async ({ page, capture }) => {
 });
 
 defineScreenshots('damaged data', async ({ page, t, capture }) => {
-  await openPreview(page, '/', { records: { lastRead: 'damaged' } });
+  await openPreview(page, '/');
+  await page.getByText('Al-Fatihah').waitFor();
+  // The notice lasts 6 s, so it is caused only after the launch.
+  await page.evaluate(async () => {
+    await window.phone.keyValueStore.setEntries([['lastRead', '{']]);
+    await window.phone.repository.readAll();
+  });
   await page.getByText(t('common.damagedData')).waitFor();
   await capture('damaged-data');
 });
