@@ -6,7 +6,6 @@ import { useDebounce } from 'use-debounce';
 
 import { ChoiceChip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useIsFontLarge } from '@/components/ui/font-scale';
 import { Divider } from '@/components/ui/Group';
 import { Page } from '@/components/ui/Page';
 import { QueryView } from '@/components/ui/QueryView';
@@ -54,7 +53,6 @@ function SearchableList({
   hadiths: HadithSummary[];
 }): ReactElement {
   const { t } = useTranslation();
-  const isFontLarge = useIsFontLarge();
   const [text, setText] = useState('');
   const [query] = useDebounce(text.trim(), SEARCH_DELAY_MS);
   const [selectedTheme, setSelectedTheme] = useState<HadithTheme | null>(null);
@@ -69,13 +67,7 @@ function SearchableList({
   return (
     <>
       <View style={styles.gutter}>
-        <SearchField
-          label={t('hadith.search')}
-          placeholder={t(isFontLarge ? 'hadith.searchShort' : 'hadith.search')}
-          maxLength={MAXIMUM_QUERY_LENGTH}
-          value={text}
-          onChangeText={setText}
-        />
+        <SearchField label={t('hadith.search')} maxLength={MAXIMUM_QUERY_LENGTH} value={text} onChangeText={setText} />
       </View>
       {themes.length > 0 && (
         <View>

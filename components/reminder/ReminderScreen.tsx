@@ -64,7 +64,7 @@ export function ReminderScreen({ request }: { request: ReminderRequest }): React
           onPress={() => continueApp.mutate(request)}
         />
       ) : (
-        <Text color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.5}>
+        <Text color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.3}>
           {isComplete ? details && t('reminder.graceUsed') : t('reminder.hint')}
         </Text>
       )}

@@ -5,11 +5,12 @@ import { MINIMUM_TARGET_SIZE, RADII, SPACING } from '@/constants/layout';
 import { useTranslation } from '@/hooks/preferences-provider';
 import { createStylesHook, useTheme } from '@/hooks/theme-provider';
 
+import { useIsFontLarge } from './font-scale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
-  /** The placeholder, which TalkBack also reads. */
+  /** What TalkBack reads. It is also the placeholder, except under a large font, where it would not fit. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -19,12 +20,13 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactElement
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isFontLarge = useIsFontLarge();
   return (
     <View style={styles.field}>
       <Icon name="search" size={20} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={isFontLarge ? t('common.tabs.search') : label}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         autoCapitalize="none"

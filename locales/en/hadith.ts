@@ -20,7 +20,6 @@ export const hadith = {
   count: '{{total}} hadith',
   position: '{{index}} of {{total}}',
   search: 'Search by word, narrator or number',
-  searchShort: 'Search hadith',
   noResults: {
     title: 'No hadith found',
     body: 'Try another word, or look in another collection.',

@@ -23,7 +23,6 @@ export const hadith: Translation<typeof source> = {
   count: '{{total}} hadis',
   position: '{{index}} dari {{total}}',
   search: 'Cari kata, perawi, atau nomor',
-  searchShort: 'Cari hadis',
   noResults: {
     title: 'Hadis tidak ditemukan',
     body: 'Coba kata lain, atau cari di koleksi lain.',
