@@ -68,7 +68,7 @@ export const common = {
     battery: { title: 'Run in the background', reason: 'Stops the battery saver from switching Jeda off.' },
     notifications: {
       title: 'Notifications',
-      reason: 'Lets Jeda sound the Adhan and tell you 5 minutes before a limit.',
+      reason: 'Lets Jeda sound the Adhan, and tell you before a limit or if protection pauses.',
     },
     exactAlarms: { title: 'Alarms and reminders', reason: 'Lets the Adhan sound on time.' },
     location: { title: 'Location', reason: 'For prayer times and the Qibla. It stays on this phone.' },

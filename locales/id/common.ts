@@ -77,7 +77,7 @@ export const common: Translation<typeof source> = {
     battery: { title: 'Berjalan di latar belakang', reason: 'Mencegah penghemat baterai mematikan Jeda.' },
     notifications: {
       title: 'Notifikasi',
-      reason: 'Agar Jeda bisa membunyikan azan dan memberi tahu 5 menit sebelum batas.',
+      reason: 'Agar Jeda bisa membunyikan azan dan memberi tahu sebelum batas atau saat perlindungan terhenti.',
     },
     exactAlarms: { title: 'Alarm dan pengingat', reason: 'Agar azan berbunyi tepat waktu.' },
     location: { title: 'Lokasi', reason: 'Untuk jadwal salat dan kiblat. Lokasi tetap di ponsel ini.' },
