@@ -6,7 +6,7 @@ import { pressControl } from '@/test/support/screen-actions';
 
 async function searchSurahs(query: string) {
   await renderApp('/quran');
-  fireEvent.changeText(screen.getByPlaceholderText('Surah name, number or meaning'), query);
+  fireEvent.changeText(screen.getByLabelText('Surah name, number or meaning'), query);
   await flushUpdates();
 }
 

@@ -12,9 +12,9 @@ defineScreenshots('memorization: choosing and listening', async ({ page, t, capt
   await capture('memorize-tab-first');
   await pressButton(page, t('memorization.chooseSurah'));
   await capture('memorize-choose');
-  await page.getByPlaceholder(t('quran.surahs.search')).last().fill('xyz');
+  await page.getByLabel(t('quran.surahs.search')).last().fill('xyz');
   await capture('memorize-choose-no-match');
-  await page.getByPlaceholder(t('quran.surahs.search')).last().fill('');
+  await page.getByLabel(t('quran.surahs.search')).last().fill('');
   await page.getByRole('button', { name: /^1\. / }).click();
   await capture('memorize-ready');
   await page.getByRole('radio', { name: t('memorization.textModes.firstWords') }).click();

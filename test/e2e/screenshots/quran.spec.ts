@@ -15,9 +15,9 @@ defineScreenshots('Qur’an lists', async ({ page, t, capture }) => {
   await openPreview(page, '/quran', { records: SAVED_RECORDS });
   await page.getByText('Al-Fatihah').waitFor();
   await capture('quran-surahs');
-  await page.getByPlaceholder(t('quran.surahs.search')).fill('mu');
+  await page.getByLabel(t('quran.surahs.search')).fill('mu');
   await capture('quran-surahs-matches');
-  await page.getByPlaceholder(t('quran.surahs.search')).fill('forgiveness of sins');
+  await page.getByLabel(t('quran.surahs.search')).fill('forgiveness of sins');
   await capture('quran-surahs-no-match');
   await page.getByRole('tab', { name: t('common.tabs.juz') }).click();
   await capture('quran-juz');
