@@ -12,7 +12,7 @@ import { StarBadge } from '@/components/ui/StarBadge';
 import { useToday } from '@/hooks/clock-store';
 import { useSurahProgressList } from '@/hooks/memorization-store';
 import { useTranslation } from '@/hooks/preferences-provider';
-import { useGetSurahName } from '@/hooks/quran-store';
+import { useGetSurahName, useSurahs } from '@/hooks/quran-store';
 import { useServices } from '@/hooks/services-provider';
 import { createMemorizationPlan } from '@/services/memorization/memorization-plan';
 import type { SurahProgress } from '@/types/memorization';
@@ -79,10 +79,13 @@ function MemorizeOverview({ progressList }: { progressList: SurahProgress[] }): 
 
 export function MemorizeTab(): ReactElement {
   const { t } = useTranslation();
+  const surahsQuery = useSurahs();
   return (
     <View style={styles.tab}>
       <QueryView query={useSurahProgressList()}>
-        {(progressList) => <MemorizeOverview progressList={progressList} />}
+        {(progressList) => (
+          <QueryView query={surahsQuery}>{() => <MemorizeOverview progressList={progressList} />}</QueryView>
+        )}
       </QueryView>
       <Fab icon="plus" label={t('memorization.chooseSurah')} onPress={() => router.push('/memorize/choose')} />
     </View>
