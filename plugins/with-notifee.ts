@@ -13,6 +13,8 @@ import {
 import { createStarPath } from '../utils/star-path';
 
 const SERVICE_NAME = 'app.notifee.core.ForegroundService';
+const SERVICE_PURPOSE =
+  'Plays the call to prayer from an exact alarm that the user has set, including one that is due just after a boot.';
 
 const MAVEN_REPOSITORY = `
 // notifee's core library ships inside its npm package. Its version is "+", so without exclusiveContent Gradle asks
@@ -48,19 +50,28 @@ const withMavenRepository: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
-/** notifee declares its service as `shortService`, which Android stops after 3 minutes and may not play audio. */
-const withMediaPlaybackService: ConfigPlugin = (config) =>
+/**
+ * notifee declares its service as `shortService`, which Android stops after 3 minutes and may not play audio.
+ * `mediaPlayback` would crash the process: notifee delivers a missed alarm right after a boot, when Android 15 refuses
+ * that type, and does not catch the exception.
+ */
+const withSpecialUseService: ConfigPlugin = (config) =>
   withAndroidManifest(config, (manifestConfig) => {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
-    const attributes = {
-      'android:name': SERVICE_NAME,
-      'android:foregroundServiceType': 'mediaPlayback',
-      'tools:replace': 'android:foregroundServiceType',
+    const service = {
+      $: {
+        'android:name': SERVICE_NAME,
+        'android:foregroundServiceType': 'specialUse',
+        'tools:replace': 'android:foregroundServiceType',
+      },
+      property: [
+        { $: { 'android:name': 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE', 'android:value': SERVICE_PURPOSE } },
+      ],
     };
-    const otherServices = (application.service ?? []).filter((service) => service.$['android:name'] !== SERVICE_NAME);
-    application.service = [...otherServices, { $: attributes }];
-    AndroidConfig.Permissions.ensurePermission(manifest, 'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK');
+    const otherServices = (application.service ?? []).filter(({ $ }) => $['android:name'] !== SERVICE_NAME);
+    application.service = [...otherServices, service];
+    AndroidConfig.Permissions.ensurePermission(manifest, 'android.permission.FOREGROUND_SERVICE_SPECIAL_USE');
     return manifestConfig;
   });
 
@@ -79,6 +90,6 @@ const withNotificationIcon: ConfigPlugin = (config) =>
   ]);
 
 const withNotifee: ConfigPlugin = (config) =>
-  withPlugins(config, [withMavenRepository, withMediaPlaybackService, withNotificationIcon]);
+  withPlugins(config, [withMavenRepository, withSpecialUseService, withNotificationIcon]);
 
 export default withNotifee;

@@ -67,10 +67,17 @@ test('the predictive back gesture is off', () => {
   assert.match(readText(APP_MANIFEST_PATH), /android:enableOnBackInvokedCallback="false"/);
 });
 
-test('the service that plays the Adhan has the mediaPlayback type', () => {
+test('the service that plays the Adhan has the specialUse type, which Android allows after a boot', () => {
   assert.match(
     readText(APP_MANIFEST_PATH),
-    /app\.notifee\.core\.ForegroundService" android:foregroundServiceType="mediaPlayback"/,
+    /app\.notifee\.core\.ForegroundService" android:foregroundServiceType="specialUse"/,
+  );
+});
+
+test('the service that plays the Adhan declares its specialUse subtype', () => {
+  assert.match(
+    readText(APP_MANIFEST_PATH),
+    /app\.notifee\.core\.ForegroundService"[^>]*>\s*<property android:name="[^"]*PROPERTY_SPECIAL_USE_FGS_SUBTYPE"/,
   );
 });
 
