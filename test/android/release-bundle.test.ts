@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { before, test } from 'node:test';
 
+import { difference, uniq } from 'es-toolkit';
+
 import { runExpoTool } from './expo-cli';
 
 const OUTPUT_DIRECTORY = '.cache/android-export';
@@ -43,6 +45,18 @@ test('the bundle holds the device adapters', () => {
 test('the bundle holds nothing from dev, test, scripts or server', () => {
   assert.deepEqual(
     listSources().filter((source) => /^\/(dev|test|scripts|server)\//.test(source)),
+    [],
+  );
+});
+
+test('the licence list names every package of the bundle', () => {
+  const { packages } = JSON.parse(readFileSync('assets/generated/licenses.json', 'utf8'));
+  const bundledNames = listSources().flatMap((source) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? []);
+  assert.deepEqual(
+    difference(
+      uniq(bundledNames),
+      packages.map(({ name }) => name),
+    ),
     [],
   );
 });

@@ -20,6 +20,14 @@ test('omits development tools', () => {
   expect(names).not.toContain('@playwright/test');
 });
 
+test('lists an indirect dependency', () => {
+  expect(names).toContain('@tanstack/query-core');
+});
+
+test('omits the dependencies of build tools', () => {
+  expect(names).not.toContain('caniuse-lite');
+});
+
 test('packages with the same wording share one text and keep their own copyright', () => {
   expect(getPackage('react').textIndexes).toEqual(getPackage('react-native').textIndexes);
   expect(getPackage('react').copyright).toContain('Meta Platforms');
