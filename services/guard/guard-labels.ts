@@ -1,9 +1,13 @@
-import type { Translator } from '@/services/localization/translator';
+import { memoize } from 'es-toolkit';
+
+import { getTranslator } from '@/services/localization/translator';
 import type { GuardLabels } from '@/types/guard';
 import { LIMIT_CATEGORIES } from '@/types/limits';
+import type { Language } from '@/types/preferences';
 import { createKeyedObject } from '@/utils/keyed-object';
 
-export function createGuardLabels(t: Translator): GuardLabels {
+export function createGuardLabels(language: Language): GuardLabels {
+  const t = getTranslator(language);
   return {
     serviceChannelName: t('reminder.native.serviceChannel'),
     alertChannelName: t('reminder.native.alertChannel'),
@@ -24,3 +28,6 @@ export function createGuardLabels(t: Translator): GuardLabels {
     overlayButton: t('reminder.native.overlayButton'),
   };
 }
+
+/** Memoized, because translating the labels takes longer than the rest of a policy. */
+export const getGuardLabels = memoize(createGuardLabels);

@@ -5,7 +5,6 @@ import { getPackageCategories } from '@/services/limits/app-categories';
 import { getLimitsOnDate } from '@/services/limits/current-limits';
 import { DEFAULT_SYSTEM_CATEGORIES } from '@/services/limits/default-categories';
 import { listTherapySteps } from '@/services/limits/therapy';
-import { getTranslator } from '@/services/localization/translator';
 import { listPrayerPauses } from '@/services/prayer/prayer-pauses';
 import { getPreferences } from '@/services/preferences/preferences-service';
 import { getProtectionPolicy } from '@/services/protection/protection-policy';
@@ -16,7 +15,7 @@ import type { StoredRecord } from '@/types/storage';
 import { getToday } from '@/utils/local-date';
 import { defineSingleton } from '@/utils/singleton';
 
-import { createGuardLabels } from './guard-labels';
+import { getGuardLabels } from './guard-labels';
 import { reconcileGuardSettings, removeSettingsCopy, type GuardSettings } from './guard-settings';
 
 const getPolicyMutex = defineSingleton((_services: AppServices) => new Mutex());
@@ -40,7 +39,7 @@ async function buildGuardPolicy(services: AppServices, settings: GuardSettings):
     graceDeadlines: mapValues(graces, (grace) => grace && pick(grace, ['bootCount', 'untilElapsedMs'])),
     prayerPauses,
     protection,
-    labels: createGuardLabels(getTranslator(language)),
+    labels: getGuardLabels(language),
   };
 }
 
