@@ -30,7 +30,7 @@ export const common: Translation<typeof source> = {
   notFound: { title: 'Halaman ini tidak ada', action: 'Ke Beranda' },
   damagedData: 'Sebagian data rusak dan tidak bisa dibaca. Salinannya ada di hasil ekspor Anda.',
   duration: {
-    limit: '{{hours}}j {{minutes}}m',
+    limit: '{{hours}}j\u00a0{{minutes}}m',
     minutes: '{{minutes}} mnt',
     hours: '{{hours}} jam',
     hoursMinutes: '{{hours}} jam {{minutes}} mnt',
