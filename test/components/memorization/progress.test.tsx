@@ -15,6 +15,13 @@ test('a surah of Juz ‘Amma is one tap away', async () => {
   expect(screen.getByText('Al-Falaq 1–5')).toBeOnTheScreen();
 });
 
+test('the tab offers no range before the surah names have loaded', async () => {
+  const phone = await createPhoneWithAttempts({ textMode: 'shown' });
+  phone.contentDatabase = { queryRows: () => new Promise(() => {}) };
+  await renderApp('/quran/memorize', phone);
+  expect(screen.queryByText('Try it')).not.toBeOnTheScreen();
+});
+
 test('any surah can be found by name', async () => {
   await renderApp('/quran/memorize');
   await pressButton('Choose a surah');
