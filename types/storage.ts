@@ -1,4 +1,4 @@
-import type { Schema } from 'yup';
+import type { GenericSchema } from 'valibot';
 
 import type { Unsubscribe } from '@/utils/emitter';
 
@@ -21,7 +21,7 @@ export interface SecureStore {
 /** The name and format shared by one record, or by all records of a family. */
 export interface RecordType<Value = unknown> {
   name: string;
-  schema: Schema;
+  schema: GenericSchema<unknown, Value>;
   /** What a read returns until the first write. */
   defaultValue: Value;
 }

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { attempt } from 'es-toolkit';
-import { number, object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
 import { hasApiErrorCode } from '@/services/api/api-error';
 import type { Account } from '@/types/api';
@@ -11,14 +11,16 @@ import { defineSingleton } from '@/utils/singleton';
 
 const SESSION_KEY = 'account.session';
 
-const sessionSchema = object({
-  token: string().required(),
-  account: object({ id: string().required(), email: string().required() }).required(),
-  /** When another phone last signed in to the account, until the user dismisses the notice. */
-  newSignInAtMs: number(),
-}).required();
+const nonEmptyTextSchema = v.pipe(v.string(), v.nonEmpty());
 
-export type Session = InferType<typeof sessionSchema>;
+const sessionSchema = v.object({
+  token: nonEmptyTextSchema,
+  account: v.object({ id: nonEmptyTextSchema, email: nonEmptyTextSchema }),
+  /** When another phone last signed in to the account, until the user dismisses the notice. */
+  newSignInAtMs: v.optional(v.number()),
+});
+
+export type Session = v.InferOutput<typeof sessionSchema>;
 
 type SessionServices = Pick<AppServices, 'secureStore' | 'system'>;
 
@@ -31,7 +33,7 @@ const getSessionState = defineSingleton((_secureStore: SecureStore) => ({
 export async function getSession({ secureStore, system }: SessionServices): Promise<Session | null> {
   const text = await secureStore.getValue(SESSION_KEY);
   if (text === null) return null;
-  const [error, session] = attempt(() => sessionSchema.validateSync(JSON.parse(text), { strict: true }));
+  const [error, session] = attempt(() => v.parse(sessionSchema, JSON.parse(text)));
   // The original error is not logged, because its message can quote the token.
   if (error) system.logError(new Error(`The value of ${SESSION_KEY} is not a valid session`));
   return session;

@@ -1,28 +1,34 @@
-import { array, number, object, string } from 'yup';
+import * as v from 'valibot';
 
-import { defineRecord, defineRecordFamily, localDateSchema } from '@/services/storage/records';
+import { defineRecord, defineRecordFamily } from '@/services/storage/records';
+import {
+  createIdSchema,
+  createIntegerSchema,
+  createListSchema,
+  createNumberSchema,
+  finiteNumberSchema,
+  localDateSchema,
+} from '@/services/storage/schemas';
 import { ACTIVITY_CATEGORIES, LIMIT_CATEGORIES } from '@/types/limits';
 import { createKeyedObject } from '@/utils/keyed-object';
 
 export const MAXIMUM_DAILY_REMINDER_COUNT = 1000;
 
-const reminderSchema = object({
-  id: string().max(100).required(),
-  at: number().required(),
-  category: string().oneOf(LIMIT_CATEGORIES).required(),
-  tapCount: number().integer().min(0).required(),
-  outcome: string()
-    .oneOf(['closed', 'grace', 'abandoned'] as const)
-    .required(),
-}).required();
+const reminderSchema = v.object({
+  id: createIdSchema(100),
+  at: finiteNumberSchema,
+  category: v.picklist(LIMIT_CATEGORIES),
+  tapCount: createIntegerSchema(0),
+  outcome: v.picklist(['closed', 'grace', 'abandoned']),
+});
 
 /** One record per date. */
 export const activityDays = defineRecordFamily(
   'activity-day',
-  object({
-    durationsMs: object(createKeyedObject(ACTIVITY_CATEGORIES, () => number().min(0).required())).required(),
-    reminders: array(reminderSchema).max(MAXIMUM_DAILY_REMINDER_COUNT).required(),
-  }).required(),
+  v.object({
+    durationsMs: v.object(createKeyedObject(ACTIVITY_CATEGORIES, () => createNumberSchema(0))),
+    reminders: createListSchema(reminderSchema, MAXIMUM_DAILY_REMINDER_COUNT),
+  }),
   { durationsMs: createKeyedObject(ACTIVITY_CATEGORIES, () => 0), reminders: [] },
 );
 

@@ -1,12 +1,12 @@
 import { compact, memoize } from 'es-toolkit';
-import { boolean, type InferType, number, object, string } from 'yup';
+import * as v from 'valibot';
 
 import { formatTime } from '@/services/localization/formatting';
 import type { Translator } from '@/services/localization/translator';
 import { getLocationName } from '@/services/prayer/location-service';
 import type { PrayerLocation } from '@/services/prayer/prayer-records';
 import { getForeignZoneLabel } from '@/services/prayer/time-format';
-import { localDateSchema } from '@/services/storage/records';
+import { localDateSchema } from '@/services/storage/schemas';
 import type { Clock } from '@/types/clock';
 import type { LocalNotification, NotificationChannel } from '@/types/notifications';
 import { type Prayer, PRAYERS, type PrayerTime } from '@/types/prayer';
@@ -32,22 +32,20 @@ const CHANNEL_BY_KIND = {
   followUp: 'prayerFollowUp',
 } satisfies Record<string, NotificationChannel>;
 
-const announcementSchema = object({
-  prayer: string().oneOf(PRAYERS).required(),
+const announcementSchema = v.object({
+  prayer: v.picklist(PRAYERS),
   date: localDateSchema,
-  atMs: number().required(),
-  kind: string()
-    .oneOf(Object.keys(CHANNEL_BY_KIND) as (keyof typeof CHANNEL_BY_KIND)[])
-    .required(),
-  isTest: boolean().required(),
+  atMs: v.number(),
+  kind: v.picklist(Object.keys(CHANNEL_BY_KIND) as (keyof typeof CHANNEL_BY_KIND)[]),
+  isTest: v.boolean(),
 });
 
 /** One prayer time as a notification carries it. */
-export type Announcement = InferType<typeof announcementSchema>;
+export type Announcement = v.InferOutput<typeof announcementSchema>;
 
 /** Reads the announcement from a notification's `data`. Null for any other notification. */
 export function parseAnnouncement(data: Record<string, unknown>): Announcement | null {
-  return typeof data.announcement === 'string' ? announcementSchema.validateSync(JSON.parse(data.announcement)) : null;
+  return typeof data.announcement === 'string' ? v.parse(announcementSchema, JSON.parse(data.announcement)) : null;
 }
 
 /** The id includes the instant, so that a changed prayer time never leaves its old alarm behind. */

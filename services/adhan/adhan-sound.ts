@@ -1,7 +1,8 @@
-import { type InferType, object, string } from 'yup';
+import * as v from 'valibot';
 
 import { hasFormatSignature } from '@/services/downloads/file-format';
 import { defineRecord } from '@/services/storage/records';
+import { createOptionalFieldsSchema, createTextSchema } from '@/services/storage/schemas';
 import type { AppServices } from '@/types/app-services';
 import type { Prayer } from '@/types/prayer';
 
@@ -16,19 +17,19 @@ const SOUND_SOURCES = ['tone', 'recording', 'file'] as const;
 export type SoundSource = (typeof SOUND_SOURCES)[number];
 
 const MAXIMUM_FILE_NAME_LENGTH = 255;
-const fileNameSchema = string().max(MAXIMUM_FILE_NAME_LENGTH);
+const fileNameSchema = createTextSchema(MAXIMUM_FILE_NAME_LENGTH);
 
-const adhanSoundsSchema = object({
-  sources: object({
-    general: string().oneOf(SOUND_SOURCES).required(),
+const adhanSoundsSchema = v.object({
+  sources: v.object({
+    general: v.picklist(SOUND_SOURCES),
     /** Null uses the general sound. */
-    fajr: string().oneOf(SOUND_SOURCES).nullable().defined(),
-  }).required(),
+    fajr: v.nullable(v.picklist(SOUND_SOURCES)),
+  }),
   /** The names of the picked files, for display. */
-  fileNames: object({ general: fileNameSchema, fajr: fileNameSchema }).required(),
-}).required();
+  fileNames: createOptionalFieldsSchema({ general: fileNameSchema, fajr: fileNameSchema }),
+});
 
-export type AdhanSounds = InferType<typeof adhanSoundsSchema> & { hasRecording: boolean };
+export type AdhanSounds = v.InferOutput<typeof adhanSoundsSchema> & { hasRecording: boolean };
 
 export const adhanSoundsRecord = defineRecord('adhan-sounds', adhanSoundsSchema, {
   sources: { general: 'tone', fajr: null },

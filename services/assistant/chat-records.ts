@@ -1,7 +1,8 @@
-import { array, boolean, number, object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
 import { MAXIMUM_QUERY_LENGTH } from '@/services/search/search-index';
 import { defineRecord } from '@/services/storage/records';
+import { createIdSchema, createListSchema, createTextSchema, finiteNumberSchema } from '@/services/storage/schemas';
 
 /** Retrieval ignores a longer question. */
 export const MAXIMUM_QUESTION_LENGTH = MAXIMUM_QUERY_LENGTH;
@@ -21,23 +22,21 @@ const REPLY_STATUSES = [
 
 export type ReplyStatus = (typeof REPLY_STATUSES)[number];
 
-const chatMessageSchema = object({
-  id: string().max(64).required(),
-  role: string()
-    .oneOf(['user', 'assistant'] as const)
-    .required(),
+const chatMessageSchema = v.object({
+  id: createIdSchema(64),
+  role: v.picklist(['user', 'assistant']),
   /** In an answer, the marker [n] refers to the nth citation. */
-  text: string().max(MAXIMUM_TEXT_LENGTH).defined(),
-  citations: array(string().max(64).required()).max(PASSAGE_COUNT).required(),
-  at: number().required(),
+  text: createTextSchema(MAXIMUM_TEXT_LENGTH),
+  citations: createListSchema(createIdSchema(64), PASSAGE_COUNT),
+  at: finiteNumberSchema,
   /** Set on the assistant's messages, whose `text` is empty unless the status is `answered`. */
-  status: string().oneOf(REPLY_STATUSES),
-}).required();
+  status: v.optional(v.picklist(REPLY_STATUSES)),
+});
 
-export type ChatMessage = InferType<typeof chatMessageSchema>;
+export type ChatMessage = v.InferOutput<typeof chatMessageSchema>;
 
 /** Oldest first. Each question is followed by its reply. */
-export const chatRecord = defineRecord('chat', array(chatMessageSchema).max(MAXIMUM_MESSAGE_COUNT).required(), []);
+export const chatRecord = defineRecord('chat', createListSchema(chatMessageSchema, MAXIMUM_MESSAGE_COUNT), []);
 
 /** True once the user has accepted the notice of what leaves the phone. */
-export const assistantNoticeRecord = defineRecord('assistantNotice', boolean().required(), false);
+export const assistantNoticeRecord = defineRecord('assistantNotice', v.boolean(), false);

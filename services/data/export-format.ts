@@ -1,7 +1,8 @@
 import { attempt, isPlainObject } from 'es-toolkit';
-import { number, object, string } from 'yup';
+import * as v from 'valibot';
 
 import { getSchemaVersion, migrateEntries } from '@/services/storage/migrations';
+import { createIntegerSchema } from '@/services/storage/schemas';
 import type { RecordEntries } from '@/types/storage';
 
 import { validateEntries } from './record-validation';
@@ -29,12 +30,10 @@ export interface ExportContent {
   records: RecordEntries;
 }
 
-const envelopeSchema = object({
-  version: number().integer().min(1).required(),
-  exportedAt: string()
-    .matches(/^\d{4}-\d\d-\d\d/)
-    .required(),
-  records: object().required(),
+const envelopeSchema = v.object({
+  version: createIntegerSchema(1),
+  exportedAt: v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d/)),
+  records: v.custom<RecordEntries>(isPlainObject),
 });
 
 /** The text is ASCII, so an editor that saves it in a legacy code page cannot damage it, and its length is its size. */
@@ -70,7 +69,7 @@ export async function parseExport(text: string): Promise<ExportContent> {
   if (Number(document.version) > getSchemaVersion()) throw new ImportError('newerVersion');
 
   const [, content] = attempt(() => {
-    const { version, exportedAt, records } = envelopeSchema.validateSync(document, { strict: true });
+    const { version, exportedAt, records } = v.parse(envelopeSchema, document);
     return { exportedAtMs: Date.parse(exportedAt), records: migrateEntries(records, version) };
   });
   if (!content || Number.isNaN(content.exportedAtMs)) throw new ImportError('damaged');

@@ -18,7 +18,7 @@ import { SURAH_COUNT } from '@/services/quran/verse-reference';
 import { gracesRecord } from '@/services/reminder/reminder-records';
 import { setupAnswersRecord, setupProgressRecord } from '@/services/setup/setup-records';
 import { unreportedDamageRecord } from '@/services/storage/damage-records';
-import { isLocalDate } from '@/services/storage/records';
+import { isLocalDate } from '@/services/storage/schemas';
 import { tasbihDays, tasbihRecord } from '@/services/tasbih/tasbih-records';
 import { practicesRecord, worshipDays } from '@/services/worship/worship-records';
 import type { RecordFamily, RecordType, StoredRecord } from '@/types/storage';

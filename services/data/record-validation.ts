@@ -1,5 +1,5 @@
-import { delay, isPlainObject, mapValues, memoize, pick } from 'es-toolkit';
-import type { Schema, SchemaFieldDescription } from 'yup';
+import { delay } from 'es-toolkit';
+import * as v from 'valibot';
 
 import type { RecordEntries } from '@/types/storage';
 
@@ -11,22 +11,6 @@ const MAXIMUM_RECORD_BYTES = 1_500_000;
 /** The reminder screen shares the JavaScript thread, so a long history is validated in several tasks. */
 const ENTRIES_PER_TASK = 200;
 
-const describeSchema = memoize((schema: Schema) => schema.describe());
-
-/** A strict yup validation lets unknown fields through, and a cast would also coerce types and fill in defaults. */
-function removeUnknownFields(value: unknown, description: SchemaFieldDescription): unknown {
-  if (Array.isArray(value) && 'innerType' in description) {
-    return value.map((item) => removeUnknownFields(item, description.innerType as SchemaFieldDescription));
-  }
-  if (isPlainObject(value) && 'fields' in description) {
-    const { fields } = description;
-    return mapValues(pick(value, Object.keys(fields)), (fieldValue, name) =>
-      removeUnknownFields(fieldValue, fields[name] as SchemaFieldDescription),
-    );
-  }
-  return value;
-}
-
 function isTooLarge(value: unknown): boolean {
   const text = JSON.stringify(value);
   // A UTF-16 code unit takes at most 3 bytes, so only a long text needs to be encoded.
@@ -37,8 +21,8 @@ function isTooLarge(value: unknown): boolean {
 function parseEntry(key: string, value: unknown): unknown {
   const schema = findExportedRecord(key)?.schema;
   if (!schema) return undefined;
-  const knownValue = removeUnknownFields(value, describeSchema(schema));
-  return !isTooLarge(knownValue) && schema.isValidSync(knownValue, { strict: true }) ? knownValue : undefined;
+  const { success, output } = v.safeParse(schema, value, { abortEarly: true });
+  return success && !isTooLarge(output) ? output : undefined;
 }
 
 /** Export and import share this check, so that every export can be imported. */

@@ -1,4 +1,5 @@
 import { attemptAsync } from 'es-toolkit';
+import * as v from 'valibot';
 
 import { appChoicesRecord, limitsRecord } from '@/services/limits/limits-records';
 import { prayerSettingsRecord } from '@/services/prayer/prayer-records';
@@ -30,7 +31,7 @@ async function readCopy({ secureStore, system }: AppServices): Promise<Record<st
 }
 
 async function restoreRecord(services: AppServices, record: StoredRecord, copiedValue: unknown): Promise<unknown> {
-  const isValid = record.schema.isValidSync(copiedValue, { strict: true });
+  const isValid = v.is(record.schema, copiedValue);
   await logGuardEvent(services, { type: isValid ? 'settingRestored' : 'settingLost' });
   return isValid ? services.repository.update(record, () => copiedValue) : record.defaultValue;
 }

@@ -1,10 +1,10 @@
-import { object, string } from 'yup';
+import * as v from 'valibot';
 
 import { defineRecord } from '@/services/storage/records';
 import { MATSURAT_EDITIONS } from '@/types/matsurat';
 
 export const matsuratSettingsRecord = defineRecord(
   'matsuratSettings',
-  object({ edition: string().oneOf(MATSURAT_EDITIONS).required() }).required(),
+  v.object({ edition: v.picklist(MATSURAT_EDITIONS) }),
   { edition: 'sughra' },
 );

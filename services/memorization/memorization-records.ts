@@ -1,7 +1,16 @@
-import { array, number, object, type ObjectSchema, string } from 'yup';
+import * as v from 'valibot';
 
 import { SURAH_COUNT } from '@/services/quran/verse-reference';
-import { defineRecordFamily, instantSchema } from '@/services/storage/records';
+import { defineRecordFamily } from '@/services/storage/records';
+import {
+  createIdSchema,
+  createIntegerSchema,
+  createListSchema,
+  createNumberSchema,
+  createTextSchema,
+  finiteNumberSchema,
+  instantSchema,
+} from '@/services/storage/schemas';
 import { type MemorizeAttempt, type SurahProgress, TEXT_MODES } from '@/types/memorization';
 
 export const MAX_STORED_MISTAKE_COUNT = 100;
@@ -12,48 +21,46 @@ const MAX_LIST_LENGTH = 5000;
 
 const MISTAKES_PATTERN = new RegExp(`^(\\d{1,3}:\\d{1,3}x[1-9]\\d{0,5};){0,${MAX_STORED_MISTAKE_COUNT}}$`);
 
-const positiveIntegerSchema = number().integer().min(1).required();
+const rangeFields = {
+  surah: createIntegerSchema(1, SURAH_COUNT),
+  fromAyah: createIntegerSchema(1),
+  toAyah: createIntegerSchema(1),
+};
 
-const rangeSchema = object({
-  surah: positiveIntegerSchema.max(SURAH_COUNT),
-  fromAyah: positiveIntegerSchema,
-  toAyah: positiveIntegerSchema,
-});
-
-const scoredRangeSchema = rangeSchema.shape({
-  score: number().min(0).max(100).required(),
-  textMode: string().oneOf(TEXT_MODES).required(),
+const scoredRangeSchema = v.object({
+  ...rangeFields,
+  score: createNumberSchema(0, 100),
+  textMode: v.picklist(TEXT_MODES),
   atMs: instantSchema,
 });
 
-const attemptSchema: ObjectSchema<MemorizeAttempt> = scoredRangeSchema.shape({
-  id: string().max(MAX_ID_LENGTH).required(),
-  wordResults: string()
-    .max(MAX_WORD_COUNT)
-    .matches(/^[cmw]+$/)
-    .required(),
+const attemptSchema: v.GenericSchema<MemorizeAttempt> = v.object({
+  ...scoredRangeSchema.entries,
+  id: createIdSchema(MAX_ID_LENGTH),
+  wordResults: v.pipe(createTextSchema(MAX_WORD_COUNT), v.regex(/^[cmw]+$/)),
 });
 
-export const reviewSchema = rangeSchema.shape({
-  stability: number().positive().required(),
-  difficulty: number().min(1).max(10).required(),
+export const reviewSchema = v.object({
+  ...rangeFields,
+  stability: v.pipe(finiteNumberSchema, v.gtValue(0)),
+  difficulty: createNumberSchema(1, 10),
   reviewedAtMs: instantSchema,
   dueAtMs: instantSchema,
 });
 
-const surahProgressSchema: ObjectSchema<SurahProgress> = object({
-  best: scoredRangeSchema.required(),
-  latest: scoredRangeSchema.required(),
-  mistakes: string().matches(MISTAKES_PATTERN).defined(),
-  reviews: array(reviewSchema).max(MAX_LIST_LENGTH).required(),
+const surahProgressSchema: v.GenericSchema<SurahProgress> = v.object({
+  best: scoredRangeSchema,
+  latest: scoredRangeSchema,
+  mistakes: v.pipe(v.string(), v.regex(MISTAKES_PATTERN)),
+  reviews: createListSchema(reviewSchema, MAX_LIST_LENGTH),
 });
 
 /** The attempts of one date. */
 export const memorizeAttemptRecords = defineRecordFamily(
   'memorizeAttempts',
-  array(attemptSchema).max(MAX_LIST_LENGTH).required(),
+  createListSchema(attemptSchema, MAX_LIST_LENGTH),
   [],
 );
 
 /** The summary of one surah's attempts, by surah number. */
-export const surahProgressRecords = defineRecordFamily('memorizeProgress', surahProgressSchema.nullable(), null);
+export const surahProgressRecords = defineRecordFamily('memorizeProgress', v.nullable(surahProgressSchema), null);

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { number, object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
 import type { AppServices } from '@/types/app-services';
 import { createEmitter } from '@/utils/emitter';
@@ -7,15 +7,15 @@ import { defineSingleton } from '@/utils/singleton';
 
 const STORAGE_KEY = 'pin';
 
-const storedPinSchema = object({
-  digest: object({ salt: string().required(), iterationCount: number().required(), hash: string().required() }),
-  failedAttemptCount: number().required(),
-  lockout: object({ bootCount: number().required(), untilElapsedMs: number().required() }).nullable(),
+const storedPinSchema = v.object({
+  digest: v.object({ salt: v.string(), iterationCount: v.number(), hash: v.string() }),
+  failedAttemptCount: v.number(),
+  lockout: v.nullable(v.object({ bootCount: v.number(), untilElapsedMs: v.number() })),
   /** The email of the account that may reset the PIN. */
-  recoveryEmail: string().defined().nullable(),
+  recoveryEmail: v.nullable(v.string()),
 });
 
-export type StoredPin = InferType<typeof storedPinSchema>;
+export type StoredPin = v.InferOutput<typeof storedPinSchema>;
 
 const getPinMutex = defineSingleton((_services: AppServices) => new Mutex());
 
@@ -25,7 +25,7 @@ export const getPinChanges = defineSingleton((_services: AppServices) => createE
 /** Returns null when no PIN is set. An unreadable value throws, so that damage never counts as "no PIN". */
 export async function readStoredPin({ secureStore }: AppServices): Promise<StoredPin | null> {
   const text = await secureStore.getValue(STORAGE_KEY);
-  return text === null ? null : storedPinSchema.validate(JSON.parse(text), { strict: true });
+  return text === null ? null : v.parse(storedPinSchema, JSON.parse(text));
 }
 
 /** Reads, applies `updateValue` and writes, with no other update in between. Null removes the PIN. */

@@ -1,7 +1,13 @@
 import { memoize, zipObject } from 'es-toolkit';
-import { boolean, type InferType, number, object, string } from 'yup';
+import * as v from 'valibot';
 
 import { defineRecord } from '@/services/storage/records';
+import {
+  createIntegerSchema,
+  createNumberSchema,
+  createTextSchema,
+  finiteNumberSchema,
+} from '@/services/storage/schemas';
 import { ASR_SCHOOLS, type Prayer, PRAYER_METHODS, type PrayerCalculation, PRAYERS } from '@/types/prayer';
 
 import { getDefaultAsrSchool, getDefaultMethod } from './prayer-methods';
@@ -25,42 +31,32 @@ export const isKnownTimeZone = memoize((timeZone: string): boolean => {
   }
 });
 
-const locationSchema = object({
-  latitude: number().min(-90).max(90).required(),
-  longitude: number().min(-180).max(180).required(),
+const locationSchema = v.object({
+  latitude: createNumberSchema(-90, 90),
+  longitude: createNumberSchema(-180, 180),
   /** Null far from any city in the table. */
-  name: string().max(200).nullable().defined(),
-  countryCode: string().length(2).nullable().defined(),
-  source: string()
-    .oneOf(['gps', 'manual'] as const)
-    .required(),
+  name: v.nullable(createTextSchema(200)),
+  countryCode: v.nullable(v.pipe(v.string(), v.length(2))),
+  source: v.picklist(['gps', 'manual']),
   /** Null follows the phone's time zone. */
-  timeZone: string()
-    .max(64)
-    .nullable()
-    .defined()
-    .test('timeZone', '${path} is not an IANA time zone', (timeZone) => !timeZone || isKnownTimeZone(timeZone)),
+  timeZone: v.nullable(v.pipe(createTextSchema(64), v.check(isKnownTimeZone, 'timeZone is not an IANA time zone'))),
 });
 
-const prayerSettingsSchema = object({
-  location: locationSchema.nullable().defined(),
+const prayerSettingsSchema = v.object({
+  location: v.nullable(locationSchema),
   /** Null follows the location's country, as does a null `asrSchool`. */
-  method: string().oneOf(PRAYER_METHODS).nullable().defined(),
-  asrSchool: string().oneOf(ASR_SCHOOLS).nullable().defined(),
-  adjustmentMinutes: object(
-    fillByPrayer(number().integer().min(-MAXIMUM_ADJUSTMENT_MINUTES).max(MAXIMUM_ADJUSTMENT_MINUTES).required()),
-  ).required(),
-  hijriAdjustmentDays: number()
-    .integer()
-    .min(-MAXIMUM_HIJRI_ADJUSTMENT_DAYS)
-    .max(MAXIMUM_HIJRI_ADJUSTMENT_DAYS)
-    .required(),
-  isAdhanOn: object(fillByPrayer(boolean().required())).required(),
-  pauseMinutes: number().oneOf(PAUSE_MINUTE_CHOICES).required(),
-}).required();
+  method: v.nullable(v.picklist(PRAYER_METHODS)),
+  asrSchool: v.nullable(v.picklist(ASR_SCHOOLS)),
+  adjustmentMinutes: v.object(
+    fillByPrayer(createIntegerSchema(-MAXIMUM_ADJUSTMENT_MINUTES, MAXIMUM_ADJUSTMENT_MINUTES)),
+  ),
+  hijriAdjustmentDays: createIntegerSchema(-MAXIMUM_HIJRI_ADJUSTMENT_DAYS, MAXIMUM_HIJRI_ADJUSTMENT_DAYS),
+  isAdhanOn: v.object(fillByPrayer(v.boolean())),
+  pauseMinutes: v.picklist(PAUSE_MINUTE_CHOICES),
+});
 
-export type PrayerSettings = InferType<typeof prayerSettingsSchema>;
-export type PrayerLocation = InferType<typeof locationSchema>;
+export type PrayerSettings = v.InferOutput<typeof prayerSettingsSchema>;
+export type PrayerLocation = v.InferOutput<typeof locationSchema>;
 /** The settings to change. The per-prayer maps may list only some prayers. */
 export type PrayerSettingsChanges = Partial<Omit<PrayerSettings, 'adjustmentMinutes' | 'isAdhanOn'>> & {
   adjustmentMinutes?: Partial<PrayerSettings['adjustmentMinutes']>;
@@ -78,7 +74,7 @@ export const prayerSettingsRecord = defineRecord('prayer-settings', prayerSettin
 });
 
 /** The start of the last pause that the user ended early, in epoch milliseconds. */
-export const endedPauseRecord = defineRecord('ended-prayer-pause', number().required(), 0);
+export const endedPauseRecord = defineRecord('ended-prayer-pause', finiteNumberSchema, 0);
 
 /** Resolves the settings that follow the country or the phone. Null until a location is set. */
 export function toPrayerCalculation(settings: PrayerSettings, phoneTimeZone: string): PrayerCalculation | null {

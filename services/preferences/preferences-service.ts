@@ -1,14 +1,15 @@
-import { object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
 import { defineRecord } from '@/services/storage/records';
+import { createOptionalFieldsSchema } from '@/services/storage/schemas';
 import type { AppServices } from '@/types/app-services';
 import { LANGUAGES, THEME_MODES, type Preferences } from '@/types/preferences';
 
-const preferencesSchema = object({
-  language: string().oneOf(LANGUAGES),
-  translationLanguage: string().oneOf(LANGUAGES),
-  themeMode: string().oneOf(THEME_MODES),
-}).required();
+const preferencesSchema = createOptionalFieldsSchema({
+  language: v.picklist(LANGUAGES),
+  translationLanguage: v.picklist(LANGUAGES),
+  themeMode: v.picklist(THEME_MODES),
+});
 
 /** Holds only what the user chose; everything else follows the phone. */
 export const preferencesRecord = defineRecord('preferences', preferencesSchema, {});
@@ -16,7 +17,10 @@ export const preferencesRecord = defineRecord('preferences', preferencesSchema, 
 /** `in` is the code that Android reported for Indonesian before version 15. */
 const INDONESIAN_LANGUAGE_CODES = ['id', 'in'];
 
-export function resolvePreferences(services: AppServices, choices: InferType<typeof preferencesSchema>): Preferences {
+export function resolvePreferences(
+  services: AppServices,
+  choices: v.InferOutput<typeof preferencesSchema>,
+): Preferences {
   const phoneLanguage = INDONESIAN_LANGUAGE_CODES.includes(services.system.getLanguageCode() ?? '') ? 'id' : 'en';
   const language = choices.language ?? phoneLanguage;
   return {

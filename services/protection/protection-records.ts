@@ -1,6 +1,14 @@
-import { array, boolean, number, object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
-import { defineRecord, defineRecordFamily, instantSchema } from '@/services/storage/records';
+import { defineRecord, defineRecordFamily } from '@/services/storage/records';
+import {
+  createIdSchema,
+  createIntegerSchema,
+  createListSchema,
+  createTextSchema,
+  finiteNumberSchema,
+  instantSchema,
+} from '@/services/storage/schemas';
 import type { GuardPermission } from '@/types/guard';
 import { LIMIT_CATEGORIES } from '@/types/limits';
 
@@ -13,62 +21,60 @@ export const PROTECTION_PERMISSIONS: GuardPermission[] = ['usageAccess', 'overla
 export const MAXIMUM_BLOCK_EVENTS_PER_DAY = 2000;
 export const MAXIMUM_LOG_ENTRY_COUNT = 500;
 
-const idSchema = string().max(100).required();
+const idSchema = createIdSchema(100);
 
 export const protectionSettingsRecord = defineRecord(
   'protectionSettings',
-  object({ isEnabled: boolean().required(), sensitivity: string().oneOf(SENSITIVITIES).required() }),
+  v.object({ isEnabled: v.boolean(), sensitivity: v.picklist(SENSITIVITIES) }),
   { isEnabled: false, sensitivity: 'medium' },
 );
 
 export type ProtectionSettings = typeof protectionSettingsRecord.defaultValue;
 
-const blockEventSchema = object({
+const blockEventSchema = v.object({
   id: idSchema,
   at: instantSchema,
-  packageName: string().max(255).defined(),
+  packageName: createTextSchema(255),
 });
 
 /** One record per local date. */
 export const blockEventsFamily = defineRecordFamily(
   'blockEvents',
-  array(blockEventSchema.required()).max(MAXIMUM_BLOCK_EVENTS_PER_DAY).required(),
+  createListSchema(blockEventSchema, MAXIMUM_BLOCK_EVENTS_PER_DAY),
   [],
 );
 
-const guardLogEntrySchema = object({
+const guardLogEntrySchema = v.object({
   id: idSchema,
   at: instantSchema,
-  type: string()
-    .oneOf([
-      'notRunning',
-      'permissionRevoked',
-      'clockChanged',
-      'uninstallGuardDisabled',
-      'pinLockout',
-      'pinReset',
-      'protectionDisabled',
-      'limitRaised',
-      'settingRestored',
-      'settingLost',
-    ] as const)
-    .required(),
-  isReviewed: boolean(),
+  type: v.picklist([
+    'notRunning',
+    'permissionRevoked',
+    'clockChanged',
+    'uninstallGuardDisabled',
+    'pinLockout',
+    'pinReset',
+    'protectionDisabled',
+    'limitRaised',
+    'settingRestored',
+    'settingLost',
+  ]),
+  isReviewed: v.optional(v.boolean()),
   // Each of these is present when the `GuardEvent` of the same `type` has it.
-  feature: string().oneOf(['limits', 'protection'] as const),
-  startedAt: instantSchema.optional(),
-  permission: string().oneOf(PROTECTION_PERMISSIONS),
-  shiftMs: number(),
+  feature: v.optional(v.picklist(['limits', 'protection'])),
+  startedAt: v.optional(instantSchema),
+  permission: v.optional(v.picklist(PROTECTION_PERMISSIONS)),
+  shiftMs: v.optional(finiteNumberSchema),
   // These belong to `limitRaised`, whose `dailyMinutes` is 0 when the limit was turned off.
-  category: string().oneOf(LIMIT_CATEGORIES),
-  dailyMinutes: number().integer().min(0),
+  category: v.optional(v.picklist(LIMIT_CATEGORIES)),
+  dailyMinutes: v.optional(createIntegerSchema(0)),
 });
 
-export type GuardLogEntry = InferType<typeof guardLogEntrySchema>;
+export type GuardLogEntry = v.InferOutput<typeof guardLogEntrySchema>;
 
 /** Oldest first, in order of arrival and not of `at`, so that setting the clock back cannot bury an entry. */
 export const guardLogRecord = defineRecord(
   'guardLog',
-  array(guardLogEntrySchema.required()).max(MAXIMUM_LOG_ENTRY_COUNT).required(),
+  createListSchema(guardLogEntrySchema, MAXIMUM_LOG_ENTRY_COUNT),
   [],
 );

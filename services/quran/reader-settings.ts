@@ -1,4 +1,4 @@
-import { boolean, type InferType, number, object, string } from 'yup';
+import * as v from 'valibot';
 
 import { RECITER_IDS } from '@/services/audio/reciters';
 import { defineRecord } from '@/services/storage/records';
@@ -6,16 +6,16 @@ import { defineRecord } from '@/services/storage/records';
 /** The font sizes of the Arabic text, in dp. */
 export const ARABIC_SIZES = [24, 27, 30, 34, 38, 44];
 
-const readerSettingsSchema = object({
-  arabicSize: number().oneOf(ARABIC_SIZES).required(),
-  showsTransliteration: boolean().required(),
-  showsTranslation: boolean().required(),
-  isWordByWord: boolean().required(),
-  reciterId: string().oneOf(RECITER_IDS).required(),
-  continuesToNextSurah: boolean().required(),
+const readerSettingsSchema = v.object({
+  arabicSize: v.picklist(ARABIC_SIZES),
+  showsTransliteration: v.boolean(),
+  showsTranslation: v.boolean(),
+  isWordByWord: v.boolean(),
+  reciterId: v.picklist(RECITER_IDS),
+  continuesToNextSurah: v.boolean(),
 });
 
-export type ReaderSettings = InferType<typeof readerSettingsSchema>;
+export type ReaderSettings = v.InferOutput<typeof readerSettingsSchema>;
 
 export const readerSettingsRecord = defineRecord('readerSettings', readerSettingsSchema, {
   arabicSize: 30,

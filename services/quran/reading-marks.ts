@@ -1,31 +1,28 @@
-import { array, type InferType, number, object } from 'yup';
+import * as v from 'valibot';
 
-import { defineRecord, instantSchema } from '@/services/storage/records';
+import { defineRecord } from '@/services/storage/records';
+import { createListSchema, instantSchema } from '@/services/storage/schemas';
 
 import { isSameVerse, isValidVerse, type VerseReference } from './verse-reference';
 
 const VERSE_COUNT = 6236;
 
-const verseSchema = object({ surah: number().required(), ayah: number().required() }).test(
-  'verse',
-  '${path} is not a verse of the Qur’an',
-  (verse) => verse === null || isValidVerse(verse),
-);
+const verseFields = { surah: v.number(), ayah: v.number() };
 
-const lastReadSchema = verseSchema.shape({ updatedAt: instantSchema }).nullable().defined();
-const bookmarkSchema = verseSchema.shape({ createdAt: instantSchema });
+function requireVerse<Mark extends VerseReference>(schema: v.GenericSchema<Mark>): v.GenericSchema<Mark> {
+  return v.pipe(schema, v.check<Mark, string>(isValidVerse, 'surah and ayah are not a verse of the Qur’an'));
+}
 
-export type LastRead = NonNullable<InferType<typeof lastReadSchema>>;
-export type Bookmark = InferType<typeof bookmarkSchema>;
+const lastReadSchema = requireVerse(v.object({ ...verseFields, updatedAt: instantSchema }));
+const bookmarkSchema = requireVerse(v.object({ ...verseFields, createdAt: instantSchema }));
 
-export const lastReadRecord = defineRecord('lastRead', lastReadSchema, null);
+export type LastRead = v.InferOutput<typeof lastReadSchema>;
+export type Bookmark = v.InferOutput<typeof bookmarkSchema>;
+
+export const lastReadRecord = defineRecord('lastRead', v.nullable(lastReadSchema), null);
 
 /** Newest first. A verse appears at most once. */
-export const bookmarksRecord = defineRecord(
-  'bookmarks',
-  array(bookmarkSchema.required()).max(VERSE_COUNT).required(),
-  [],
-);
+export const bookmarksRecord = defineRecord('bookmarks', createListSchema(bookmarkSchema, VERSE_COUNT), []);
 
 export function removeBookmark(bookmarks: Bookmark[], verse: VerseReference): Bookmark[] {
   return bookmarks.filter((bookmark) => !isSameVerse(bookmark, verse));

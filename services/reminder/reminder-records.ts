@@ -1,18 +1,19 @@
-import { number, object, string } from 'yup';
+import * as v from 'valibot';
 
 import { defineRecord } from '@/services/storage/records';
+import { createIdSchema, createOptionalFieldsSchema, finiteNumberSchema } from '@/services/storage/schemas';
 import { LIMIT_CATEGORIES } from '@/types/limits';
 import { createKeyedObject } from '@/utils/keyed-object';
 
-const graceSchema = object({
-  usageDayId: string().max(100).required(),
-  bootCount: number().required(),
-  untilElapsedMs: number().required(),
-}).optional();
+const graceSchema = v.object({
+  usageDayId: createIdSchema(100),
+  bootCount: finiteNumberSchema,
+  untilElapsedMs: finiteNumberSchema,
+});
 
 /** The latest grace period of each category. */
 export const gracesRecord = defineRecord(
   'graces',
-  object(createKeyedObject(LIMIT_CATEGORIES, () => graceSchema)).required(),
-  createKeyedObject(LIMIT_CATEGORIES, () => undefined),
+  createOptionalFieldsSchema(createKeyedObject(LIMIT_CATEGORIES, () => graceSchema)),
+  {},
 );

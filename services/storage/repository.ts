@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { attempt } from 'es-toolkit';
+import * as v from 'valibot';
 
 import type { KeyValueStore, RecordEntries, Repository, RepositoryEvent, StoredRecord } from '@/types/storage';
 import { createEmitter } from '@/utils/emitter';
@@ -16,6 +17,12 @@ function isRecordKey(key: string): boolean {
   return key !== VERSION_KEY && !key.startsWith(BACKUP_PREFIX);
 }
 
+function assertValid(record: StoredRecord, value: unknown): void {
+  const [issue] = v.safeParse(record.schema, value, { abortEarly: true }).issues ?? [];
+  if (issue)
+    throw new Error(`Record ${record.key} is invalid at ${v.getDotPath(issue) ?? 'its root'}: ${issue.message}`);
+}
+
 export function createRepository(store: KeyValueStore, migrations = MIGRATIONS): Repository {
   const mutex = new Mutex();
   const emitter = createEmitter<RepositoryEvent>();
@@ -27,7 +34,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
   /** Throws when `text` is not a valid value of `record`. */
   function parseValue<Value>(record: StoredRecord<Value>, text: string): Value {
     const value = JSON.parse(text) as Value;
-    if (validTextByKey.get(record.key) !== text) record.schema.validateSync(value, { strict: true });
+    if (validTextByKey.get(record.key) !== text) assertValid(record, value);
     validTextByKey.set(record.key, text);
     return value;
   }

@@ -1,4 +1,5 @@
-import { object } from 'yup';
+import * as v from 'valibot';
+import { number, object } from 'yup';
 
 import { normalizeDigits } from '@/utils/arabic';
 import type { LocalDate } from '@/utils/local-date';
@@ -14,7 +15,10 @@ function parseTarget(text: string): number {
 }
 
 export const targetFormSchema = object({
-  target: targetSchema.transform((_value, text: unknown) => parseTarget(String(text))),
+  target: number()
+    .transform((_value, text: unknown) => parseTarget(String(text)))
+    .required()
+    .test('range', (target) => v.is(targetSchema, target)),
 });
 
 export interface TasbihRound {

@@ -1,6 +1,7 @@
-import { number, object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
-import { defineRecord, defineRecordFamily, localDateSchema } from '@/services/storage/records';
+import { defineRecord, defineRecordFamily } from '@/services/storage/records';
+import { createIntegerSchema, localDateSchema } from '@/services/storage/schemas';
 import { createKeyedObject } from '@/utils/keyed-object';
 
 export const TASBIH_PHRASE_IDS = ['tasbih', 'tahmid', 'takbir', 'tahlil', 'istighfar', 'salawat'] as const;
@@ -8,19 +9,19 @@ export type TasbihPhraseId = (typeof TASBIH_PHRASE_IDS)[number];
 
 export const MAXIMUM_TARGET = 9999;
 
-export const targetSchema = number().integer().min(1).max(MAXIMUM_TARGET).required();
+export const targetSchema = createIntegerSchema(1, MAXIMUM_TARGET);
 
-const countSchema = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).required();
+const countSchema = createIntegerSchema(0);
 
-const tasbihSchema = object({
-  phraseId: string().oneOf(TASBIH_PHRASE_IDS).required(),
+const tasbihSchema = v.object({
+  phraseId: v.picklist(TASBIH_PHRASE_IDS),
   target: targetSchema,
-  counts: object(createKeyedObject(TASBIH_PHRASE_IDS, () => countSchema)).required(),
+  counts: v.object(createKeyedObject(TASBIH_PHRASE_IDS, () => countSchema)),
   /** The taps of all phrases on the date of the latest change. Other dates are in `tasbihDays`. */
-  dayTotal: object({ date: localDateSchema, count: countSchema }).nullable().defined(),
-}).required();
+  dayTotal: v.nullable(v.object({ date: localDateSchema, count: countSchema })),
+});
 
-export type Tasbih = InferType<typeof tasbihSchema>;
+export type Tasbih = v.InferOutput<typeof tasbihSchema>;
 export type DayTotal = NonNullable<Tasbih['dayTotal']>;
 
 /** The counts and the day's total share a record, so that a tap changes both in one write. */
@@ -32,8 +33,7 @@ export const tasbihRecord = defineRecord('tasbih', tasbihSchema, {
 });
 
 /** One record per local date: the taps of all phrases, and the last target of that date. */
-export const tasbihDays = defineRecordFamily(
-  'tasbih-day',
-  object({ count: countSchema, target: targetSchema }).required(),
-  { count: 0, target: tasbihRecord.defaultValue.target },
-);
+export const tasbihDays = defineRecordFamily('tasbih-day', v.object({ count: countSchema, target: targetSchema }), {
+  count: 0,
+  target: tasbihRecord.defaultValue.target,
+});

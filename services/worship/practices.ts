@@ -1,8 +1,8 @@
-import { object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema, string } from 'yup';
 
 import type { LocalDate } from '@/utils/local-date';
 
-import { practiceTitleSchema, type Practice } from './worship-records';
+import { isTitleWithinLimit, MAXIMUM_TITLE_LENGTH, type Practice } from './worship-records';
 
 export interface PracticeForm {
   title: string;
@@ -12,8 +12,10 @@ export interface PracticeForm {
 export function createPracticeFormSchema(otherPractices: Practice[]): ObjectSchema<PracticeForm> {
   const usedTitles = otherPractices.map((practice) => practice.title.toLowerCase());
   return object({
-    title: practiceTitleSchema
+    title: string()
       .transform((title: string) => title.trim().replace(/\s+/g, ' '))
+      .required()
+      .test('max', `\${path} must be at most ${MAXIMUM_TITLE_LENGTH} characters`, isTitleWithinLimit)
       .test('duplicate', '${path} is already in use', (title) => !usedTitles.includes(title.toLowerCase())),
   });
 }

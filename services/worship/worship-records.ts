@@ -1,6 +1,7 @@
-import { array, boolean, number, object, string, type InferType } from 'yup';
+import * as v from 'valibot';
 
-import { defineRecord, defineRecordFamily, localDateSchema } from '@/services/storage/records';
+import { defineRecord, defineRecordFamily } from '@/services/storage/records';
+import { createIdSchema, createIntegerSchema, createListSchema, localDateSchema } from '@/services/storage/schemas';
 import { PRAYERS } from '@/types/prayer';
 
 export const MAXIMUM_PRACTICE_COUNT = 50;
@@ -10,46 +11,46 @@ const MAXIMUM_TICK_COUNT = 500;
 const MAXIMUM_MATSURAT_POSITION = 100;
 const MAXIMUM_REPEAT_COUNT = 100;
 
-const practiceIdSchema = string().max(64).required();
+const practiceIdSchema = createIdSchema(64);
 
 /** The length is counted in code points, so that an emoji is not counted twice. */
-export const practiceTitleSchema = string()
-  .required()
-  .test('max', `\${path} must be at most ${MAXIMUM_TITLE_LENGTH} characters`, (title) => {
-    return Array.from(title ?? '').length <= MAXIMUM_TITLE_LENGTH;
-  });
+export function isTitleWithinLimit(title: string): boolean {
+  return Array.from(title).length <= MAXIMUM_TITLE_LENGTH;
+}
 
-const practiceSchema = object({ id: practiceIdSchema, title: practiceTitleSchema, startDate: localDateSchema });
+const practiceSchema = v.object({
+  id: practiceIdSchema,
+  title: v.pipe(
+    v.string(),
+    v.nonEmpty(),
+    v.check(isTitleWithinLimit, `title exceeds ${MAXIMUM_TITLE_LENGTH} characters`),
+  ),
+  startDate: localDateSchema,
+});
 
-export type Practice = InferType<typeof practiceSchema>;
+export type Practice = v.InferOutput<typeof practiceSchema>;
 
-export const practicesRecord = defineRecord(
-  'practices',
-  array(practiceSchema.required()).max(MAXIMUM_PRACTICE_COUNT).required(),
-  [],
-);
+export const practicesRecord = defineRecord('practices', createListSchema(practiceSchema, MAXIMUM_PRACTICE_COUNT), []);
 
-const matsuratProgressSchema = object({
-  isDone: boolean().required(),
+const matsuratProgressSchema = v.object({
+  isDone: v.boolean(),
   /** The position of the open item, or null when no reading is under way. */
-  position: number().integer().min(1).max(MAXIMUM_MATSURAT_POSITION).nullable().defined(),
+  position: v.nullable(createIntegerSchema(1, MAXIMUM_MATSURAT_POSITION)),
   /** The taps of each item, at index `position - 1`. */
-  tapCounts: array(number().integer().min(0).max(MAXIMUM_REPEAT_COUNT).required())
-    .max(MAXIMUM_MATSURAT_POSITION)
-    .required(),
-}).required();
+  tapCounts: createListSchema(createIntegerSchema(0, MAXIMUM_REPEAT_COUNT), MAXIMUM_MATSURAT_POSITION),
+});
 
-export type MatsuratProgress = InferType<typeof matsuratProgressSchema>;
+export type MatsuratProgress = v.InferOutput<typeof matsuratProgressSchema>;
 
-const worshipDaySchema = object({
-  prayers: array(string().oneOf(PRAYERS).required()).max(PRAYERS.length).required(),
-  practiceIds: array(practiceIdSchema).max(MAXIMUM_TICK_COUNT).required(),
-  isExcused: boolean().required(),
+const worshipDaySchema = v.object({
+  prayers: createListSchema(v.picklist(PRAYERS), PRAYERS.length),
+  practiceIds: createListSchema(practiceIdSchema, MAXIMUM_TICK_COUNT),
+  isExcused: v.boolean(),
   morning: matsuratProgressSchema,
   evening: matsuratProgressSchema,
-}).required();
+});
 
-export type WorshipDay = InferType<typeof worshipDaySchema>;
+export type WorshipDay = v.InferOutput<typeof worshipDaySchema>;
 
 /** One record per local date. */
 export const worshipDays = defineRecordFamily('worship-day', worshipDaySchema, {

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { number } from 'yup';
+import * as v from 'valibot';
 
 import { useToday } from '@/hooks/clock-store';
 import { useForegroundTask } from '@/hooks/lifecycle-store';
@@ -12,7 +12,7 @@ import { advanceClock } from '@/test/support/screen-actions';
 import { createTestPhone } from '@/test/support/test-phone';
 import { HOUR_MS, SECOND_MS } from '@/utils/local-date';
 
-const counterRecord = defineRecord('counter', number().required(), 0);
+const counterRecord = defineRecord('counter', v.number(), 0);
 
 /** Returns the phone, and the result of each render of `useValue`. */
 async function renderValues(useValue, phone = createTestPhone()) {

@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import * as v from 'valibot';
 
 import { activityDays } from '@/services/activity/activity-records';
 import {
@@ -108,5 +109,5 @@ test.each([
   { durationsMs: { worship: -1, social: 0, messaging: 0, games: 0 } },
   { reminders: [{ id: '1', at: 0, category: 'games', tapCount: 9, outcome: 'skipped' }] },
 ])('a day with %j is invalid', (damage) => {
-  expect(activityDays.schema.isValidSync({ ...activityDays.defaultValue, ...damage }, { strict: true })).toBe(false);
+  expect(v.is(activityDays.schema, { ...activityDays.defaultValue, ...damage })).toBe(false);
 });

@@ -71,6 +71,8 @@ describe.each([
   ['a key with a line break', changeRecords({ 'memorizeAttempts/2027-01-01\n': [] }), 'invalidRecord'],
   ['a number written as text', changeRecords({ lastRead: { surah: '1', ayah: 1, updatedAt: 0 } }), 'invalidRecord'],
   ['a list in place of an object', changeRecords({ lastRead: [1] }), 'invalidRecord'],
+  ['a list in place of optional settings', changeRecords({ preferences: ['en'] }), 'invalidRecord'],
+  ['a number that JSON reads as Infinity', EXPORT_TEXT.replace(/"worship":\d+/, '"worship":1e999'), 'invalidRecord'],
   ['a number in place of a list', changeRecords({ bookmarks: 1 }), 'invalidRecord'],
   ['a record above 1.5 MB, which Android could not read back', changeAppChoices('€'), 'invalidRecord'],
 ])('%s', (_name, text, problem) => {

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { listMatsuratItems } from '@/services/matsurat/matsurat-content';
 import {
@@ -100,7 +101,7 @@ test('any order of taps and jumps gives a storable record with no count above it
       (progress, item) => (item ? openItem(progress, item) : countRecitation(progress, items)),
       UNREAD,
     );
-    worshipDays.schema.validateSync({ ...worshipDays.defaultValue, morning }, { strict: true });
+    v.parse(worshipDays.schema, { ...worshipDays.defaultValue, morning });
     expect(items.filter((item) => getTapCount(morning, item) > item.repeatCount)).toEqual([]);
   });
   fc.assert(property, { seed: 1 });

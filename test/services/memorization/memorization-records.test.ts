@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { memorizeAttemptRecords, surahProgressRecords } from '@/services/memorization/memorization-records';
 import { IKHLAS } from '@/test/support/memorization';
 
@@ -6,8 +8,8 @@ const ATTEMPT = { ...RESULT, id: 'a', wordResults: 'cmw' };
 const REVIEW = { ...IKHLAS, stability: 2, difficulty: 5, reviewedAtMs: 0, dueAtMs: 1 };
 const PROGRESS = { best: RESULT, latest: RESULT, mistakes: '3:4x2;1:2x1;', reviews: [REVIEW] };
 
-const isValidAttempt = (attempt) => memorizeAttemptRecords.schema.isValidSync([attempt], { strict: true });
-const isValidProgress = (progress) => surahProgressRecords.schema.isValidSync(progress, { strict: true });
+const isValidAttempt = (attempt) => v.is(memorizeAttemptRecords.schema, [attempt]);
+const isValidProgress = (progress) => v.is(surahProgressRecords.schema, progress);
 
 test('a complete attempt is valid', () => {
   expect(isValidAttempt(ATTEMPT)).toBe(true);

@@ -1,4 +1,4 @@
-import { ValidationError } from 'yup';
+import { ValiError } from 'valibot';
 
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { AuthorizationRequiredError, requireAuthorization } from '@/services/pin/authorization';
@@ -43,7 +43,7 @@ describe('storage', () => {
       const storedPin = JSON.parse(await phone.secureStore.getValue('pin'));
       await phone.secureStore.setValue('pin', JSON.stringify({ ...storedPin, ...damage }));
 
-      await expect(requireAuthorization(phone, 'changeLimit')).rejects.toThrow(ValidationError);
+      await expect(requireAuthorization(phone, 'changeLimit')).rejects.toThrow(ValiError);
     },
   );
 

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   applyPrayerSettingsChanges,
   countAdjustments,
@@ -27,5 +29,5 @@ test.each([
   { location: { ...JAKARTA_LOCATION, latitude: -91 } },
   { location: { ...JAKARTA_LOCATION, longitude: -181 } },
 ])('%j cannot be stored', (changes) => {
-  expect(prayerSettingsRecord.schema.isValidSync(createSettings(changes), { strict: true })).toBe(false);
+  expect(v.is(prayerSettingsRecord.schema, createSettings(changes))).toBe(false);
 });

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { addBookmark, bookmarksRecord, lastReadRecord, removeBookmark } from '@/services/quran/reading-marks';
 
 const NEW_BOOKMARK = { surah: 2, ayah: 255, createdAt: 3 };
@@ -29,7 +31,7 @@ test.each([
   [{ surah: 1, ayah: 8, updatedAt: 0 }, false],
   [{ surah: 1, ayah: 7 }, false],
 ])('the validity of the stored last-read mark %j is %s', (lastRead, expected) => {
-  expect(lastReadRecord.schema.isValidSync(lastRead)).toBe(expected);
+  expect(v.is(lastReadRecord.schema, lastRead)).toBe(expected);
 });
 
 test.each([
@@ -37,5 +39,5 @@ test.each([
   [{ surah: 115, ayah: 1, createdAt: 0 }, false],
   [{ surah: 1, ayah: 1 }, false],
 ])('the validity of the stored bookmark %j is %s', (bookmark, expected) => {
-  expect(bookmarksRecord.schema.isValidSync([bookmark])).toBe(expected);
+  expect(v.is(bookmarksRecord.schema, [bookmark])).toBe(expected);
 });

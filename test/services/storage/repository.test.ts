@@ -1,4 +1,4 @@
-import { number, object } from 'yup';
+import * as v from 'valibot';
 
 import { createFakeKeyValueStore, createMemoryStorage } from '@/dev/fakes/key-value-store';
 import { unreportedDamageRecord } from '@/services/storage/damage-records';
@@ -6,8 +6,8 @@ import { migrateEntries, NewerSchemaError } from '@/services/storage/migrations'
 import { defineRecord, defineRecordFamily } from '@/services/storage/records';
 import { createRepository } from '@/services/storage/repository';
 
-const counterRecord = defineRecord('counter', number().integer().required(), 0);
-const dayFamily = defineRecordFamily('day', number().required(), 0);
+const counterRecord = defineRecord('counter', v.pipe(v.number(), v.integer()), 0);
+const dayFamily = defineRecordFamily('day', v.number(), 0);
 
 function createFixture() {
   const store = createFakeKeyValueStore(createMemoryStorage());
@@ -30,13 +30,15 @@ test('an update that returns an invalid value is refused', async () => {
 });
 
 test('an update that JSON cannot represent is refused', async () => {
-  await expect(createFixture().repository.update(dayFamily.getRecord('1'), () => Infinity)).rejects.toThrow('required');
+  await expect(createFixture().repository.update(dayFamily.getRecord('1'), () => Infinity)).rejects.toThrow(
+    'received null',
+  );
 });
 
 test('an unchanged text is validated once', async () => {
   const { repository } = createFixture();
   const isValid = jest.fn(() => true);
-  const record = defineRecord('counter', number().test('valid', isValid), 0);
+  const record = defineRecord('counter', v.pipe(v.number(), v.check(isValid)), 0);
   await repository.update(record, () => 1);
   await repository.read(record);
   expect(isValid).toHaveBeenCalledTimes(1);
@@ -77,7 +79,7 @@ test('a damaged value is reported once', async () => {
 test('a value with an unknown field is not damaged', async () => {
   const { repository, store } = createFixture();
   await store.setEntries([['point', '{"x":1,"y":2}']]);
-  expect(await repository.read(defineRecord('point', object({ x: number() }), {}))).toEqual({ x: 1, y: 2 });
+  expect(await repository.read(defineRecord('point', v.object({ x: v.number() }), { x: 0 }))).toEqual({ x: 1, y: 2 });
 });
 
 test('a second damaged value does not overwrite the backup of the first', async () => {

@@ -1,4 +1,6 @@
-import { instantSchema, localDateSchema } from '@/services/storage/records';
+import * as v from 'valibot';
+
+import { instantSchema, localDateSchema } from '@/services/storage/schemas';
 
 test.each([
   ['2028-02-29', true],
@@ -8,7 +10,7 @@ test.each([
   ['2027-1-5', false],
   ['2027-01-05T00:05', false],
 ])('the validity of the date %s is %s', (text, isValid) => {
-  expect(localDateSchema.isValidSync(text)).toBe(isValid);
+  expect(v.is(localDateSchema, text)).toBe(isValid);
 });
 
 test.each([
@@ -17,5 +19,5 @@ test.each([
   [Date.UTC(9999, 0), true],
   [Date.UTC(10_000, 0), false],
 ])('the validity of the instant %d is %s', (epochMs, isValid) => {
-  expect(instantSchema.isValidSync(epochMs)).toBe(isValid);
+  expect(v.is(instantSchema, epochMs)).toBe(isValid);
 });
