@@ -12,7 +12,7 @@ interface PermissionBannerProps {
   title: string;
 }
 
-/** Explains `permission` and links to it while it is missing; otherwise renders nothing. */
+/** Names `permission` and links to it while it is missing; otherwise renders nothing. */
 export function PermissionBanner({ permission, title }: PermissionBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isGranted = useIsPermissionGranted(permission);
@@ -23,7 +23,7 @@ export function PermissionBanner({ permission, title }: PermissionBannerProps): 
       tone="warning"
       icon="alert-triangle"
       title={title}
-      description={t(`common.permissions.${permission}.reason`)}
+      description={t('common.allowPermission', { permission: t(`common.permissions.${permission}.title`) })}
       action={{ label: t('common.openSettings'), onPress: () => requestPermission.mutate(permission) }}
     />
   );

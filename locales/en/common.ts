@@ -60,6 +60,7 @@ export const common = {
     ask: 'Ask',
     search: 'Search',
   },
+  allowPermission: 'Allow “{{permission}}” for Jeda in the phone’s Settings.',
   permissions: {
     usageAccess: { title: 'Usage access', reason: 'Lets Jeda see how long each app is open, and nothing inside it.' },
     overlay: { title: 'Display over other apps', reason: 'Lets the reminder appear on top of the app in use.' },

@@ -63,6 +63,7 @@ export const common: Translation<typeof source> = {
     ask: 'Tanya',
     search: 'Cari',
   },
+  allowPermission: 'Izinkan “{{permission}}” untuk Jeda di Setelan ponsel.',
   permissions: {
     usageAccess: {
       title: 'Akses penggunaan',

@@ -73,6 +73,11 @@ describe('the Times tab', () => {
     expect(screen.getByRole('button', { name: /The Adhan cannot sound/ })).toBeOnTheScreen();
   });
 
+  test('the notice of a refused permission names it', async () => {
+    await renderApp('/prayer', await createPrayerPhone({}, { grantedPermissions: [] }));
+    expect(screen.getByText('Allow “Notifications” for Jeda in the phone’s Settings.')).toBeOnTheScreen();
+  });
+
   test('denied exact alarms are inexact', async () => {
     const phone = await renderApp('/prayer', await createPrayerPhone({}, { grantedPermissions: ['notifications'] }));
     expect(phone.notifications.listAlarms()[0].isExact).toBe(false);
