@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { StarEmblem } from './StarEmblem';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -17,7 +18,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, description, action }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      <Icon name={icon} size={64} color="outline" />
+      <StarEmblem icon={icon} size={80} />
       <Text variant="pageTitle" align="center" role="heading" style={styles.spaced}>
         {title}
       </Text>
