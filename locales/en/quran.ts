@@ -1,6 +1,6 @@
 export const quran = {
   verseCount_one: '{{count}} verse',
-  verseCount_other: '{{count}} verses',
+  verseCount_other: '{{count}}\u00a0verses',
   revelation: { meccan: 'Meccan', medinan: 'Medinan' },
   startReading: 'Start reading',
   openReader: 'Read the Qur’an',

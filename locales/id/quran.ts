@@ -2,7 +2,7 @@ import type { quran as source } from '@/locales/en/quran';
 import type { Translation } from '@/locales/translation';
 
 export const quran: Translation<typeof source> = {
-  verseCount_other: '{{count}} ayat',
+  verseCount_other: '{{count}}\u00a0ayat',
   revelation: { meccan: 'Makkiyah', medinan: 'Madaniyah' },
   startReading: 'Mulai membaca',
   openReader: 'Baca Al-Qur’an',
