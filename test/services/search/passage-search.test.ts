@@ -15,6 +15,10 @@ test('a question gets verses and hadith together', async () => {
   expect(await searchLabels('How do I control my anger?')).toEqual(expect.arrayContaining(['3:134', 'arbain 16']));
 });
 
+test('an Indonesian question about anger gets its hadith', async () => {
+  expect(await searchLabels('Bagaimana cara menahan marah?', 'id')).toContain('riyad 45');
+});
+
 test('verses and hadith together stay within the limit', async () => {
   expect(await searchLabels('hadits tentang sabar', 'id')).toHaveLength(5);
 });
