@@ -7,6 +7,8 @@ import {
 } from '@/services/account/account-service';
 import { getAccount, getSession, runWithToken, updateSession } from '@/services/account/session';
 import { ApiError } from '@/services/api/api-error';
+import { AuthorizationRequiredError } from '@/services/pin/authorization';
+import { setUpLockedPin } from '@/test/services/pin/pin-fixtures';
 import { signInAs, TEST_EMAIL } from '@/test/support/account';
 import { getTestApi } from '@/test/support/api';
 import { createTestPhone, restartPhone } from '@/test/support/test-phone';
@@ -69,6 +71,12 @@ test('a sign-in revokes the token that it replaces', async () => {
   await signInAs(phone, 'umar@example.com');
   await new Promise(setImmediate);
   expect([...getTestApi(phone).sessions.values()]).toEqual([{ email: 'umar@example.com' }]);
+});
+
+test('signing in to another account needs the PIN', async () => {
+  const phone = await createSignedInPhone();
+  await setUpLockedPin(phone);
+  await expect(signInAs(phone, 'child@example.com')).rejects.toThrow(AuthorizationRequiredError);
 });
 
 test('a rejection of an old token keeps the session that replaced it', async () => {

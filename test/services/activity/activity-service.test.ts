@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import * as v from 'valibot';
 
-import { activityDays } from '@/services/activity/activity-records';
+import { activityDays, usageArchiveDateRecord } from '@/services/activity/activity-records';
 import {
   addWorshipTime,
   archiveUsage,
@@ -26,6 +26,15 @@ test('worship time across midnight is split between the two days', async () => {
 
 test('archived usage outlives the data of the guard', async () => {
   const phone = createTestPhone();
+  phone.screenGuard.seedUsage('2027-01-10', { games: 30 * MINUTE_MS });
+  await archiveUsage(phone);
+  await phone.screenGuard.clearData();
+  expect((await getDay(phone, '2027-01-10')).minutes.games).toBe(30);
+});
+
+test('an archive date from a clock that was ahead does not stop archiving', async () => {
+  const phone = createTestPhone();
+  await phone.repository.update(usageArchiveDateRecord, () => '2030-01-01');
   phone.screenGuard.seedUsage('2027-01-10', { games: 30 * MINUTE_MS });
   await archiveUsage(phone);
   await phone.screenGuard.clearData();

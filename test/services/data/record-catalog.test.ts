@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { uniq } from 'es-toolkit';
+import * as v from 'valibot';
 
 import { RECORD_TYPES } from '@/services/data/record-catalog';
 import exportFixture from '@/test/fixtures/data/export-v1.json';
@@ -19,6 +20,7 @@ function listDefinedNames() {
     .map(([, name]) => name);
 }
 
+const getRecordType = (key) => RECORD_TYPES.find(({ name }) => name === key.split('/')[0])!;
 const listedNames = RECORD_TYPES.map(({ name }) => name).sort();
 const { schemaVersion, ...storedRecords } = storageFixture;
 
@@ -31,8 +33,15 @@ test('no two record types share a name', () => {
 });
 
 test.each(Object.entries(storedRecords))('the stored record %s of format version 1 opens', async (key, value) => {
-  const recordType = RECORD_TYPES.find(({ name }) => name === key.split('/')[0])!;
-  expect(await createPhoneWithData().repository.read({ ...recordType, key })).toEqual(value);
+  expect(await createPhoneWithData().repository.read({ ...getRecordType(key), key })).toEqual(value);
+});
+
+test.each(Object.entries(storedRecords))('the schema of %s declares every stored field', (key, value) => {
+  expect(v.parse(getRecordType(key).schema, value)).toEqual(value);
+});
+
+test.each(RECORD_TYPES)('the default of $name is valid', ({ schema, defaultValue }) => {
+  expect(v.is(schema, defaultValue)).toBe(true);
 });
 
 test('the export of format version 1 opens', async () => {

@@ -163,6 +163,21 @@ describe('lockout', () => {
     expect(await getRemainingMs()).toBe(expectedMinutes * MINUTE_MS);
   });
 
+  test('the removal of an ended lockout keeps the PIN', async () => {
+    await enterWrongPins(phone, 5);
+    phone.clock.advance(5 * MINUTE_MS);
+    await removeEndedLockout(phone);
+
+    expect((await getPinStatus(phone)).isSet).toBe(true);
+  });
+
+  test('a launch without a PIN sets none', async () => {
+    const newPhone = createTestPhone();
+    await removeEndedLockout(newPhone);
+
+    expect((await getPinStatus(newPhone)).isSet).toBe(false);
+  });
+
   test('a launch without a lockout writes nothing', async () => {
     const setValue = jest.spyOn(phone.secureStore, 'setValue');
     await removeEndedLockout(phone);

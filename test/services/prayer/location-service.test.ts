@@ -68,6 +68,16 @@ test('a manual location does not follow the phone', async () => {
   expect(await readLocation(phone)).toEqual(MAKASSAR_LOCATION);
 });
 
+test('locating the phone names its city', async () => {
+  expect(await locatePhone(createTestPhone())).toEqual({ status: 'found', location: JAKARTA_LOCATION });
+});
+
+test('locating the phone reports a timeout', async () => {
+  const phone = createTestPhone();
+  phone.location.position.setValue({ status: 'timeout' });
+  expect(await locatePhone(phone)).toEqual({ status: 'timeout' });
+});
+
 test('a timeout keeps the last location', async () => {
   const phone = await createPrayerPhone();
   phone.location.position.setValue(FAKE_POSITIONS['No signal']);

@@ -5,10 +5,11 @@ import { syncGuardPolicy } from '@/services/guard/guard-policy';
 import { AuthorizationRequiredError, endAuthorization } from '@/services/pin/authorization';
 import { setPin } from '@/services/pin/pin-service';
 import { refreshGpsLocation } from '@/services/prayer/location-service';
-import { endTickedPause } from '@/services/prayer/pause-ending';
+import { endTickedPause, leavePause } from '@/services/prayer/pause-ending';
 import { listPrayerPauses } from '@/services/prayer/prayer-pauses';
 import { updatePrayerSettings } from '@/services/prayer/prayer-settings';
 import { setPrayerDone } from '@/services/worship/worship-day-service';
+import { worshipDays } from '@/services/worship/worship-records';
 import { MAKASSAR_LOCATION } from '@/test/support/prayer-locations';
 import { advanceTo, createPrayerPhone } from '@/test/support/prayer-phone';
 import { DAY_MS } from '@/utils/local-date';
@@ -42,6 +43,19 @@ test('the notification action ends the pause', async () => {
   await phone.notifications.deliverDueAlarms();
   await phone.notifications.pressAction(phone.notifications.listDisplayed()[0].id, 'prayed');
   expect(openAppAt(phone, '15:36')).toBeNull();
+});
+
+test.each([
+  [false, ['asr']],
+  [true, []],
+])('leaving the pause with isExcused %s ticks %j', async (isExcused, expectedPrayers) => {
+  const phone = await createPrayerPhone();
+  await updatePrayerSettings(phone, { pauseMinutes: 10 });
+  const [pause] = await listPrayerPauses(phone);
+  const dayRecord = worshipDays.getRecord(pause.date);
+  await phone.repository.update(dayRecord, (day) => ({ ...day, isExcused }));
+  await leavePause(phone, pause);
+  expect((await phone.repository.read(dayRecord)).prayers).toEqual(expectedPrayers);
 });
 
 test('no pause is listed while it is off', async () => {

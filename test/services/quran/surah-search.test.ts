@@ -81,6 +81,18 @@ test.each([
   expect(findSurahByName(surahs, name)?.number).toBe(expected);
 });
 
+test('a meaning ranks above a longer meaning, and both above a part of a name', () => {
+  expect(searchNumbers('man')).toEqual([76, 114, 31, 55]);
+});
+
+test('two letters from inside a name list no surah', () => {
+  expect(searchNumbers('ud')).toEqual([]);
+});
+
+test('the first letters of names list them in order', () => {
+  expect(searchNumbers('mu').slice(0, 3)).toEqual([23, 40, 47]);
+});
+
 test('a number also lists the longer numbers that start with it', () => {
   expect(searchNumbers('11')).toEqual([11, 110, 111, 112, 113, 114]);
 });

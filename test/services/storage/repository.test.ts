@@ -143,6 +143,20 @@ test('replaceAll leaves only the new records, the kept records and the backups',
   expect([...(await store.listKeys())].sort()).toEqual(['backup/1/counter', 'counter', 'day/2', 'schemaVersion']);
 });
 
+test('clear keeps the format version, which later writes rely on', async () => {
+  const { repository, store } = createFixture();
+  await repository.update(counterRecord, () => 1);
+  await repository.clear();
+  expect(await store.listKeys()).toEqual(['schemaVersion']);
+});
+
+test('a refusal names the record and the field', async () => {
+  const pointRecord = defineRecord('point', v.object({ x: v.number() }), { x: 0 });
+  await expect(createFixture().repository.update(pointRecord, () => ({ x: '1' }))).rejects.toThrow(
+    'Record point is invalid at x',
+  );
+});
+
 test('the version is read once', async () => {
   const { repository, store } = createFixture();
   await repository.read(counterRecord);
