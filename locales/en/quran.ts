@@ -1,5 +1,5 @@
 export const quran = {
-  verseCount_one: '{{count}} verse',
+  verseCount_one: '{{count}}\u00a0verse',
   verseCount_other: '{{count}}\u00a0verses',
   revelation: { meccan: 'Meccan', medinan: 'Medinan' },
   startReading: 'Start reading',

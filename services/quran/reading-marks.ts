@@ -9,12 +9,12 @@ const VERSE_COUNT = 6236;
 
 const verseFields = { surah: v.number(), ayah: v.number() };
 
-function requireVerse<Mark extends VerseReference>(schema: v.GenericSchema<Mark>): v.GenericSchema<Mark> {
+function createMarkSchema<Mark extends VerseReference>(schema: v.GenericSchema<Mark>): v.GenericSchema<Mark> {
   return v.pipe(schema, v.check<Mark, string>(isValidVerse, 'surah and ayah are not a verse of the Qur’an'));
 }
 
-const lastReadSchema = requireVerse(v.object({ ...verseFields, updatedAt: instantSchema }));
-const bookmarkSchema = requireVerse(v.object({ ...verseFields, createdAt: instantSchema }));
+const lastReadSchema = createMarkSchema(v.object({ ...verseFields, updatedAt: instantSchema }));
+const bookmarkSchema = createMarkSchema(v.object({ ...verseFields, createdAt: instantSchema }));
 
 export type LastRead = v.InferOutput<typeof lastReadSchema>;
 export type Bookmark = v.InferOutput<typeof bookmarkSchema>;

@@ -17,7 +17,7 @@ function isRecordKey(key: string): boolean {
   return key !== VERSION_KEY && !key.startsWith(BACKUP_PREFIX);
 }
 
-function assertValid(record: StoredRecord, value: unknown): void {
+function assertValidValue(record: StoredRecord, value: unknown): void {
   const [issue] = v.safeParse(record.schema, value, { abortEarly: true }).issues ?? [];
   if (issue)
     throw new Error(`Record ${record.key} is invalid at ${v.getDotPath(issue) ?? 'its root'}: ${issue.message}`);
@@ -34,7 +34,7 @@ export function createRepository(store: KeyValueStore, migrations = MIGRATIONS):
   /** Throws when `text` is not a valid value of `record`. */
   function parseValue<Value>(record: StoredRecord<Value>, text: string): Value {
     const value = JSON.parse(text) as Value;
-    if (validTextByKey.get(record.key) !== text) assertValid(record, value);
+    if (validTextByKey.get(record.key) !== text) assertValidValue(record, value);
     validTextByKey.set(record.key, text);
     return value;
   }

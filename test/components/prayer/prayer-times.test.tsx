@@ -73,7 +73,7 @@ describe('the Times tab', () => {
     expect(screen.getByRole('button', { name: /The Adhan cannot sound/ })).toBeOnTheScreen();
   });
 
-  test('the notice of a refused permission names it', async () => {
+  test('the notice of a denied permission names it', async () => {
     await renderApp('/prayer', await createPrayerPhone({}, { grantedPermissions: [] }));
     expect(screen.getByText('Allow “Notifications” for Jeda in the phone’s Settings.')).toBeOnTheScreen();
   });

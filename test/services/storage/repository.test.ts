@@ -150,7 +150,7 @@ test('clear keeps the format version, which later writes rely on', async () => {
   expect(await store.listKeys()).toEqual(['schemaVersion']);
 });
 
-test('a refusal names the record and the field', async () => {
+test('a validation error names the record and the field', async () => {
   const pointRecord = defineRecord('point', v.object({ x: v.number() }), { x: 0 });
   await expect(createFixture().repository.update(pointRecord, () => ({ x: '1' }))).rejects.toThrow(
     'Record point is invalid at x',

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { instantSchema, localDateSchema } from '@/services/storage/schemas';
+import { finiteNumberSchema, instantSchema, localDateSchema } from '@/services/storage/schemas';
 
 test.each([
   ['2028-02-29', true],
@@ -20,4 +20,11 @@ test.each([
   [Date.UTC(10_000, 0), false],
 ])('the validity of the instant %d is %s', (epochMs, isValid) => {
   expect(v.is(instantSchema, epochMs)).toBe(isValid);
+});
+
+test.each([
+  ['-1e308', true],
+  ['1e999', false],
+])('the validity of the JSON number %s is %s', (text, isValid) => {
+  expect(v.is(finiteNumberSchema, JSON.parse(text))).toBe(isValid);
 });
