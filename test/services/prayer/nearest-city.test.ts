@@ -22,7 +22,7 @@ test('the open ocean has no city', async () => {
 
 test.each([
   ['the north of Singapore, nearer the centre of Johor Bahru', 1.43, 103.78, 'Asia/Singapore'],
-  ['the east of Brazzaville, across the river from Kinshasa', -4.27, 15.28, 'Africa/Brazzaville'],
+  ['the shore of Belakangpadang, across the strait from Singapore', 1.17, 103.89, 'Asia/Jakarta'],
   ['the sea 200 km south of Java', -9.5, 107.5, 'Asia/Jakarta'],
   ['Taveuni, across the antimeridian from its city', -16.8, -179.97, 'Pacific/Fiji'],
   ['the Norwegian Sea, 5° of longitude west of Bodø', 67.3, 9.4, 'Europe/Oslo'],
