@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/layout';
 
 import { Button } from './Button';
+import { useIsFontLarge } from './font-scale';
 import type { IconName } from './Icon';
 import { StarEmblem } from './StarEmblem';
 import { Text } from './Text';
@@ -16,9 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, description, action }: EmptyStateProps): ReactElement {
+  const isFontLarge = useIsFontLarge();
   return (
     <View style={styles.container}>
-      <StarEmblem icon={icon} size={80} />
+      {!isFontLarge && <StarEmblem icon={icon} size={80} />}
       <Text variant="pageTitle" align="center" role="heading" style={styles.spaced}>
         {title}
       </Text>
