@@ -26,6 +26,8 @@ const sharedOptions = {
 module.exports = {
   // With an empty cache, the first test of a file also compiles the React Native modules that it loads.
   testTimeout: 120_000,
+  // A worker's heap grows with each screen test file, and a large one outlasts Jest's timeout for exiting.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     { ...sharedOptions, displayName: 'logic', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
     {
