@@ -3,6 +3,7 @@ import { attempt } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { hasApiErrorCode } from '@/services/api/api-error';
+import { nonEmptyTextSchema } from '@/services/storage/schemas';
 import type { Account } from '@/types/api';
 import type { AppServices } from '@/types/app-services';
 import type { SecureStore } from '@/types/storage';
@@ -10,8 +11,6 @@ import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 import { defineSingleton } from '@/utils/singleton';
 
 const SESSION_KEY = 'account.session';
-
-const nonEmptyTextSchema = v.pipe(v.string(), v.nonEmpty());
 
 const sessionSchema = v.object({
   token: nonEmptyTextSchema,

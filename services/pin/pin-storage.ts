@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import * as v from 'valibot';
 
+import { nonEmptyTextSchema } from '@/services/storage/schemas';
 import type { AppServices } from '@/types/app-services';
 import { createEmitter } from '@/utils/emitter';
 import { defineSingleton } from '@/utils/singleton';
@@ -8,7 +9,7 @@ import { defineSingleton } from '@/utils/singleton';
 const STORAGE_KEY = 'pin';
 
 const storedPinSchema = v.object({
-  digest: v.object({ salt: v.string(), iterationCount: v.number(), hash: v.string() }),
+  digest: v.object({ salt: nonEmptyTextSchema, iterationCount: v.number(), hash: nonEmptyTextSchema }),
   failedAttemptCount: v.number(),
   lockout: v.nullable(v.object({ bootCount: v.number(), untilElapsedMs: v.number() })),
   /** The email of the account that may reset the PIN. */

@@ -16,13 +16,15 @@ export function createIntegerSchema(minimum: number, maximum = Number.MAX_SAFE_I
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
 }
 
+export const nonEmptyTextSchema = v.pipe(v.string(), v.nonEmpty());
+
 /** Accepts the empty string. */
 export function createTextSchema(maximumLength: number): v.GenericSchema<string> {
   return v.pipe(v.string(), v.maxLength(maximumLength));
 }
 
 export function createIdSchema(maximumLength: number): v.GenericSchema<string> {
-  return v.pipe(v.string(), v.nonEmpty(), v.maxLength(maximumLength));
+  return v.pipe(nonEmptyTextSchema, v.maxLength(maximumLength));
 }
 
 export function createListSchema<Item>(

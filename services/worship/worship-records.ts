@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 
 import { defineRecord, defineRecordFamily } from '@/services/storage/records';
-import { createIdSchema, createIntegerSchema, createListSchema, localDateSchema } from '@/services/storage/schemas';
+import {
+  createIdSchema,
+  createIntegerSchema,
+  createListSchema,
+  localDateSchema,
+  nonEmptyTextSchema,
+} from '@/services/storage/schemas';
 import { PRAYERS } from '@/types/prayer';
 
 export const MAXIMUM_PRACTICE_COUNT = 50;
@@ -20,11 +26,7 @@ export function isTitleWithinLimit(title: string): boolean {
 
 const practiceSchema = v.object({
   id: practiceIdSchema,
-  title: v.pipe(
-    v.string(),
-    v.nonEmpty(),
-    v.check(isTitleWithinLimit, `title exceeds ${MAXIMUM_TITLE_LENGTH} characters`),
-  ),
+  title: v.pipe(nonEmptyTextSchema, v.check(isTitleWithinLimit, `title exceeds ${MAXIMUM_TITLE_LENGTH} characters`)),
   startDate: localDateSchema,
 });
 

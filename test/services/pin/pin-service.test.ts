@@ -25,6 +25,14 @@ describe('storage', () => {
     expect(await phone.secureStore.getValue('pin')).not.toContain(TEST_PIN);
   });
 
+  test.each(['salt', 'hash'])('a stored PIN with an empty %s is invalid', async (fieldName) => {
+    const storedPin = JSON.parse(await phone.secureStore.getValue('pin'));
+    storedPin.digest[fieldName] = '';
+    await phone.secureStore.setValue('pin', JSON.stringify(storedPin));
+
+    await expect(getPinStatus(phone)).rejects.toThrow(ValiError);
+  });
+
   test('the same PIN has another hash on another phone', async () => {
     const otherPhone = createTestPhone();
     await setPin(otherPhone, TEST_PIN);
